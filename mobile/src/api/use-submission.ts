@@ -1,0 +1,38 @@
+import type { Receipt } from '@minha-luz/core/api/protocols';
+import type { Call } from '@minha-luz/core/http/client';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { router, useNavigation } from 'expo-router';
+import { useRef } from 'react';
+
+import { useSession } from '../runtime/runtime';
+import { isTransient } from './client';
+
+export type Submission<Input> = UseMutationResult<Receipt, Error, Input>;
+
+/**
+ * Sends a request that makes a protocol, and ends on that protocol's page. While the outcome is
+ * unknown, the same input goes under the same request id, so a retry takes effect once.
+ */
+export function useSubmission<Input>(
+  send: (call: Call, input: Input & { requestId: string }) => Promise<Receipt>,
+): Submission<Input> {
+  const { call, queryClient } = useSession();
+  const navigation = useNavigation();
+  const unanswered = useRef<{ input: string; requestId: string }>(null);
+
+  return useMutation({
+    mutationFn(input) {
+      const json = JSON.stringify(input);
+      if (unanswered.current?.input !== json) unanswered.current = { input: json, requestId: randomUUID() };
+      return send(call, { ...input, requestId: unanswered.current.requestId });
+    },
+    onSettled(receipt, error) {
+      if (error && isTransient(error)) return;
+      unanswered.current = null;
+      void queryClient.invalidateQueries({ refetchType: receipt ? 'none' : 'active' });
+      if (!receipt || !navigation.isFocused()) return;
+      router.replace(`/protocols/${receipt.protocol.number}?sent=${receipt.repeated ? 'again' : 'now'}`);
+    },
+  });
+}

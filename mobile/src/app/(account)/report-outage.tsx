@@ -1,0 +1,1 @@
+export { ReportOutageScreen as default } from '../../features/outages/report-outage-screen';

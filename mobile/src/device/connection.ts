@@ -1,0 +1,25 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+/** Tells the query cache when the network comes and goes, and when the app is looked at. */
+export async function watchConnection(): Promise<void> {
+  const report = ({ isConnected }: NetworkState): void => onlineManager.setOnline(isConnected !== false);
+
+  onlineManager.setEventListener(() => {
+    const subscription = addNetworkStateListener(report);
+    return () => subscription.remove();
+  });
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+    return () => subscription.remove();
+  });
+  report(await getNetworkStateAsync());
+}
+
+const subscribe = (listener: () => void): (() => void) => onlineManager.subscribe(listener);
+
+export function useOnline(): boolean {
+  return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
+}

@@ -1,0 +1,17 @@
+import { del, delMany, get, keys, set } from 'idb-keyval';
+
+import type { Folder } from './folder';
+
+export function openFolder(name: string): Folder {
+  return {
+    name,
+    readText: async (file) => (await get<string>(`${name}/${file}`)) ?? null,
+    readBytes: async (file) => (await get<Uint8Array>(`${name}/${file}`)) ?? null,
+    write: (file, content) => set(`${name}/${file}`, content),
+    remove: (file) => del(`${name}/${file}`),
+  };
+}
+
+export async function removeFoldersExcept(name: string): Promise<void> {
+  await delMany((await keys<string>()).filter((key) => !key.startsWith(`${name}/`)));
+}

@@ -1,0 +1,3 @@
+export function keepAppOffline(): void {
+  // A phone has the whole app installed already.
+}

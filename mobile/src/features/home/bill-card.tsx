@@ -1,0 +1,79 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { HomeUnit } from '@minha-luz/core/api/home';
+import { formatMoney, sumCents } from '@minha-luz/core/formats/numbers';
+import { billStatus } from '@minha-luz/core/rules/bill-status';
+import { formatDay } from '@minha-luz/core/time/days';
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../ui/banner';
+import { Button, ButtonRow } from '../../ui/button';
+import { Card, Rows } from '../../ui/card';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { useCopy } from '../../ui/toast';
+import { useTime } from '../../ui/use-time';
+import { DueBadge } from '../bills/due-badge';
+
+/** The oldest unpaid bill, since paying a newer one would not prevent a cut. */
+export function BillCard({ unit }: { unit: HomeUnit }): ReactNode {
+  const { t } = useLingui();
+  const time = useTime();
+  const copy = useCopy();
+  const [bill] = unit.unpaidBills;
+  if (!bill) {
+    return (
+      <Rows>
+        <Row icon={CircleCheck} title={t`All bills are paid`} detail={t`See your history`} onPress={() => router.push('/bills/history')} />
+      </Rows>
+    );
+  }
+
+  const { pixCode, barcode } = bill;
+  const month = time.month(bill.refMonth);
+  const cutDay = unit.cutNoticeDate && !unit.cut ? formatDay(unit.cutNoticeDate) : null;
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <Text colour="muted">{t`Bill for ${month}`}</Text>
+        <DueBadge bill={bill} />
+      </View>
+      <Text variant="figure">{formatMoney(bill.amountCents)}</Text>
+      {cutDay !== null && <Text variant="strong" colour="danger">{t`Power may be cut from ${cutDay}.`}</Text>}
+      <ButtonRow>
+        {pixCode !== null && <Button icon={Copy} label={t`Copy Pix`} onPress={() => copy(pixCode, t`Pix code copied`)} />}
+        {pixCode === null && barcode !== null && (
+          <Button icon={Copy} label={t`Copy code`} onPress={() => copy(barcode, t`Code copied`)} />
+        )}
+        <Button variant="tinted" label={t`See bill`} onPress={() => router.push(`/bills/${bill.id}?unit=${unit.id}`)} />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+export function OverdueBanner({ unit }: { unit: HomeUnit }): ReactNode {
+  const { t } = useLingui();
+  const { today } = useTime();
+  const overdue = unit.unpaidBills.filter((bill) => billStatus(bill, today) === 'overdue');
+  if (!overdue[0]) return null;
+
+  const count = overdue.length;
+  const total = formatMoney(sumCents(overdue));
+  const day = formatDay(overdue[0].dueDate);
+  return (
+    <Banner
+      tone="danger"
+      title={t`${plural(count, { one: '# overdue bill', other: '# overdue bills' })} · ${total}`}
+      detail={t`Unpaid since ${day}`}
+      onPress={() => router.push('/bills')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
+});

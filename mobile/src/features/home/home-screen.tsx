@@ -1,0 +1,70 @@
+import { useLingui } from '@lingui/react/macro';
+import type { HomeUnit } from '@minha-luz/core/api/home';
+import { Redirect, router } from 'expo-router';
+import UserRound from 'lucide-react-native/icons/user-round';
+import ZapOff from 'lucide-react-native/icons/zap-off';
+import type { ReactNode } from 'react';
+
+import { useHome } from '../../api/home';
+import { usePreference, useSession } from '../../runtime/runtime';
+import { Button, ButtonRow } from '../../ui/button';
+import { Rows } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { Loaded } from '../../ui/loaded';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { VISITING } from '../welcome/visiting';
+import { BillCard, OverdueBanner } from './bill-card';
+import { useCurrentUnit } from './current-unit';
+import { BrandBanner, UnitBanner } from './home-banner';
+import { LinkPrompt } from './link-prompt';
+import { ServiceTiles } from './service-tiles';
+import { NoPowerCard, PlannedShutdownBanner } from './supply-cards';
+
+function SignInPrompt(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <EmptyState icon={UserRound} title={t`Your bills in one place`} detail={t`Sign in to see bills, make requests and get outage alerts.`}>
+      <ButtonRow>
+        <Button label={t`Sign in`} onPress={() => router.push('/sign-in')} />
+        <Button variant="tinted" label={t`Create account`} onPress={() => router.push('/create-account')} />
+      </ButtonRow>
+    </EmptyState>
+  );
+}
+
+function UnitSummary({ unit }: { unit: HomeUnit }): ReactNode {
+  return (
+    <>
+      <NoPowerCard unit={unit} />
+      <BillCard unit={unit} />
+      <OverdueBanner unit={unit} />
+      <PlannedShutdownBanner unit={unit} />
+    </>
+  );
+}
+
+export function HomeScreen(): ReactNode {
+  const { t } = useLingui();
+  const { token } = useSession();
+  const [visiting] = usePreference(VISITING);
+  const home = useHome();
+  const unit = useCurrentUnit();
+  if (!token && !visiting) return <Redirect href="/welcome" />;
+
+  return (
+    <Screen title={t`Home`} banner={unit ? <UnitBanner unit={unit} /> : <BrandBanner />}>
+      {token ? <Loaded query={home}>{() => (unit ? <UnitSummary unit={unit} /> : <LinkPrompt />)}</Loaded> : <SignInPrompt />}
+      <Rows>
+        <Row
+          icon={ZapOff}
+          tone="warning"
+          title={t`Report outage`}
+          detail={t`Tell us and follow the repair`}
+          onPress={() => router.push('/report-outage')}
+        />
+      </Rows>
+      <ServiceTiles />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useLingui } from '@lingui/react/macro';
+import type { HomeUnit } from '@minha-luz/core/api/home';
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Unplug from 'lucide-react-native/icons/unplug';
+import ZapOff from 'lucide-react-native/icons/zap-off';
+import type { ReactNode } from 'react';
+
+import { Badge } from '../../ui/badge';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Text } from '../../ui/text';
+import { useTime } from '../../ui/use-time';
+
+function OutageCard({ unit }: { unit: HomeUnit }): ReactNode {
+  const { t } = useLingui();
+  const time = useTime();
+  const shutdown = unit.shutdowns.find(({ status }) => status === 'active');
+  const restoreAt = shutdown?.estimate?.restoreAt ?? shutdown?.end;
+  return (
+    <Card>
+      <Badge tone="warning" icon={ZapOff} label={t`Your unit has no power`} />
+      <Text colour="muted">{t`Expected back`}</Text>
+      <Text variant="figure">{restoreAt ? time.moment(restoreAt) : t`No estimate yet`}</Text>
+      {shutdown && <Button label={t`Follow the repair`} onPress={() => router.push(`/shutdowns/${shutdown.id}`)} />}
+    </Card>
+  );
+}
+
+function CutCard({ unit }: { unit: HomeUnit }): ReactNode {
+  const { t } = useLingui();
+  const forSafety = unit.cut?.reason === 'safety';
+  return (
+    <Card>
+      <Badge tone="danger" icon={Unplug} label={forSafety ? t`Cut for safety` : t`Cut for unpaid bills`} />
+      <Text>
+        {forSafety
+          ? t`Power returns once the installation is repaired.`
+          : t`Once the overdue bills are paid, ask for the reconnection here.`}
+      </Text>
+      <Button label={forSafety ? t`See what to do` : t`Get the power back`} onPress={() => router.push('/reconnection')} />
+    </Card>
+  );
+}
+
+/** What Home leads with when the unit has no power. */
+export function NoPowerCard({ unit }: { unit: HomeUnit }): ReactNode {
+  if (unit.supplyStatus === 'normal') return null;
+  return unit.supplyStatus === 'cut' ? <CutCard unit={unit} /> : <OutageCard unit={unit} />;
+}
+
+export function PlannedShutdownBanner({ unit }: { unit: HomeUnit }): ReactNode {
+  const { t } = useLingui();
+  const time = useTime();
+  const planned = unit.shutdowns.find(({ status }) => status === 'planned');
+  if (!planned) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon={CalendarClock}
+      title={t`Scheduled shutdown`}
+      detail={time.moment(planned.start)}
+      onPress={() => router.push(`/shutdowns/${planned.id}`)}
+    />
+  );
+}

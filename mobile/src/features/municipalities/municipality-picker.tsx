@@ -1,0 +1,80 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Municipality } from '@minha-luz/core/profile';
+import { createNameSearch } from '@minha-luz/core/rules/name-search';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { type ReactNode, useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
+import * as v from 'valibot';
+
+import type { Preference } from '../../runtime/preferences';
+import { usePreference, useProfile } from '../../runtime/runtime';
+import { Rows } from '../../ui/card';
+import { TextBox } from '../../ui/form/text-box';
+import { Row } from '../../ui/row';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { useCurrentUnit } from '../home/current-unit';
+
+const CHOSEN_MUNICIPALITY: Preference<string | null> = { name: 'municipality', schema: v.string(), initial: null };
+
+/** The municipality last picked on any screen, or else the current unit's. */
+export function useChosenMunicipality(): [Municipality | undefined, (municipality: Municipality) => void] {
+  const { municipalities } = useProfile();
+  const [pickedId, setPickedId] = usePreference(CHOSEN_MUNICIPALITY);
+  const unit = useCurrentUnit();
+  const chosenId = pickedId ?? unit?.municipalityId;
+  return [municipalities.find(({ id }) => id === chosenId), ({ id }) => setPickedId(id)];
+}
+
+interface MunicipalitySheetProps {
+  onPick: (municipality: Municipality) => void;
+  onClose: () => void;
+}
+
+export function MunicipalitySheet({ onPick, onClose }: MunicipalitySheetProps): ReactNode {
+  const { t } = useLingui();
+  const { municipalities, name: distributor } = useProfile();
+  const search = useMemo(() => createNameSearch(municipalities, ({ name }) => name), [municipalities]);
+  const [typed, setTyped] = useState('');
+  const pick = (municipality: Municipality): void => {
+    onPick(municipality);
+    onClose();
+  };
+
+  return (
+    <Sheet tall title={t`Choose a municipality`} onClose={onClose}>
+      <TextBox kind="search" autoFocus label={t`Search by name`} value={typed} onChangeText={setTyped} />
+      <FlatList
+        data={search(typed)}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={16}
+        renderItem={({ item }) => <Row title={item.name} onPress={() => pick(item)} />}
+        ListEmptyComponent={<Text colour="muted">{t`${distributor} serves no municipality by that name.`}</Text>}
+      />
+    </Sheet>
+  );
+}
+
+interface MunicipalityPickerProps {
+  value: Municipality | undefined;
+  onChange: (municipality: Municipality) => void;
+}
+
+/** Works from the list that the app is built with, so it needs no connection. */
+export function MunicipalityPicker({ value, onChange }: MunicipalityPickerProps): ReactNode {
+  const { t } = useLingui();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Rows>
+        <Row
+          icon={MapPin}
+          title={value?.name ?? t`Choose a municipality`}
+          detail={value && t`Change municipality`}
+          onPress={() => setOpen(true)}
+        />
+      </Rows>
+      {open && <MunicipalitySheet onPick={onChange} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { useLingui } from '@lingui/react/macro';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+
+import { composeSms, dial } from '../../device/phone';
+import { useProfile } from '../../runtime/runtime';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Text } from '../../ui/text';
+
+/** A call and an SMS get through on a signal too weak for data. */
+export function OtherChannels({ unitId }: { unitId: string }): ReactNode {
+  const { t } = useLingui();
+  const { emergency, outageSms } = useProfile().phones;
+  return (
+    <Card>
+      <Text variant="heading">{t`Report it without internet`}</Text>
+      <Button icon={Phone} label={t`Call ${emergency}`} onPress={() => dial(emergency)} />
+      <Button
+        variant="tinted"
+        icon={MessageSquare}
+        label={t`Send an SMS to ${outageSms}`}
+        onPress={() => composeSms(outageSms, `SEM LUZ ${unitId}`)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,74 @@
+import { useLingui } from '@lingui/react/macro';
+import type { HomeUnit } from '@minha-luz/core/api/home';
+import { OutageReport, UnlinkedOutageReport } from '@minha-luz/core/api/outages';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { useHome } from '../../api/home';
+import { useReportOutage, useReportUnlinkedOutage } from '../../api/outages';
+import { useOnline } from '../../device/connection';
+import { SubmitButton } from '../../ui/form/submit-button';
+import { TextField } from '../../ui/form/text-field';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { UnitScreen } from '../home/unit-screen';
+import { KnownOutage } from '../shutdowns/known-outage';
+import { OtherChannels } from './other-channels';
+import { ReportFields } from './report-fields';
+import { NoPowerCard } from '../home/supply-cards';
+
+function LinkedReport({ unit }: { unit: HomeUnit }): ReactNode {
+  const { t } = useLingui();
+  const online = useOnline();
+  const report = useReportOutage(unit.id);
+  const form = useSchemaForm(OutageReport, { kind: 'house', note: '' });
+  const shutdownId = unit.shutdowns.find(({ status }) => status === 'active')?.id;
+  const send = form.handleSubmit((fields) => report.mutate({ ...fields, shutdownId }));
+  return (
+    <FormProvider {...form}>
+      {!online && <OtherChannels unitId={unit.id} />}
+      {unit.cut ? <NoPowerCard unit={unit} /> : <KnownOutage unit={unit} />}
+      <ReportFields />
+      <SubmitButton label={t`Send report`} mutation={report} onPress={send} />
+      {online && report.isError && <OtherChannels unitId={unit.id} />}
+    </FormProvider>
+  );
+}
+
+/** Linking needs the utility, which a storm may have taken down. Reporting does not. */
+function UnlinkedReport(): ReactNode {
+  const { t } = useLingui();
+  const online = useOnline();
+  const report = useReportUnlinkedOutage();
+  const form = useSchemaForm(UnlinkedOutageReport, { unitId: '', taxId: '', kind: 'house', note: '' });
+  const send = form.handleSubmit((fields) => report.mutate(fields));
+  return (
+    <FormProvider {...form}>
+      {(!online || report.isError) && <OtherChannels unitId={form.watch('unitId')} />}
+      <Text colour="muted">{t`You can report without linking the unit. Both numbers are on the bill.`}</Text>
+      <TextField control={form.control} name="unitId" kind="integer" label={t`Unit number`} />
+      <TextField control={form.control} name="taxId" kind="taxId" label={t`Holder's CPF or CNPJ`} />
+      <ReportFields />
+      <SubmitButton label={t`Send report`} mutation={report} onPress={send} />
+    </FormProvider>
+  );
+}
+
+export function ReportOutageScreen(): ReactNode {
+  const { t } = useLingui();
+  const home = useHome();
+  const title = t`Report outage`;
+  if (!home.data && (home.isPaused || home.isError)) {
+    return (
+      <Screen title={title}>
+        <UnlinkedReport />
+      </Screen>
+    );
+  }
+  return (
+    <UnitScreen title={title} withoutUnit={<UnlinkedReport />}>
+      {(unit) => <LinkedReport unit={unit} />}
+    </UnitScreen>
+  );
+}

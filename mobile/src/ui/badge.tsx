@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type Glyph, Icon } from './icon';
+import { Text } from './text';
+import { RADIUS, type Tone, useTone } from './theme';
+
+export interface BadgeProps {
+  label: string;
+  icon: Glyph;
+  tone: Tone;
+}
+
+/** A status, always as a word and an icon. */
+export function Badge({ label, icon, tone }: BadgeProps): ReactNode {
+  return (
+    <View style={[styles.badge, { backgroundColor: useTone(tone).tint }]}>
+      <Icon glyph={icon} colour={tone} size={15} />
+      <Text variant="label" colour={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: 4,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: RADIUS.card,
+  },
+});

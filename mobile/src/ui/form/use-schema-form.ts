@@ -1,0 +1,11 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import type * as v from 'valibot';
+
+/** A form that is checked on submit, by the same schema that the server checks. */
+export function useSchemaForm<Typed extends FieldValues, Parsed>(
+  schema: v.GenericSchema<Typed, Parsed>,
+  defaultValues: DefaultValues<NoInfer<Typed>>,
+): UseFormReturn<Typed, unknown, Parsed> {
+  return useForm<Typed, unknown, Parsed>({ resolver: valibotResolver(schema), defaultValues });
+}

@@ -1,0 +1,83 @@
+import { useLingui } from '@lingui/react/macro';
+import { MINUTE_MS } from '@minha-luz/core/time/days';
+import type { UseQueryResult } from '@tanstack/react-query';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isTransient } from '../api/client';
+import { Banner } from './banner';
+import { Button } from './button';
+import { Card } from './card';
+import { EmptyState } from './empty-state';
+import { useFailureText } from './failure';
+import { useColours } from './theme';
+import { useTime } from './use-time';
+
+type Read<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'isFetching' | 'dataUpdatedAt' | 'failureCount'> & {
+  refetch: () => unknown;
+};
+
+const STALE_AFTER_MS = 5 * MINUTE_MS;
+
+export function Loading(): ReactNode {
+  const { t } = useLingui();
+  const backgroundColor = useColours().mutedTint;
+  return (
+    <Card role="progressbar" aria-label={t`Loading`} style={styles.loading}>
+      <View style={[styles.bar, { backgroundColor, width: '40%' }]} />
+      <View style={[styles.bar, { backgroundColor, width: '65%', height: 36 }]} />
+      <View style={[styles.bar, { backgroundColor }]} />
+    </Card>
+  );
+}
+
+/** Says how old the data is, when it is our cache or the server's copy that has fallen behind. */
+function Age({ query }: { query: Read<unknown> }): ReactNode {
+  const { t } = useLingui();
+  const time = useTime();
+  const { outdatedSince } = query.data as { outdatedSince?: string | null };
+  const stuck = query.isPaused || query.failureCount > 0;
+  const old = !query.isFetching && time.now.getTime() - query.dataUpdatedAt > STALE_AFTER_MS;
+  if (!outdatedSince && !stuck && !old) return null;
+  const age = time.age(outdatedSince ?? query.dataUpdatedAt);
+  return <Banner tone="muted" icon={Clock} title={t`Updated ${age}`} />;
+}
+
+/** What stands in for a read that has nothing to show: its loading, offline or error state. */
+export function Unloaded({ query }: { query: Read<unknown> }): ReactNode {
+  const { t } = useLingui();
+  const failureText = useFailureText();
+  if (query.isPaused) {
+    const detail = t`This is not saved on this device yet. It will appear when the connection returns.`;
+    return <EmptyState icon={CloudOff} tone="muted" title={t`Waiting for a connection`} detail={detail} />;
+  }
+  if (!query.error) return <Loading />;
+  return (
+    <EmptyState icon={CloudOff} tone="danger" title={t`We could not load this`} detail={failureText(query.error)}>
+      <Button label={t`Try again`} variant="tinted" busy={query.isFetching} onPress={query.refetch} />
+    </EmptyState>
+  );
+}
+
+interface LoadedProps<Data> {
+  query: Read<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** A read in all its states. Cached data outlives a failure to reach the server, not a refusal. */
+export function Loaded<Data extends object>({ query, children }: LoadedProps<Data>): ReactNode {
+  if (query.data === undefined || (query.error && !isTransient(query.error))) return <Unloaded query={query} />;
+  return (
+    <>
+      <Age query={query} />
+      {children(query.data)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { gap: 12 },
+  bar: { height: 16, borderRadius: 8 },
+});

@@ -1,0 +1,79 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type Glyph, Icon, IconTile } from './icon';
+import { Tappable } from './tappable';
+import { Text } from './text';
+import { type Tone, useColours } from './theme';
+
+interface RowProps {
+  title: string;
+  detail?: string;
+  icon?: Glyph;
+  tone?: Tone;
+  /** A figure at the row's end. */
+  value?: string;
+  /** Goes under the words: a badge, for instance. */
+  children?: ReactNode;
+  onPress?: () => void;
+}
+
+/** A line of a list, which a screen reader hears as one sentence. */
+export function Row({ title, detail, icon, tone, value, children, onPress }: RowProps): ReactNode {
+  const content = (
+    <>
+      {icon && <IconTile glyph={icon} tone={tone} />}
+      <View style={styles.spread}>
+        <View style={styles.words}>
+          <Text variant={onPress ? 'strong' : 'body'}>{title}</Text>
+          {detail !== undefined && <Text variant="caption">{detail}</Text>}
+          {children}
+        </View>
+        {value !== undefined && <Text variant="strong">{value}</Text>}
+      </View>
+    </>
+  );
+  return onPress ? (
+    <Tappable onPress={() => onPress()} style={styles.row}>
+      {content}
+      <Icon glyph={ChevronRight} colour="muted" />
+    </Tappable>
+  ) : (
+    <View accessible style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+interface ToggleRowProps {
+  title: string;
+  detail?: string;
+  on: boolean;
+  onChange: (on: boolean) => void;
+  disabled?: boolean;
+}
+
+/** The whole row is the switch, so that it is as easy to hit as any other. */
+export function ToggleRow({ title, detail, on, onChange, disabled }: ToggleRowProps): ReactNode {
+  const colours = useColours();
+  return (
+    <Tappable role="switch" aria-checked={on} disabled={disabled} onPress={() => onChange(!on)} style={styles.row}>
+      <View style={styles.words}>
+        <Text variant="strong">{title}</Text>
+        {detail !== undefined && <Text variant="caption">{detail}</Text>}
+      </View>
+      <View style={[styles.track, { backgroundColor: on ? colours.brand : colours.outline }]}>
+        <View style={[styles.thumb, { backgroundColor: colours.card, marginLeft: on ? 20 : 0 }]} />
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
+  spread: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
+  track: { width: 52, padding: 4, borderRadius: 16 },
+  thumb: { width: 24, height: 24, borderRadius: 12 },
+});

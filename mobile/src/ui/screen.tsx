@@ -1,0 +1,73 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { FlatList, Platform, RefreshControl, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+
+import { useOnline } from '../device/connection';
+import { useSession } from '../runtime/runtime';
+import { column, type FrameProps, ScreenFrame } from './screen-frame';
+import { useColours } from './theme';
+
+/** Scrolling that leaves a form usable above the keyboard, and refreshes when pulled. */
+function useScrolling(): ScrollViewProps {
+  const { queryClient } = useSession();
+  const online = useOnline();
+  const [refreshing, setRefreshing] = useState(false);
+  const refresh = (): void => {
+    setRefreshing(true);
+    void queryClient.invalidateQueries().finally(() => setRefreshing(false));
+  };
+  return {
+    keyboardShouldPersistTaps: 'handled',
+    ...(Platform.OS === 'web'
+      ? { tabIndex: 0 }
+      : { refreshControl: <RefreshControl refreshing={refreshing && online} onRefresh={refresh} /> }),
+  };
+}
+
+export function Screen({ children, ...frame }: FrameProps & { children: ReactNode }): ReactNode {
+  const { banner } = useColours();
+  const focused = useIsFocused();
+  return (
+    <ScreenFrame {...frame}>
+      {frame.banner && focused && <StatusBar style="light" />}
+      <ScrollView {...useScrolling()}>
+        {frame.banner && <View style={[styles.bannerTail, { backgroundColor: banner }]} />}
+        <View style={[column, styles.content]}>{children}</View>
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+interface ListScreenProps<Item> extends FrameProps {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  onEndReached?: () => void;
+  /** Goes above the items. */
+  children?: ReactNode;
+}
+
+/** A screen whose list may be long: only the items in view are drawn. */
+export function ListScreen<Item>({ items, keyOf, renderItem, onEndReached, children, ...frame }: ListScreenProps<Item>): ReactNode {
+  return (
+    <ScreenFrame {...frame}>
+      <FlatList
+        {...useScrolling()}
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => renderItem(item)}
+        onEndReached={onEndReached}
+        ListHeaderComponent={<View style={styles.stack}>{children}</View>}
+        contentContainerStyle={[column, styles.content]}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 12, paddingBottom: 32 },
+  stack: { gap: 12 },
+  // The banner's colour runs on behind the top of the first card.
+  bannerTail: { height: 40, marginBottom: -40 },
+});

@@ -1,0 +1,36 @@
+import { request } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+
+const mockNetwork = { isConnected: true, listeners: new Set() };
+
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: mockNetwork.isConnected }),
+  addNetworkStateListener(listener) {
+    mockNetwork.listeners.add(listener);
+    return { remove: () => mockNetwork.listeners.delete(listener) };
+  },
+}));
+
+export function setConnected(isConnected: boolean) {
+  mockNetwork.isConnected = isConnected;
+  for (const listener of mockNetwork.listeners) listener({ isConnected });
+}
+
+/** Real HTTP. A phone's fetch is native code, so the presets have none that works. */
+export async function httpFetch(url, { body, ...options } = {}) {
+  const response = await new Promise((resolve, reject) => request(url, options, resolve).on('error', reject).end(body));
+  const bytes = await buffer(response);
+  return {
+    status: response.statusCode,
+    headers: { get: (name) => response.headers[name] ?? null },
+    text: async () => bytes.toString(),
+    json: async () => JSON.parse(bytes.toString()),
+    arrayBuffer: async () => new Uint8Array(bytes).buffer,
+  };
+}
+
+beforeEach(() => {
+  mockNetwork.isConnected = true;
+  globalThis.fetch = (...call) =>
+    mockNetwork.isConnected ? httpFetch(...call) : Promise.reject(new TypeError('Network request failed'));
+});

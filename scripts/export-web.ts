@@ -1,0 +1,27 @@
+import { execFileSync } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+
+import { generateSW } from 'workbox-build';
+
+// Exports the web app to mobile/dist/web, with the service worker that lets it start offline.
+
+const mobile = fileURLToPath(new URL('../mobile', import.meta.url));
+const output = `${mobile}/dist/web`;
+
+execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', output], {
+  cwd: mobile,
+  stdio: 'inherit',
+  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+});
+
+await generateSW({
+  globDirectory: output,
+  globPatterns: ['**/*.{html,js,css,ico,png}'],
+  swDest: `${output}/sw.js`,
+  navigateFallback: '/index.html',
+  navigateFallbackDenylist: [/^\/api\//, /^\/p\//],
+  maximumFileSizeToCacheInBytes: 5_000_000,
+  clientsClaim: true,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+});

@@ -1,0 +1,124 @@
+import type {
+  Bill,
+  Change,
+  ProtocolProgress,
+  ProtocolStatus,
+  Removal,
+  Shutdown,
+  Unit,
+} from '@minha-luz/core/utility/records';
+import { sql } from 'kysely';
+
+import { anyOf, type Db } from '../db/database';
+
+/** `before` is null for a record new to the copy, and `after` for one that was removed. */
+export interface Transition<Record> {
+  before: Record | null;
+  after: Record | null;
+}
+
+/** What a batch of changes really changed. Replayed and late changes are not in it. */
+export interface Transitions {
+  units: Transition<Unit>[];
+  bills: Transition<Bill>[];
+  shutdowns: Transition<Shutdown>[];
+  protocols: { number: string; before: ProtocolStatus; after: ProtocolStatus }[];
+}
+
+interface RecordOf {
+  unit: Unit;
+  bill: Bill;
+  shutdown: Shutdown;
+  protocol: ProtocolProgress;
+  removal: Removal;
+}
+
+const TABLE_OF = { unit: 'units', bill: 'bills', shutdown: 'shutdowns' } as const;
+
+export function recordsOf<Kind extends keyof RecordOf>(
+  changes: readonly Change[],
+  kind: Kind,
+): RecordOf[Kind][] {
+  return changes.filter((change) => change.kind === kind).map(({ record }) => record as RecordOf[Kind]);
+}
+
+function newestOfEach<Entry extends { id: string; version: number }>(entries: Entry[]): Entry[] {
+  const oldestFirst = entries.toSorted((a, b) => a.version - b.version);
+  return [...new Map(oldestFirst.map((entry) => [entry.id, entry])).values()];
+}
+
+async function storeRecords<Record extends Unit | Bill | Shutdown>(
+  trx: Db,
+  kind: Removal['of'],
+  records: Record[],
+  removals: Removal[],
+): Promise<Transition<Record>[]> {
+  const entries = newestOfEach([...records, ...removals.filter(({ of }) => of === kind)]);
+  if (entries.length === 0) return [];
+  const table = sql.table(TABLE_OF[kind]);
+
+  const { rows } = await sql<{ id: string; version: number | null; record: Record | null }>`
+    select wanted.id, greatest(stored.version, removals.version) as version, stored.record
+    from unnest(${entries.map(({ id }) => id)}::text[]) as wanted (id)
+    left join ${table} stored on stored.id = wanted.id
+    left join removals on removals."of" = ${kind} and removals.id = wanted.id`.execute(trx);
+  const known = new Map(rows.map((row) => [row.id, row]));
+  const news = entries.filter(({ id, version }) => version > (known.get(id)?.version ?? -1));
+
+  await sql`
+    with news as (
+      select entry->>'id' as id, (entry->'version')::bigint as version, entry, entry ? 'of' as removed
+      from jsonb_array_elements(${JSON.stringify(news)}::jsonb) as entry
+    ), stored as (
+      insert into ${table} (id, version, record)
+      select id, version, entry from news where not removed
+      on conflict (id) do update set version = excluded.version, record = excluded.record
+    ), deleted as (
+      delete from ${table} where id = any(array(select id from news where removed))
+    )
+    insert into removals select ${kind}, id, version from news where removed
+    on conflict ("of", id) do update set version = excluded.version`.execute(trx);
+
+  return news
+    .map((entry) => ({ before: known.get(entry.id)?.record ?? null, after: 'of' in entry ? null : entry }))
+    .filter(({ before, after }) => before !== null || after !== null);
+}
+
+async function storeProgress(trx: Db, progress: ProtocolProgress[]): Promise<Transitions['protocols']> {
+  if (progress.length === 0) return [];
+  const { rows } = await sql<Transitions['protocols'][number]>`
+    update protocols
+    set version = news.version, status = news.status, events = news.events,
+      deadline = coalesce(news.deadline, protocols.deadline)
+    from jsonb_to_recordset(${JSON.stringify(newestOfEach(progress))}::jsonb)
+      as news (id text, version bigint, status text, events jsonb, deadline timestamptz)
+    join protocols earlier on earlier.number = news.id
+    where protocols.number = news.id and protocols.version < news.version
+    returning protocols.number, earlier.status as before, protocols.status as after`.execute(trx);
+  return rows;
+}
+
+async function watchedAmong(trx: Db, unitIds: string[]): Promise<Set<string>> {
+  if (unitIds.length === 0) return new Set();
+  const rows = await trx.selectFrom('watchedUnits').select('id').where('id', '=', anyOf(unitIds)).execute();
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** Keeps what is newer than the copy. Of units and bills, it keeps only the watched ones. */
+export async function storeChanges(trx: Db, changes: readonly Change[]): Promise<Transitions> {
+  const units = recordsOf(changes, 'unit');
+  const bills = recordsOf(changes, 'bill');
+  const removals = recordsOf(changes, 'removal');
+  const watched = await watchedAmong(trx, [
+    ...units.map(({ id }) => id),
+    ...bills.map(({ unitId }) => unitId),
+  ]);
+  const watchedUnits = units.filter(({ id }) => watched.has(id));
+  const watchedBills = bills.filter(({ unitId }) => watched.has(unitId));
+  return {
+    units: await storeRecords(trx, 'unit', watchedUnits, removals),
+    bills: await storeRecords(trx, 'bill', watchedBills, removals),
+    shutdowns: await storeRecords(trx, 'shutdown', recordsOf(changes, 'shutdown'), removals),
+    protocols: await storeProgress(trx, recordsOf(changes, 'protocol')),
+  };
+}

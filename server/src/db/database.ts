@@ -1,0 +1,46 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type RawBuilder, sql } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+import type { Tables } from './tables';
+
+/** The database, or a transaction in it. */
+export type Db = Kysely<Tables>;
+
+export function createPool(url: string, size: number, log: Logger): pg.Pool {
+  const types = new pg.TypeOverrides();
+  // A day is not an instant, which is what the driver would make of it.
+  types.setTypeParser(pg.types.builtins.DATE, String);
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: size,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    types,
+  });
+  // Without these listeners, a connection that PostgreSQL drops would end the process.
+  const report = (error: Error): void => {
+    log.warn({ err: error }, 'Lost a database connection');
+  };
+  pool.on('error', report);
+  pool.on('connect', (client) => client.on('error', report));
+  return pool;
+}
+
+export function createDb(pool: pg.Pool): Db {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+/** For `where(column, '=', anyOf(values))`: one parameter however many values, or none. */
+export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {
+  return sql<Value>`any(${values})`;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23505';
+}

@@ -1,0 +1,1 @@
+export const oneTimeCodes = /* sql */ `select 'Not built yet.'`;

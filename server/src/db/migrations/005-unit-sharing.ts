@@ -1,0 +1,1 @@
+export const unitSharing = /* sql */ `select 'Not built yet.'`;

@@ -1,0 +1,1 @@
+export const referenceData = /* sql */ `select 'Not built yet.'`;

@@ -1,0 +1,1 @@
+export const streets = /* sql */ `select 'Not built yet.'`;

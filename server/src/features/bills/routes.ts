@@ -1,0 +1,3 @@
+export function registerBills(): void {
+  // Not built yet.
+}

@@ -1,0 +1,3 @@
+export function registerContact(): void {
+  // Not built yet.
+}

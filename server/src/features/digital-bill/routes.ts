@@ -1,0 +1,3 @@
+export function registerDigitalBill(): void {
+  // Not built yet.
+}

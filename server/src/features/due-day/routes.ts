@@ -1,0 +1,3 @@
+export function registerDueDay(): void {
+  // Not built yet.
+}

@@ -1,0 +1,3 @@
+export function registerFamily(): void {
+  // Not built yet.
+}

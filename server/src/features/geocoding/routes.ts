@@ -1,0 +1,3 @@
+export function registerGeocoding(): void {
+  // Not built yet.
+}

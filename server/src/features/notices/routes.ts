@@ -1,0 +1,3 @@
+export function registerNotices(): void {
+  // Not built yet.
+}

@@ -1,0 +1,3 @@
+export function registerOmbudsman(): void {
+  // Not built yet.
+}

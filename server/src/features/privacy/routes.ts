@@ -1,0 +1,3 @@
+export function registerPrivacy(): void {
+  // Not built yet.
+}

@@ -1,0 +1,100 @@
+import { formatProtocolNumber } from '@minha-luz/core/formats/ids';
+import { formatInstant } from '@minha-luz/core/time/wall-clock';
+import type { RequestType } from '@minha-luz/core/utility/requests';
+import { sql } from 'kysely';
+
+import type { Loop } from '../../background/loops';
+import type { Context } from '../../context';
+import { isUndeliverable, type Mail } from '../../gateways/mailer';
+
+const BATCH_SIZE = 25;
+
+const SUBJECT_OF: Record<RequestType, string> = {
+  outage: 'Falta de energia',
+  selfReading: 'Autoleitura',
+  dueDate: 'Mudança de vencimento',
+  reconnection: 'Religação',
+  paymentNotice: 'Aviso de pagamento',
+  contact: 'Dados de contato',
+  digitalBill: 'Conta digital',
+  ombudsman: 'Ouvidoria',
+};
+
+interface DueReceipt {
+  userId: string;
+  requestId: string;
+  email: string | null;
+  number: string;
+  type: RequestType;
+  unitId: string | null;
+  createdAt: Date;
+  deadline: Date | null;
+  /** False for a customer's repeat of their own report, whose number they have already. */
+  news: boolean;
+}
+
+function receiptMail({ profile, settings }: Context, to: string, receipt: DueReceipt): Mail {
+  const { number, type, unitId, createdAt, deadline } = receipt;
+  const facts = [
+    `Protocolo: ${formatProtocolNumber(number)}`,
+    `Assunto: ${SUBJECT_OF[type]}`,
+    unitId && `Unidade: ${unitId}`,
+    `Registrado em: ${formatInstant(createdAt, profile.timeZone)}`,
+    deadline && `Prazo: ${formatInstant(deadline, profile.timeZone)}`,
+  ];
+  return {
+    to,
+    subject: `Protocolo ${number}: ${SUBJECT_OF[type]}`,
+    text: [
+      'Registramos a sua solicitação.',
+      facts.filter(Boolean).join('\n'),
+      `Acompanhe em ${settings.publicUrl}/protocols/${number}`,
+      profile.name,
+    ].join('\n\n'),
+  };
+}
+
+/** E-mails each new protocol (art. 403), at a pace that leaves a storm's CPU to the reports. */
+export function receiptMailer(ctx: Context): Loop {
+  const { db, bulkMailer } = ctx;
+
+  async function send(receipt: DueReceipt): Promise<void> {
+    try {
+      if (receipt.email && receipt.news) await bulkMailer.send(receiptMail(ctx, receipt.email, receipt));
+    } catch (error) {
+      if (!isUndeliverable(error)) throw error;
+    }
+    await db
+      .updateTable('requests')
+      .set({ receiptDue: false })
+      .where('userId', '=', receipt.userId)
+      .where('requestId', '=', receipt.requestId)
+      .execute();
+  }
+
+  async function step(): Promise<boolean> {
+    const due = await db
+      .selectFrom('requests')
+      .innerJoin('protocols', 'number', 'protocolNumber')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['userId', 'requestId', 'email', 'number', 'type', 'unitId', 'requests.createdAt', 'deadline'])
+      .select(
+        sql<boolean>`not exists (
+          select from requests earlier
+          where (earlier.protocol_number, earlier.user_id) = (requests.protocol_number, requests.user_id)
+            and (earlier.repeated, earlier.created_at, earlier.request_id)
+              < (requests.repeated, requests.created_at, requests.request_id))`.as('news'),
+      )
+      .where('receiptDue', '=', true)
+      .where('state', '<>', 'pending')
+      .orderBy('requests.createdAt')
+      .limit(BATCH_SIZE)
+      .execute();
+    const results = await Promise.allSettled(due.map(send));
+    const failed = results.find((result) => result.status === 'rejected');
+    if (failed) throw failed.reason;
+    return false;
+  }
+
+  return { name: 'mail-receipts', idleMs: 500, step };
+}

@@ -1,0 +1,3 @@
+export function registerReconnection(): void {
+  // Not built yet.
+}

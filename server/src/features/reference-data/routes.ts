@@ -1,0 +1,3 @@
+export function registerReferenceData(): void {
+  // Not built yet.
+}

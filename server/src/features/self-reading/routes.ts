@@ -1,0 +1,3 @@
+export function registerSelfReading(): void {
+  // Not built yet.
+}

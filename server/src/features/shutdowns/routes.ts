@@ -1,0 +1,3 @@
+export function registerShutdowns(): void {
+  // Not built yet.
+}

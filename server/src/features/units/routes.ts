@@ -1,0 +1,3 @@
+export function registerUnits(): void {
+  // Not built yet.
+}

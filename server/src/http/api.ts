@@ -1,0 +1,67 @@
+import type { Route } from '@minha-luz/core/http/route';
+import type { FastifyInstance } from 'fastify';
+
+import type { Caller, Sessions } from '../access/sessions';
+import type { TokenClaims } from '../access/tokens';
+import { type Answer, type Exchange, serveRoute } from './serve-route';
+
+export const API_PREFIX = '/api';
+
+type WithCaller<R extends Route> = R extends { public: true } ? object : { caller: Caller };
+
+export interface Api {
+  /** For what is not a declared route: pages and sockets. */
+  fastify: FastifyInstance;
+  routes: readonly Route[];
+  /** Unless the route is public, the handler runs only for a live session. */
+  handle: <R extends Route>(
+    route: R,
+    handler: (exchange: Exchange<R> & WithCaller<R>) => Answer<R>,
+  ) => void;
+  /**
+   * For the storm's routes. Only the token's signature has been checked: the handler's one
+   * statement must join `LIVE_SESSION` and pass its row to `sessions.admit`.
+   */
+  handleInOneStatement: <R extends Route>(
+    route: R,
+    handler: (exchange: Exchange<R> & { claims: TokenClaims }) => Answer<R>,
+  ) => void;
+}
+
+export function createApi(fastify: FastifyInstance, sessions: Sessions): Api {
+  const routes: Route[] = [];
+  fastify.decorateRequest('claims', null);
+
+  const handleInOneStatement: Api['handleInOneStatement'] = (route, handler) => {
+    routes.push(route);
+    serveRoute(
+      fastify,
+      route,
+      (exchange) =>
+        handler({ ...exchange, claims: exchange.request.getDecorator<TokenClaims>('claims') }),
+      {
+        prefix: API_PREFIX,
+        // Ahead of the body, so that a stranger's upload is never read.
+        onRequest: (request, reply, done) => {
+          reply.header('cache-control', 'no-store');
+          request.setDecorator('claims', sessions.readBearer(request.headers.authorization));
+          done();
+        },
+      },
+    );
+  };
+
+  const handle: Api['handle'] = (route, handler) => {
+    type Given = Parameters<typeof handler>[0];
+    if (route.public) {
+      routes.push(route);
+      serveRoute(fastify, route, (exchange) => handler(exchange as Given), { prefix: API_PREFIX });
+    } else {
+      handleInOneStatement(route, async (exchange) =>
+        handler({ ...exchange, caller: await sessions.identify(exchange.claims) } as Given),
+      );
+    }
+  };
+
+  return { fastify, routes, handle, handleInOneStatement };
+}

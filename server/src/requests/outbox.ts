@@ -1,0 +1,87 @@
+import { utilityUnavailable } from '@minha-luz/core/api/refusals';
+import type { Call } from '@minha-luz/core/http/client';
+import { type Outcome, utilityContract } from '@minha-luz/core/utility/contract';
+import type { Change } from '@minha-luz/core/utility/records';
+import type { ServiceRequest } from '@minha-luz/core/utility/requests';
+import { type SelectQueryBuilder, sql } from 'kysely';
+
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import type { RequestState, Tables } from '../db/tables';
+
+/** A stored request, with the message that carries it to the utility. */
+export interface Outgoing {
+  userId: string;
+  requestId: string;
+  fingerprint: string;
+  state: RequestState;
+  message: ServiceRequest;
+}
+
+type RequestQuery = SelectQueryBuilder<Tables, 'requests', Tables['requests']>;
+
+export async function readOutgoing(db: Db, choose: (requests: RequestQuery) => RequestQuery): Promise<Outgoing[]> {
+  const rows = await db
+    .selectFrom(choose(db.selectFrom('requests').selectAll()).as('chosen'))
+    .innerJoin('protocols', 'protocols.number', 'chosen.protocolNumber')
+    .innerJoin('users', 'users.id', 'chosen.userId')
+    .selectAll('chosen')
+    .select(['protocols.unitId', 'protocols.deadline', 'users.taxId', 'users.email', 'users.mobile'])
+    .orderBy('chosen.priority')
+    .orderBy('chosen.createdAt')
+    .execute();
+  return rows.map(({ userId, requestId, fingerprint, state, protocolNumber, ...row }) => ({
+    userId,
+    requestId,
+    fingerprint,
+    state,
+    message: {
+      key: row.repeated ? `${protocolNumber}.${userId.slice(0, 8)}.${fingerprint}` : protocolNumber,
+      protocolNumber,
+      unitId: row.unitId,
+      customer: { taxId: row.taxId, email: row.email, mobile: row.mobile },
+      createdAt: row.createdAt.toISOString(),
+      deadline: row.deadline?.toISOString() ?? null,
+      details: row.details,
+      attachment: row.attachment,
+    },
+  }));
+}
+
+/** At version 0, so that it never overrides what the utility itself says of the protocol. */
+function rejection(id: string, note: string | null, at: Date): Change {
+  const events = [{ status: 'rejected' as const, at: at.toISOString(), note }];
+  return { kind: 'protocol', record: { id, version: 0, status: 'rejected', deadline: null, events } };
+}
+
+/** Records the utility's verdicts with their effects, and drops the attachments it now has. */
+export async function settle({ copy, now }: Context, sent: Outgoing[], outcomes: Outcome[]): Promise<void> {
+  const outcomeOf = new Map(outcomes.map((outcome) => [outcome.key, outcome]));
+  const verdicts: object[] = [];
+  const changes: unknown[] = [];
+  for (const { userId, requestId, message } of sent) {
+    const outcome = outcomeOf.get(message.key);
+    if (!outcome) continue;
+    verdicts.push({ user_id: userId, request_id: requestId, state: outcome.verdict });
+    changes.push(...outcome.changes);
+    if (outcome.verdict !== 'accepted') {
+      changes.push(rejection(message.protocolNumber, outcome.reason, now()));
+    }
+  }
+
+  await copy.write(async (trx) => {
+    await sql`
+      update requests set state = verdict.state, attachment = null
+      from json_to_recordset(${JSON.stringify(verdicts)})
+        as verdict (user_id uuid, request_id uuid, state text)
+      where (requests.user_id, requests.request_id) = (verdict.user_id, verdict.request_id)`.execute(trx);
+    await copy.apply(trx, changes);
+  });
+  if (verdicts.length < sent.length) throw utilityUnavailable();
+}
+
+export async function deliver(ctx: Context, call: Call, outgoing: Outgoing[]): Promise<void> {
+  const requests = outgoing.map(({ message }) => message);
+  const { outcomes } = await call(utilityContract.submitRequests, { body: { requests } });
+  await settle(ctx, outgoing, outcomes);
+}

@@ -1,0 +1,102 @@
+import { getHome } from '@minha-luz/core/api/home';
+import { MINUTE_MS } from '@minha-luz/core/time/days';
+import { expect, test } from 'vitest';
+
+import { TEST_START } from '../support/clock';
+import { useWorld } from '../support/use-world';
+
+const world = await useWorld();
+const { ledger, office, grid } = world.utility;
+
+async function homeUnit({ call }) {
+  await world.drain();
+  return (await call(getHome)).units[0];
+}
+const unpaidIds = async (customer) => (await homeUnit(customer)).unpaidBills.map(({ id }) => id);
+
+test('Home lists unpaid bills oldest first, and a payment at the utility clears one', async () => {
+  const ana = await world.customer({ billing: { unpaid: 2 } });
+  const [open, overdue] = ana.bills;
+  expect((await homeUnit(ana)).unpaidBills).toMatchObject([
+    { id: overdue.id, status: 'overdue' },
+    { id: open.id, status: 'open' },
+  ]);
+
+  office.payBill(overdue.id);
+  expect(await unpaidIds(ana)).toEqual([open.id]);
+});
+
+test("a bill turns overdue at midnight in the distributor's zone", async () => {
+  const ana = await world.customer({ unit: { dueDay: 20 } });
+  world.clock.set('2027-01-21T02:59:59Z');
+  expect((await homeUnit(ana)).unpaidBills).toMatchObject([{ dueDate: '2027-01-20', status: 'open' }]);
+  world.clock.set('2027-01-21T03:00:00Z');
+  expect((await homeUnit(ana)).unpaidBills).toMatchObject([{ status: 'overdue' }]);
+});
+
+test('a bill due on a Sunday is still open on Monday', async () => {
+  const ana = await world.customer({ unit: { dueDay: 10 } });
+  world.clock.set('2027-01-11T23:00:00-03:00');
+  expect((await homeUnit(ana)).unpaidBills).toMatchObject([{ dueDate: '2027-01-10', status: 'open' }]);
+});
+
+test('a replayed or late change undoes neither a payment nor a removal', async () => {
+  const ana = await world.customer({ billing: { unpaid: 2 } });
+  const [paid, removed] = ana.bills;
+  office.payBill(paid.id);
+  ledger.remove('bill', removed.id);
+  await world.drain();
+
+  ledger.state.feed.push({ kind: 'bill', record: paid }, { kind: 'bill', record: removed });
+  expect(await unpaidIds(ana)).toEqual([]);
+});
+
+test('an invalid record is set aside, and the feed goes on', async () => {
+  const ana = await world.customer({ billing: { unpaid: 2 } });
+  const [broken, paid] = ana.bills;
+  ledger.update('bill', broken.id, { dueDate: '2027-02-30' });
+  ledger.state.feed.push(null, { kind: 'unheard\0of' });
+  office.payBill(paid.id);
+
+  expect((await homeUnit(ana)).unpaidBills).toMatchObject([{ id: broken.id, dueDate: broken.dueDate }]);
+  const setAside = await world.ctx.db.selectFrom('setAsideChanges').select('fault').execute();
+  expect(setAside).toContainEqual({ fault: '[{"field":"record.dueDate","code":"invalid_day"}]' });
+});
+
+test('after its cursor expires, the copy catches up on all that it missed', async () => {
+  const ana = await world.customer({ billing: { unpaid: 3 } });
+  const [kept, paid, removed] = ana.bills;
+  const area = { kind: 'emergency', municipalityId: ana.unit.municipalityId, areas: [] };
+  const forgotten = grid.open(area, [ana.unit.id]);
+  await world.drain();
+
+  office.payBill(paid.id);
+  ledger.remove('bill', removed.id);
+  ledger.remove('shutdown', forgotten.id);
+  const outage = grid.open(area, [ana.unit.id]);
+  ledger.expireCursors();
+
+  expect(await homeUnit(ana)).toMatchObject({
+    supplyStatus: 'outage',
+    shutdowns: [{ id: outage.id }],
+    unpaidBills: [{ id: kept.id }],
+  });
+});
+
+test('units that nobody linked are not copied', async () => {
+  const { unit } = world.unitOf({ taxId: '01234567890', email: null });
+  await world.drain();
+  expect(await world.ctx.db.selectFrom('units').select('id').where('id', '=', unit.id).execute()).toEqual([]);
+});
+
+test('Home answers while the utility is down, and says since when it is outdated', async () => {
+  const ana = await world.customer();
+  await world.drain();
+  world.utility.availability = 'down';
+  world.clock.advance(MINUTE_MS);
+  expect((await ana.call(getHome)).outdatedSince).toBeNull();
+
+  world.clock.advance(10 * MINUTE_MS);
+  await world.drain();
+  expect(await ana.call(getHome)).toMatchObject({ units: [{ id: ana.unit.id }], outdatedSince: TEST_START });
+});

@@ -1,0 +1,177 @@
+import { randomUUID } from 'node:crypto';
+
+import { reportOutage, reportUnlinkedOutage } from '@minha-luz/core/api/outages';
+import { getProtocol } from '@minha-luz/core/api/protocols';
+import { hasUndeliveredHazard } from '@minha-luz/core/rules/protocol-status';
+import { HOUR_MS } from '@minha-luz/core/time/days';
+import { describe, expect, test } from 'vitest';
+
+import { refusalOf } from '../support/client';
+import { useWorld } from '../support/use-world';
+
+const world = await useWorld();
+const { ledger, office, grid } = world.utility;
+
+const send = ({ call, unit }, body = {}) =>
+  call(reportOutage, { params: { id: unit.id }, body: { requestId: randomUUID(), kind: 'house', ...body } });
+const report = async (customer, body = {}) => (await send(customer, body)).protocol.number;
+const protocolOf = ({ call }, number) => call(getProtocol, { params: { number } });
+const twenty = (work) => Promise.all(Array.from({ length: 20 }, work));
+
+describe('repeats', () => {
+  test('a second report within four hours joins the protocol, and a later one does not', async () => {
+    const ana = await world.customer();
+    const first = await report(ana);
+
+    world.clock.advance(4 * HOUR_MS - 1);
+    expect(await send(ana)).toMatchObject({ protocol: { number: first }, repeated: true });
+    world.clock.advance(1);
+    expect(await report(ana)).not.toBe(first);
+
+    await world.drain();
+    expect(ledger.requestsOf(first)).toHaveLength(2);
+  });
+
+  test('twenty at once with one id make one report', async () => {
+    const ana = await world.customer();
+    const requestId = randomUUID();
+    const numbers = await twenty(() => report(ana, { requestId }));
+
+    await world.drain();
+    expect(new Set(numbers).size).toBe(1);
+    expect(ledger.requestsOf(numbers[0])).toHaveLength(1);
+  });
+
+  test('twenty ids for one unit make one protocol, and each is recorded', async () => {
+    const ana = await world.customer();
+    const numbers = await twenty(() => report(ana));
+
+    await world.drain();
+    expect(new Set(numbers).size).toBe(1);
+    expect(ledger.requestsOf(numbers[0])).toHaveLength(20);
+  });
+
+  test('one id cannot stand for two different reports', async () => {
+    const ana = await world.customer();
+    const requestId = randomUUID();
+    await report(ana, { requestId });
+    expect(await refusalOf(send(ana, { requestId, kind: 'area' }))).toEqual({ status: 409, code: 'request_id_reused' });
+  });
+
+  test('once power is restored, or the protocol closed, a report is a new outage', async () => {
+    const ana = await world.customer();
+    const outage = grid.open({ kind: 'emergency', municipalityId: ana.unit.municipalityId, areas: [] }, [ana.unit.id]);
+    await world.drain();
+    const first = await report(ana);
+
+    grid.move(outage.id, 'restored');
+    await world.drain();
+    const second = await report(ana);
+
+    office.moveProtocol(second, 'done');
+    await world.drain();
+    expect(new Set([first, second, await report(ana)]).size).toBe(3);
+  });
+
+  test('two accounts share the protocol, and each sees only its own note', async () => {
+    const ana = await world.customer();
+    const son = { ...(await world.account()), unit: ana.unit };
+    await world.link(son, ana.unit, { role: 'relative' });
+
+    const number = await report(ana, { note: 'da Ana' });
+    expect(await report(son, { note: 'do filho' })).toBe(number);
+
+    expect((await protocolOf(ana, number)).requests).toMatchObject([{ details: { note: 'da Ana' } }]);
+    expect((await protocolOf(son, number)).requests).toMatchObject([{ details: { note: 'do filho' } }]);
+  });
+});
+
+describe('while the utility is down', () => {
+  test('a report gets its protocol at once, and arrives exactly once afterwards', async () => {
+    const ana = await world.customer();
+    world.utility.availability = 'down';
+    const number = await report(ana);
+    await world.drain();
+    expect((await protocolOf(ana, number)).requests).toMatchObject([{ delivery: 'waiting' }]);
+    expect(ledger.requestsOf(number)).toEqual([]);
+
+    // It comes back badly at first: the report gets through and the answer does not.
+    world.utility.availability = 'garbled';
+    await world.drain();
+    world.utility.availability = 'up';
+    await world.drain();
+
+    expect((await protocolOf(ana, number)).requests).toMatchObject([{ delivery: 'delivered' }]);
+    expect(ledger.requestsOf(number)).toMatchObject([{ key: number, unitId: ana.unit.id }]);
+  });
+
+  test('a rise to hazard goes first, and until then the customer is told to phone', async () => {
+    const [ana, bia] = [await world.customer(), await world.customer()];
+    await world.drain();
+    world.utility.availability = 'down';
+    await report(ana);
+    const number = await report(bia);
+    world.clock.advance(HOUR_MS);
+    await report(bia, { kind: 'hazard' });
+    expect(hasUndeliveredHazard(await protocolOf(bia, number))).toBe(true);
+
+    const arrivedBefore = ledger.state.requests.length;
+    world.utility.availability = 'up';
+    await world.drain();
+
+    expect(ledger.state.requests[arrivedBefore]).toMatchObject({ protocolNumber: number, details: { kind: 'hazard' } });
+    expect(hasUndeliveredHazard(await protocolOf(bia, number))).toBe(false);
+  });
+
+  test('a newcomer reports by unit number, which is checked when it is forwarded', async () => {
+    const ana = await world.account();
+    const { unit } = world.unitOf(ana);
+    const reportAs = async (taxId) => {
+      const body = { requestId: randomUUID(), kind: 'house', unitId: unit.id, taxId };
+      return (await ana.call(reportUnlinkedOutage, { body })).protocol.number;
+    };
+    world.utility.availability = 'down';
+    const [right, wrong] = [await reportAs(ana.taxId), await reportAs('012.345.678-90')];
+    expect(await reportAs(ana.taxId)).toBe(right);
+
+    world.utility.availability = 'up';
+    await world.drain();
+
+    expect(await protocolOf(ana, right)).toMatchObject({ status: 'open' });
+    expect(await protocolOf(ana, wrong)).toMatchObject({
+      status: 'rejected',
+      events: [{ note: 'Unidade não encontrada para este documento.' }],
+    });
+  });
+});
+
+describe('bad input', () => {
+  test("a stranger's report is refused, and does not fail the reports sent with it", async () => {
+    const [ana, bia] = [await world.customer(), await world.customer()];
+    const [refusal, number] = await Promise.all([refusalOf(send({ call: bia.call, unit: ana.unit })), report(bia)]);
+    expect(refusal).toEqual({ status: 404, code: 'not_found' });
+    expect(number).toMatch(/^2027\d{8}$/);
+  });
+
+  test('a note holds 300 characters', async () => {
+    const ana = await world.customer();
+    await report(ana, { note: 'a'.repeat(300) });
+    expect(await refusalOf(send(ana, { note: 'a'.repeat(301) }))).toMatchObject({
+      fields: [{ field: 'note', code: 'too_long' }],
+    });
+  });
+
+  test('a note keeps its text, less what PostgreSQL cannot store', async () => {
+    const ana = await world.customer();
+    const number = await report(ana, { note: `poste\0 "caiu"'; --\ud83d \\ 💡` });
+    expect((await protocolOf(ana, number)).requests[0].details.note).toBe(`poste "caiu"'; -- \\ 💡`);
+  });
+
+  test('reports by unit number are limited for each account', async () => {
+    const ana = await world.account();
+    const guess = (unitId) =>
+      ana.call(reportUnlinkedOutage, { body: { requestId: randomUUID(), kind: 'house', unitId, taxId: ana.taxId } });
+    for (let unitId = 1; unitId <= 30; unitId++) await guess(String(unitId));
+    expect(await refusalOf(guess('31'))).toMatchObject({ status: 429, code: 'rate_limited' });
+  });
+});
