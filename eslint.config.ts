@@ -16,7 +16,12 @@ function neverImports(workspaces, ...patterns) {
   return {
     'no-restricted-imports': [
       'error',
-      { patterns: [{ regex, message: 'Imports run one way: see docs/architecture.md.' }, ...patterns] },
+      {
+        patterns: [
+          { regex, message: 'Imports run one way: see docs/architecture.md.' },
+          ...patterns,
+        ],
+      },
     ],
   };
 }
@@ -32,7 +37,13 @@ const WHOLE_PACKAGES = {
 };
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '**/expo-env.d.ts', 'mobile/src/locales/compiled', 'test-results']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '**/expo-env.d.ts',
+    'mobile/src/locales/compiled',
+    'test-results',
+  ]),
   js.configs.recommended,
   tseslint.configs.recommended,
   {
@@ -58,7 +69,9 @@ export default defineConfig(
     files: ['**/*.{ts,tsx}'],
     ignores: [...TESTS, ...CONFIGS],
     extends: [tseslint.configs.strictTypeChecked],
-    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],

@@ -10,5 +10,10 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { ...PHONE, launchOptions: chromiumOptions(), serviceWorkers: 'block', screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE,
+    launchOptions: chromiumOptions(),
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+  },
 });

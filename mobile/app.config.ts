@@ -3,7 +3,11 @@ import path from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
 
-const profileFile = path.resolve(__dirname, '..', process.env.PROFILE_FILE ?? 'profiles/pinhao.json');
+const profileFile = path.resolve(
+  __dirname,
+  '..',
+  process.env.PROFILE_FILE ?? 'profiles/pinhao.json',
+);
 const profile = JSON.parse(readFileSync(profileFile, 'utf8'));
 
 export default {

@@ -1,6 +1,9 @@
 import { readFile, writeFile } from 'node:fs/promises';
 
-import { getMunicipalities, type StateCode } from '@brazilian-utils/brazilian-utils/get-municipalities';
+import {
+  getMunicipalities,
+  type StateCode,
+} from '@brazilian-utils/brazilian-utils/get-municipalities';
 import { foldText } from '@minha-luz/core/formats/text';
 import type { Municipality } from '@minha-luz/core/profile';
 
@@ -42,6 +45,8 @@ if (municipalities.length === 0) throw new Error(`No such state: ${states.join('
 const profile = JSON.parse(await readFile(file, 'utf8')) as object;
 const dataCredit = 'Municípios: IBGE. Coordenadas: GeoNames (geonames.org), CC BY 4.0.';
 const json = JSON.stringify({ ...profile, dataCredit, municipalities }, null, 2);
-const oneMunicipalityALine = json.replace(/\{\s+"id": "\d{7}"[^}]+\}/g, (entry) => entry.replace(/\s+/g, ' '));
+const oneMunicipalityALine = json.replace(/\{\s+"id": "\d{7}"[^}]+\}/g, (entry) =>
+  entry.replace(/\s+/g, ' '),
+);
 await writeFile(file, `${oneMunicipalityALine}\n`);
 console.log(`${file} now lists ${municipalities.length} municipalities.`);

@@ -19,14 +19,19 @@ export function siblingUrl(name: string): string {
   return Object.assign(new URL(DATABASE_URL), { pathname: `/${encodeURIComponent(name)}` }).href;
 }
 
-export async function withClient<Result>(url: string, work: (client: pg.Client) => Promise<Result>): Promise<Result> {
+export async function withClient<Result>(
+  url: string,
+  work: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 30_000 });
   try {
     await client.connect();
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
     const cause = message === '' ? code : message;
-    throw new SetupError(`Cannot use PostgreSQL at ${new URL(url).host}: ${cause ?? 'no answer'}.\n${HOW_TO_FIX}`);
+    throw new SetupError(
+      `Cannot use PostgreSQL at ${new URL(url).host}: ${cause ?? 'no answer'}.\n${HOW_TO_FIX}`,
+    );
   }
   try {
     return await work(client);
@@ -46,10 +51,14 @@ export async function databaseExists(admin: pg.Client, name: string): Promise<bo
 export async function createDatabaseIfMissing(name: string): Promise<void> {
   await administer(async (admin) => {
     if (await databaseExists(admin, name)) return;
-    await admin.query(`create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`);
+    await admin.query(
+      `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`,
+    );
   });
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await administer((admin) => admin.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`));
+  await administer((admin) =>
+    admin.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`),
+  );
 }

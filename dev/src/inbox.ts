@@ -42,9 +42,13 @@ export interface Sink {
 
 /** A real SMTP server on loopback. */
 export async function startMailbox(inbox: Inbox): Promise<Sink> {
-  async function receive(source: NodeJS.ReadableStream, recipients: { address: string }[]): Promise<void> {
+  async function receive(
+    source: NodeJS.ReadableStream,
+    recipients: { address: string }[],
+  ): Promise<void> {
     const { subject = '', text = '' } = await PostalMime.parse(await buffer(source));
-    for (const { address } of recipients) inbox.receive({ channel: 'mail', to: address, subject, text });
+    for (const { address } of recipients)
+      inbox.receive({ channel: 'mail', to: address, subject, text });
   }
 
   const smtp = new SMTPServer({
@@ -55,7 +59,9 @@ export async function startMailbox(inbox: Inbox): Promise<Sink> {
       done(inbox.refusing ? Object.assign(new Error('Try later'), { responseCode: 451 }) : null);
     },
     onData(source, { envelope }, done) {
-      receive(source, envelope.rcptTo).then(() => { done(); }, done);
+      receive(source, envelope.rcptTo).then(() => {
+        done();
+      }, done);
     },
   });
   // A server that is killed in a fault test leaves its connections broken.
@@ -64,18 +70,32 @@ export async function startMailbox(inbox: Inbox): Promise<Sink> {
   await once(listener, 'listening');
   return {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
-    stop: () => new Promise((resolve) => { smtp.close(resolve); }),
+    stop: () =>
+      new Promise((resolve) => {
+        smtp.close(resolve);
+      }),
   };
 }
 
 /** Kannel's `sendsms` interface on loopback. */
 export async function startSmsSink(inbox: Inbox): Promise<Sink> {
   const fastify = Fastify({ forceCloseConnections: true });
-  fastify.get<{ Querystring: { to: string; text: string } }>('/cgi-bin/sendsms', ({ query }, reply) => {
-    if (inbox.refusing) return reply.code(503).send('Temporal failure, try again later.');
-    inbox.receive({ channel: 'sms', to: query.to.replace('+55', ''), subject: '', text: query.text });
-    return reply.code(202).send('0: Accepted for delivery');
-  });
+  fastify.get<{ Querystring: { to: string; text: string } }>(
+    '/cgi-bin/sendsms',
+    ({ query }, reply) => {
+      if (inbox.refusing) return reply.code(503).send('Temporal failure, try again later.');
+      inbox.receive({
+        channel: 'sms',
+        to: query.to.replace('+55', ''),
+        subject: '',
+        text: query.text,
+      });
+      return reply.code(202).send('0: Accepted for delivery');
+    },
+  );
   const origin = await fastify.listen({ host: '127.0.0.1', port: 0 });
-  return { url: `${origin}/cgi-bin/sendsms?username=dev&password=dev`, stop: () => fastify.close() };
+  return {
+    url: `${origin}/cgi-bin/sendsms?username=dev&password=dev`,
+    stop: () => fastify.close(),
+  };
 }

@@ -40,7 +40,9 @@ async function main(): Promise<void> {
     stack = await startDemo({ ...options, reset: true });
   }
   const devConsole = await startConsole({ stack: () => stack, reset }, consolePort);
-  const bundler = flags['api-only'] ? undefined : startBundler({ port: appPort, apiUrl, lanAddress });
+  const bundler = flags['api-only']
+    ? undefined
+    : startBundler({ port: appPort, apiUrl, lanAddress });
 
   closeWithGrace({ delay: 10_000 }, async ({ err }) => {
     if (err) console.error(err);
@@ -52,10 +54,13 @@ async function main(): Promise<void> {
   console.log(`API      ${apiUrl}/api/openapi.json`);
   console.log(`Console  http://localhost:${consolePort}\n`);
   console.log(`Sign in with the password ${DEMO_PASSWORD}:`);
-  for (const [email, has] of Object.entries(DEMO_SIGN_INS)) console.log(`  ${email.padEnd(21)}${has}`);
+  for (const [email, has] of Object.entries(DEMO_SIGN_INS))
+    console.log(`  ${email.padEnd(21)}${has}`);
   if (bundler && lanAddress) {
     const link = `exp://${lanAddress}:${appPort}`;
-    console.log(`\nOn a phone, scan this with Expo Go, or open ${link}\n${renderUnicodeCompact(link)}`);
+    console.log(
+      `\nOn a phone, scan this with Expo Go, or open ${link}\n${renderUnicodeCompact(link)}`,
+    );
   }
 }
 

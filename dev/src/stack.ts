@@ -56,7 +56,11 @@ export async function startStack(options: StackOptions): Promise<Stack> {
     mailFrom: 'nao-responda@example.com',
     smsUrl: smsSink.url,
   };
-  const settings = { signingKey: randomBytes(32).toString('hex'), publicUrl: '', ...options.settings };
+  const settings = {
+    signingKey: randomBytes(32).toString('hex'),
+    publicUrl: '',
+    ...options.settings,
+  };
   const servers = new Set<RunningServer>();
 
   async function addServer(listen = { host: '127.0.0.1', port: 0 }): Promise<RunningServer> {

@@ -12,11 +12,15 @@ export interface Services {
 
 function readServerUrl(): string {
   const configured: unknown = process.env.EXPO_PUBLIC_API_URL;
-  if (typeof configured === 'string' && configured !== '') return configured.replace(/(\/api)?\/?$/, '');
+  if (typeof configured === 'string' && configured !== '')
+    return configured.replace(/(\/api)?\/?$/, '');
   if (Platform.OS === 'web') return location.origin;
   throw new Error("Set EXPO_PUBLIC_API_URL to the server's address when building the app.");
 }
 
 export function productionServices(): Services {
-  return { profile: v.parse(Profile, Constants.expoConfig?.extra?.profile), serverUrl: readServerUrl() };
+  return {
+    profile: v.parse(Profile, Constants.expoConfig?.extra?.profile),
+    serverUrl: readServerUrl(),
+  };
 }

@@ -9,7 +9,10 @@ import { disk } from './support/native/storage';
 const cached = (text) => waitFor(() => expect([...disk.files.values()].join()).toContain(text));
 
 test('money, dates and plurals render without the APIs that Hermes lacks', async () => {
-  const ana = await world('customer', { billing: { unpaid: 3 }, unit: { cutNoticeDate: '2031-01-20' } });
+  const ana = await world('customer', {
+    billing: { unpaid: 3 },
+    unit: { cutNoticeDate: '2031-01-20' },
+  });
   openApp('/', ana);
 
   expect(await screen.findByText(/^2 contas vencidas · R\$\s\d{3},\d\d$/)).toBeOnTheScreen();

@@ -75,7 +75,12 @@ function createToday({ now, profile }: Dependencies): () => string {
 export function createContext(dependencies: Dependencies): Context {
   const { pool, workerPool, bulkMailer, sms, log } = dependencies;
   const background = new Background(workerPool, log);
-  const basics = { ...dependencies, background, db: createDb(pool), today: createToday(dependencies) };
+  const basics = {
+    ...dependencies,
+    background,
+    db: createDb(pool),
+    today: createToday(dependencies),
+  };
   const sessions = createSessions(basics);
   return {
     ...basics,

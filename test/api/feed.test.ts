@@ -29,7 +29,9 @@ test('Home lists unpaid bills oldest first, and a payment at the utility clears 
 test("a bill turns overdue at midnight in the distributor's zone", async () => {
   const ana = await world.customer({ unit: { dueDay: 20 } });
   world.clock.set('2027-01-21T02:59:59Z');
-  expect((await homeUnit(ana)).unpaidBills).toMatchObject([{ dueDate: '2027-01-20', status: 'open' }]);
+  expect((await homeUnit(ana)).unpaidBills).toMatchObject([
+    { dueDate: '2027-01-20', status: 'open' },
+  ]);
   world.clock.set('2027-01-21T03:00:00Z');
   expect((await homeUnit(ana)).unpaidBills).toMatchObject([{ status: 'overdue' }]);
 });
@@ -37,7 +39,9 @@ test("a bill turns overdue at midnight in the distributor's zone", async () => {
 test('a bill due on a Sunday is still open on Monday', async () => {
   const ana = await world.customer({ unit: { dueDay: 10 } });
   world.clock.set('2027-01-11T23:00:00-03:00');
-  expect((await homeUnit(ana)).unpaidBills).toMatchObject([{ dueDate: '2027-01-10', status: 'open' }]);
+  expect((await homeUnit(ana)).unpaidBills).toMatchObject([
+    { dueDate: '2027-01-10', status: 'open' },
+  ]);
 });
 
 test('a replayed or late change undoes neither a payment nor a removal', async () => {
@@ -58,7 +62,9 @@ test('an invalid record is set aside, and the feed goes on', async () => {
   ledger.state.feed.push(null, { kind: 'unheard\0of' });
   office.payBill(paid.id);
 
-  expect((await homeUnit(ana)).unpaidBills).toMatchObject([{ id: broken.id, dueDate: broken.dueDate }]);
+  expect((await homeUnit(ana)).unpaidBills).toMatchObject([
+    { id: broken.id, dueDate: broken.dueDate },
+  ]);
   const setAside = await world.ctx.db.selectFrom('setAsideChanges').select('fault').execute();
   expect(setAside).toContainEqual({ fault: '[{"field":"record.dueDate","code":"invalid_day"}]' });
 });
@@ -86,7 +92,9 @@ test('after its cursor expires, the copy catches up on all that it missed', asyn
 test('units that nobody linked are not copied', async () => {
   const { unit } = world.unitOf({ taxId: '01234567890', email: null });
   await world.drain();
-  expect(await world.ctx.db.selectFrom('units').select('id').where('id', '=', unit.id).execute()).toEqual([]);
+  expect(
+    await world.ctx.db.selectFrom('units').select('id').where('id', '=', unit.id).execute(),
+  ).toEqual([]);
 });
 
 test('Home answers while the utility is down, and says since when it is outdated', async () => {
@@ -98,5 +106,8 @@ test('Home answers while the utility is down, and says since when it is outdated
 
   world.clock.advance(10 * MINUTE_MS);
   await world.drain();
-  expect(await ana.call(getHome)).toMatchObject({ units: [{ id: ana.unit.id }], outdatedSince: TEST_START });
+  expect(await ana.call(getHome)).toMatchObject({
+    units: [{ id: ana.unit.id }],
+    outdatedSince: TEST_START,
+  });
 });

@@ -13,7 +13,10 @@ const world = await useWorld();
 const { ledger, office, grid } = world.utility;
 
 const send = ({ call, unit }, body = {}) =>
-  call(reportOutage, { params: { id: unit.id }, body: { requestId: randomUUID(), kind: 'house', ...body } });
+  call(reportOutage, {
+    params: { id: unit.id },
+    body: { requestId: randomUUID(), kind: 'house', ...body },
+  });
 const report = async (customer, body = {}) => (await send(customer, body)).protocol.number;
 const protocolOf = ({ call }, number) => call(getProtocol, { params: { number } });
 const twenty = (work) => Promise.all(Array.from({ length: 20 }, work));
@@ -55,12 +58,18 @@ describe('repeats', () => {
     const ana = await world.customer();
     const requestId = randomUUID();
     await report(ana, { requestId });
-    expect(await refusalOf(send(ana, { requestId, kind: 'area' }))).toEqual({ status: 409, code: 'request_id_reused' });
+    expect(await refusalOf(send(ana, { requestId, kind: 'area' }))).toEqual({
+      status: 409,
+      code: 'request_id_reused',
+    });
   });
 
   test('once power is restored, or the protocol closed, a report is a new outage', async () => {
     const ana = await world.customer();
-    const outage = grid.open({ kind: 'emergency', municipalityId: ana.unit.municipalityId, areas: [] }, [ana.unit.id]);
+    const outage = grid.open(
+      { kind: 'emergency', municipalityId: ana.unit.municipalityId, areas: [] },
+      [ana.unit.id],
+    );
     await world.drain();
     const first = await report(ana);
 
@@ -81,8 +90,12 @@ describe('repeats', () => {
     const number = await report(ana, { note: 'da Ana' });
     expect(await report(son, { note: 'do filho' })).toBe(number);
 
-    expect((await protocolOf(ana, number)).requests).toMatchObject([{ details: { note: 'da Ana' } }]);
-    expect((await protocolOf(son, number)).requests).toMatchObject([{ details: { note: 'do filho' } }]);
+    expect((await protocolOf(ana, number)).requests).toMatchObject([
+      { details: { note: 'da Ana' } },
+    ]);
+    expect((await protocolOf(son, number)).requests).toMatchObject([
+      { details: { note: 'do filho' } },
+    ]);
   });
 });
 
@@ -119,7 +132,10 @@ describe('while the utility is down', () => {
     world.utility.availability = 'up';
     await world.drain();
 
-    expect(ledger.state.requests[arrivedBefore]).toMatchObject({ protocolNumber: number, details: { kind: 'hazard' } });
+    expect(ledger.state.requests[arrivedBefore]).toMatchObject({
+      protocolNumber: number,
+      details: { kind: 'hazard' },
+    });
     expect(hasUndeliveredHazard(await protocolOf(bia, number))).toBe(false);
   });
 
@@ -148,7 +164,10 @@ describe('while the utility is down', () => {
 describe('bad input', () => {
   test("a stranger's report is refused, and does not fail the reports sent with it", async () => {
     const [ana, bia] = [await world.customer(), await world.customer()];
-    const [refusal, number] = await Promise.all([refusalOf(send({ call: bia.call, unit: ana.unit })), report(bia)]);
+    const [refusal, number] = await Promise.all([
+      refusalOf(send({ call: bia.call, unit: ana.unit })),
+      report(bia),
+    ]);
     expect(refusal).toEqual({ status: 404, code: 'not_found' });
     expect(number).toMatch(/^2027\d{8}$/);
   });
@@ -164,13 +183,17 @@ describe('bad input', () => {
   test('a note keeps its text, less what PostgreSQL cannot store', async () => {
     const ana = await world.customer();
     const number = await report(ana, { note: `poste\0 "caiu"'; --\ud83d \\ 💡` });
-    expect((await protocolOf(ana, number)).requests[0].details.note).toBe(`poste "caiu"'; -- \\ 💡`);
+    expect((await protocolOf(ana, number)).requests[0].details.note).toBe(
+      `poste "caiu"'; -- \\ 💡`,
+    );
   });
 
   test('reports by unit number are limited for each account', async () => {
     const ana = await world.account();
     const guess = (unitId) =>
-      ana.call(reportUnlinkedOutage, { body: { requestId: randomUUID(), kind: 'house', unitId, taxId: ana.taxId } });
+      ana.call(reportUnlinkedOutage, {
+        body: { requestId: randomUUID(), kind: 'house', unitId, taxId: ana.taxId },
+      });
     for (let unitId = 1; unitId <= 30; unitId++) await guess(String(unitId));
     expect(await refusalOf(guess('31'))).toMatchObject({ status: 429, code: 'rate_limited' });
   });

@@ -1,20 +1,32 @@
 import { expect, test } from '../support/browser';
 
-test('acceptance 1: a new user sees the prompt to link a unit, and no bills', async ({ app, world }) => {
+test('acceptance 1: a new user sees the prompt to link a unit, and no bills', async ({
+  app,
+  world,
+}) => {
   await app.open('/', await world.account());
   await expect(app.button('Link a unit')).toBeVisible();
   await expect(app.text('R$')).toHaveCount(0);
 });
 
-test('Home offers the oldest unpaid bill with its cut date, and copies its code in one tap', async ({ app, world }) => {
-  const ana = await world.customer({ billing: { unpaid: 3 }, unit: { cutNoticeDate: '2031-01-20' } });
+test('Home offers the oldest unpaid bill with its cut date, and copies its code in one tap', async ({
+  app,
+  world,
+}) => {
+  const ana = await world.customer({
+    billing: { unpaid: 3 },
+    unit: { cutNoticeDate: '2031-01-20' },
+  });
   await app.open('/', ana);
   await expect(app.text('Power may be cut from 20/01/2031.')).toBeVisible();
   await app.button('Copy Pix').click();
   expect(await app.clipboard()).toBe(ana.bills[2].pixCode);
 });
 
-test('Welcome opens the fallen-wire guidance to anyone, and lets a visitor in', async ({ app, page }) => {
+test('Welcome opens the fallen-wire guidance to anyone, and lets a visitor in', async ({
+  app,
+  page,
+}) => {
   await app.open('/', { language: 'pt-BR' });
   await app.button('Fio caído? Afaste-se').click();
   await expect(app.text('Fique a pelo menos 10 metros')).toBeVisible();
@@ -30,7 +42,12 @@ test('Welcome opens the fallen-wire guidance to anyone, and lets a visitor in', 
 test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('the app starts with no network, and shows Home from its cache', async ({ app, context, page, world }) => {
+  test('the app starts with no network, and shows Home from its cache', async ({
+    app,
+    context,
+    page,
+    world,
+  }) => {
     await app.open('/', await world.customer({ billing: { unpaid: 2 } }));
     await expect(app.button('1 overdue bill')).toBeVisible();
     await page.waitForFunction(() => navigator.serviceWorker.controller);

@@ -9,7 +9,11 @@ async function shownProtocol(page, app) {
   return number;
 }
 
-test('acceptance 9: reporting an outage twice within an hour gives the same protocol', async ({ app, page, world }) => {
+test('acceptance 9: reporting an outage twice within an hour gives the same protocol', async ({
+  app,
+  page,
+  world,
+}) => {
   await app.open('/', await world.customer());
   await app.button('Report outage').click();
   await app.button('Send report').click();
@@ -39,7 +43,11 @@ test("a protocol's page and the list follow the agent's changes", async ({ app, 
   await expect(app.heading('No protocols')).toBeVisible();
 });
 
-test('a hazard shows the guidance first, and asks for a call while the utility is down', async ({ app, page, world }) => {
+test('a hazard shows the guidance first, and asks for a call while the utility is down', async ({
+  app,
+  page,
+  world,
+}) => {
   await app.open('/report-outage', await world.customer());
   world.utility.availability = 'down';
   await page.getByRole('radio', { name: 'Dangerous wire on the ground' }).click();
@@ -51,7 +59,11 @@ test('a hazard shows the guidance first, and asks for a call while the utility i
   await expect(app.text('Please phone us as well')).toBeVisible();
 });
 
-test('when the answer is lost, the note is kept and the retry returns that protocol', async ({ app, page, world }) => {
+test('when the answer is lost, the note is kept and the retry returns that protocol', async ({
+  app,
+  page,
+  world,
+}) => {
   await app.open('/report-outage', await world.customer());
   let committed;
   await page.route(
@@ -72,7 +84,11 @@ test('when the answer is lost, the note is kept and the retry returns that proto
   await expect(app.text('We have your request')).toBeVisible();
 });
 
-test('offline, the report waits with its note, and a call and an SMS are offered', async ({ app, context, world }) => {
+test('offline, the report waits with its note, and a call and an SMS are offered', async ({
+  app,
+  context,
+  world,
+}) => {
   await app.open('/report-outage', await world.customer());
   await app.field('Note (optional)').fill('Desde as 20h');
   await context.setOffline(true);
@@ -86,7 +102,11 @@ test('offline, the report waits with its note, and a call and an SMS are offered
   await expect(app.field('Note (optional)')).toHaveValue('Desde as 20h');
 });
 
-test('a newcomer reports by unit number, with mistakes shown by their fields', async ({ app, page, world }) => {
+test('a newcomer reports by unit number, with mistakes shown by their fields', async ({
+  app,
+  page,
+  world,
+}) => {
   const ana = await world.account();
   await app.open('/report-outage', ana);
   await app.field("Holder's CPF or CNPJ").fill('11111111111');

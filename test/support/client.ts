@@ -17,6 +17,7 @@ export function clientOf(serverUrl: string, token?: string) {
 /** The refusal that a call ends in, as `{ status, code, ...data }`. A call that succeeds throws. */
 export async function refusalOf(call: Promise<unknown>) {
   const outcome = await call.catch((error) => error);
-  if (outcome instanceof Refusal) return { status: outcome.status, code: outcome.code, ...outcome.data };
+  if (outcome instanceof Refusal)
+    return { status: outcome.status, code: outcome.code, ...outcome.data };
   throw outcome instanceof Error ? outcome : new Error(`Not refused: ${JSON.stringify(outcome)}`);
 }

@@ -1,6 +1,12 @@
 import { hash, randomUUID } from 'node:crypto';
 
-import { administer, createDatabaseIfMissing, databaseExists, dropDatabase, siblingUrl } from '@minha-luz/dev/database';
+import {
+  administer,
+  createDatabaseIfMissing,
+  databaseExists,
+  dropDatabase,
+  siblingUrl,
+} from '@minha-luz/dev/database';
 import { createPool } from '@minha-luz/server/db/database';
 import { migrate, MIGRATIONS } from '@minha-luz/server/db/migrate';
 import { createLog } from '@minha-luz/server/log';

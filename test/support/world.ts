@@ -64,12 +64,16 @@ export async function startWorld(options: Partial<StackOptions> = {}) {
   }
 
   /** A new unit in the utility's books, held by this person and not linked. */
-  function unitOf({ taxId, email }: { taxId: string; email: string | null }, { unit, billing }: CustomerOptions = {}) {
+  function unitOf(
+    { taxId, email }: { taxId: string; email: string | null },
+    { unit, billing }: CustomerOptions = {},
+  ) {
     const holder = { name: 'Ana Souza', taxId, email, mobile: null, landline: null };
     return addUnit(stack.utility, { id: String(++serial), holder, ...unit }, billing);
   }
 
-  const link = (user: { id: string; authId: string }, unit: Unit, fields?: LinkFields) => addLink(ctx, user, unit, fields);
+  const link = (user: { id: string; authId: string }, unit: Unit, fields?: LinkFields) =>
+    addLink(ctx, user, unit, fields);
 
   /** A new account, signed in, with one linked unit and its bills, newest first. */
   async function customer(options: CustomerOptions = {}) {

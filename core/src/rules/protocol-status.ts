@@ -8,7 +8,10 @@ export function isOpen({ status }: { status: ProtocolStatus }): boolean {
 }
 
 /** Still open past its deadline, or closed after it. */
-export function isLate(protocol: Pick<Protocol, 'status' | 'deadline' | 'events'>, now: Date): boolean {
+export function isLate(
+  protocol: Pick<Protocol, 'status' | 'deadline' | 'events'>,
+  now: Date,
+): boolean {
   const endedAt = isOpen(protocol) ? now.toISOString() : protocol.events.at(-1)?.at;
   return protocol.deadline !== null && endedAt !== undefined && endedAt > protocol.deadline;
 }

@@ -22,7 +22,11 @@ export const unitNotMatched = defineRefusal(
   'No unit has this number and this holder',
 );
 
-export const cursorExpired = defineRefusal('cursor_expired', 410, 'The feed no longer reaches back');
+export const cursorExpired = defineRefusal(
+  'cursor_expired',
+  410,
+  'The feed no longer reaches back',
+);
 
 export const noOfficialPdf = defineRefusal('no_official_pdf', 404, 'The bill has no official PDF');
 

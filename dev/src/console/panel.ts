@@ -23,5 +23,7 @@ export function action(path: string, label: string, fields: Record<string, strin
   const hidden = Object.entries(fields).map(
     ([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`,
   );
-  return html`<form method="post" action="/control${path}">${hidden}<button>${label}</button></form>`;
+  return html`<form method="post" action="/control${path}">
+    ${hidden}<button>${label}</button>
+  </form>`;
 }

@@ -30,9 +30,15 @@ export interface Demo {
 function renderConsole(stack: Stack): string {
   const links = PANELS.map(({ id, title }) => html`<a href="#${id}">${title}</a>`);
   const sections = PANELS.map(
-    ({ id, title, render }) => html`<section id="${id}"><h2>${title}</h2>${render(stack)}</section>`,
+    ({ id, title, render }) =>
+      html`<section id="${id}">
+        <h2>${title}</h2>
+        ${render(stack)}
+      </section>`,
   );
-  const content = html`${STYLE}<nav><a href="/">Refresh</a>${links}</nav>${sections}`;
+  const content = html`${STYLE}
+    <nav><a href="/">Refresh</a>${links}</nav>
+    ${sections}`;
   return renderPage(stack.server.ctx.profile, 'Dev console', content);
 }
 
@@ -53,14 +59,18 @@ export async function startConsole(demo: Demo, port: number): Promise<Sink> {
   fastify.get('/', (_request, reply) => reply.type(HTML).send(renderConsole(demo.stack())));
   fastify.get('/control/messages', () => ({ messages: demo.stack().inbox.messages }));
 
-  const controlOf = (panelId: string): AddControl => (path, schema, act) => {
-    fastify.post(`/control${path}`, async (request, reply) => {
-      const input = v.safeParse(schema, Object.assign({}, request.body, request.params));
-      if (!input.success) return reply.code(400).send({ error: v.summarize(input.issues) });
-      const result = await act(input.output, demo.stack());
-      return request.headers.accept?.includes('text/html') ? reply.redirect(`/#${panelId}`, 303) : result;
-    });
-  };
+  const controlOf =
+    (panelId: string): AddControl =>
+    (path, schema, act) => {
+      fastify.post(`/control${path}`, async (request, reply) => {
+        const input = v.safeParse(schema, Object.assign({}, request.body, request.params));
+        if (!input.success) return reply.code(400).send({ error: v.summarize(input.issues) });
+        const result = await act(input.output, demo.stack());
+        return request.headers.accept?.includes('text/html')
+          ? reply.redirect(`/#${panelId}`, 303)
+          : result;
+      });
+    };
   for (const { id, controls } of PANELS) controls?.(controlOf(id));
   controlOf(availabilityPanel.id)('/reset', v.object({}), async () => {
     await demo.reset();

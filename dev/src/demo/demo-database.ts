@@ -1,7 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { deserialize, serialize } from 'node:v8';
 
-import { createDatabaseIfMissing, DATABASE_URL, databaseNameOf, SetupError, withClient } from '../database';
+import {
+  createDatabaseIfMissing,
+  DATABASE_URL,
+  databaseNameOf,
+  SetupError,
+  withClient,
+} from '../database';
 import type { LedgerState } from '../utility/ledger';
 
 // The `demo` schema keeps the stand-in utility's books across restarts. It also marks the
@@ -36,9 +42,12 @@ export async function openDemoDatabase({ reset }: { reset: boolean }): Promise<S
       );
     }
     if (found?.ours && !reset) {
-      const { rows } = await client.query<{ signing_key: string; ledger: Buffer | null }>('table demo.saved');
+      const { rows } = await client.query<{ signing_key: string; ledger: Buffer | null }>(
+        'table demo.saved',
+      );
       const [saved] = rows;
-      if (saved?.ledger) return { signingKey: saved.signing_key, ledger: deserialize(saved.ledger) as LedgerState };
+      if (saved?.ledger)
+        return { signingKey: saved.signing_key, ledger: deserialize(saved.ledger) as LedgerState };
     }
     const signingKey = randomBytes(32).toString('hex');
     await client.query(WIPE);
@@ -48,5 +57,7 @@ export async function openDemoDatabase({ reset }: { reset: boolean }): Promise<S
 }
 
 export async function saveLedger(ledger: LedgerState): Promise<void> {
-  await withClient(DATABASE_URL, (client) => client.query('update demo.saved set ledger = $1', [serialize(ledger)]));
+  await withClient(DATABASE_URL, (client) =>
+    client.query('update demo.saved set ledger = $1', [serialize(ledger)]),
+  );
 }

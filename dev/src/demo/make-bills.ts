@@ -32,10 +32,18 @@ export interface Billing {
 function itemsFor(kwh: number, flag: TariffFlag): BillItem[] {
   const surcharge = SURCHARGES[flag];
   const taxed: BillItem[] = [
-    { kind: 'energy', description: 'Energia elétrica', amountCents: energyCostCents(kwh, TARIFF_MILLICENTS) },
+    {
+      kind: 'energy',
+      description: 'Energia elétrica',
+      amountCents: energyCostCents(kwh, TARIFF_MILLICENTS),
+    },
   ];
   if (surcharge) {
-    taxed.push({ kind: 'flag', description: surcharge.name, amountCents: energyCostCents(kwh, surcharge.millicents) });
+    taxed.push({
+      kind: 'flag',
+      description: surcharge.name,
+      amountCents: energyCostCents(kwh, surcharge.millicents),
+    });
   }
   return [
     ...taxed,
@@ -51,12 +59,19 @@ function mondayAfterWeekend(day: string): string | null {
 }
 
 /** A unit's monthly bills, newest first, with readings that lead up to its meter's last one. */
-export function makeBills(unit: Unversioned<Unit>, today: string, billing: Billing = {}): Unversioned<Bill>[] {
+export function makeBills(
+  unit: Unversioned<Unit>,
+  today: string,
+  billing: Billing = {},
+): Unversioned<Bill>[] {
   const { unpaid = 1, code = 'utility', kwh: history = KWH, hasOfficialPdf = false } = billing;
   const dueIn = (month: string): string => `${month}-${String(unit.dueDay).padStart(2, '0')}`;
   const dueThisMonth = dueIn(monthOf(today));
   const isPast = today > (mondayAfterWeekend(dueThisMonth) ?? dueThisMonth);
-  const newestDueMonth = addMonths(monthOf(today), Number(isPast) - Number(billing.withoutOpenBill ?? false));
+  const newestDueMonth = addMonths(
+    monthOf(today),
+    Number(isPast) - Number(billing.withoutOpenBill ?? false),
+  );
 
   let { lastReadingDate: endDate, lastReading: endReading } = unit.meter;
   return history.map((kwh, age) => {

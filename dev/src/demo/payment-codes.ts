@@ -18,7 +18,10 @@ function reference({ unitId, refMonth }: Payable): string {
 
 function withCheckDigit(before: string, after: string): string {
   const candidates = Array.from({ length: 10 }, (_, digit) => `${before}${digit}${after}`);
-  return v.parse(PaymentLine, candidates.find((bars) => v.is(PaymentLine, bars)));
+  return v.parse(
+    PaymentLine,
+    candidates.find((bars) => v.is(PaymentLine, bars)),
+  );
 }
 
 /** The 48-digit line. */

@@ -21,9 +21,16 @@ export interface AccountFields {
 }
 
 /** Enters a unit and its bills, newest first, in the utility's books. */
-export function addUnit({ ledger, office }: StandInUtility, fields: UnitFields, billing?: Billing): { unit: Unit; bills: Bill[] } {
+export function addUnit(
+  { ledger, office }: StandInUtility,
+  fields: UnitFields,
+  billing?: Billing,
+): { unit: Unit; bills: Bill[] } {
   const unit = ledger.put('unit', makeUnit(fields, office.today()));
-  return { unit, bills: makeBills(unit, office.today(), billing).map((bill) => ledger.put('bill', bill)) };
+  return {
+    unit,
+    bills: makeBills(unit, office.today(), billing).map((bill) => ledger.put('bill', bill)),
+  };
 }
 
 export function addAccount({ db, now }: Context, fields: AccountFields): Promise<Account> {
@@ -43,6 +50,14 @@ export async function addLink(
   await copy.watchUnit(unitId);
   await db
     .insertInto('unitLinks')
-    .values({ userId: account.id, unitId, contractId, role: 'holder', confirmed: true, linkedAt: now(), ...link })
+    .values({
+      userId: account.id,
+      unitId,
+      contractId,
+      role: 'holder',
+      confirmed: true,
+      linkedAt: now(),
+      ...link,
+    })
     .execute();
 }

@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url';
 
-export const DEMO_PROFILE_FILE = fileURLToPath(new URL('../../../profiles/pinhao.json', import.meta.url));
+export const DEMO_PROFILE_FILE = fileURLToPath(
+  new URL('../../../profiles/pinhao.json', import.meta.url),
+);
 
 export const CURITIBA = '4106902';
 export const LONDRINA = '4113700';

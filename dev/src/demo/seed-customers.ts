@@ -32,7 +32,15 @@ const LANDLORD = {
 };
 
 const CITIES = [CURITIBA, LONDRINA, CURITIBA, MARINGA, CASCAVEL, PONTA_GROSSA];
-const STREETS = ['Av. Brasil', 'R. Paraná', 'Av. Sete de Setembro', 'R. Santos Dumont', 'R. Tiradentes', 'Av. Rio Branco', 'R. das Palmeiras'];
+const STREETS = [
+  'Av. Brasil',
+  'R. Paraná',
+  'Av. Sete de Setembro',
+  'R. Santos Dumont',
+  'R. Tiradentes',
+  'Av. Rio Branco',
+  'R. das Palmeiras',
+];
 
 interface Situation {
   unit?: Partial<Unit>;
@@ -58,13 +66,21 @@ async function seedResident(stack: Stack, passwordHash: string): Promise<void> {
 
   const { unit, billing } = cutForDebt(stack);
   const address = 'R. Mateus Leme, 2150';
-  const shop = addUnit(stack.utility, { ...unit, id: '234567', holder: RESIDENT, address }, billing);
+  const shop = addUnit(
+    stack.utility,
+    { ...unit, id: '234567', holder: RESIDENT, address },
+    billing,
+  );
   await addLink(ctx, account, shop.unit, { nickname: 'Ateliê' });
 }
 
 async function seedLandlord(stack: Stack, passwordHash: string): Promise<void> {
   const { ctx } = stack.server;
-  const account = await addAccount(ctx, { email: LANDLORD.email, taxId: LANDLORD.taxId, passwordHash });
+  const account = await addAccount(ctx, {
+    email: LANDLORD.email,
+    taxId: LANDLORD.taxId,
+    passwordHash,
+  });
   const safetyCut = { reason: 'safety', at: ctx.now().toISOString() } as const;
   const situations: Record<number, Situation> = {
     3: { billing: { code: 'directDebit' } },
@@ -86,7 +102,10 @@ async function seedLandlord(stack: Stack, passwordHash: string): Promise<void> {
       dueDay: 5 + (number % 5) * 5,
       ...situation.unit,
     };
-    const kwh = Array.from({ length: 13 }, (_, age) => 90 + number * 6 + ((number + age * 29) % 47));
+    const kwh = Array.from(
+      { length: 13 },
+      (_, age) => 90 + number * 6 + ((number + age * 29) % 47),
+    );
     await addLink(ctx, account, addUnit(stack.utility, fields, { kwh, ...situation.billing }).unit);
   }
 }

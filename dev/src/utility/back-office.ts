@@ -1,6 +1,12 @@
 import { addDays } from '@minha-luz/core/time/days';
 import { wallClock } from '@minha-luz/core/time/wall-clock';
-import type { Bill, PayChannel, ProtocolProgress, ProtocolStatus, Unit } from '@minha-luz/core/utility/records';
+import type {
+  Bill,
+  PayChannel,
+  ProtocolProgress,
+  ProtocolStatus,
+  Unit,
+} from '@minha-luz/core/utility/records';
 
 import type { Ledger } from './ledger';
 
@@ -20,7 +26,9 @@ export class BackOffice {
 
   payBill(id: string, channel: PayChannel = 'pix'): Bill {
     const { amountCents } = this.ledger.get('bill', id);
-    return this.ledger.update('bill', id, { payment: { paidDate: this.today(), amountCents, channel } });
+    return this.ledger.update('bill', id, {
+      payment: { paidDate: this.today(), amountCents, channel },
+    });
   }
 
   makeOverdue(id: string, days: number): Bill {
@@ -29,7 +37,9 @@ export class BackOffice {
   }
 
   sendCutNotice(unitId: string): Unit {
-    return this.ledger.update('unit', unitId, { cutNoticeDate: addDays(this.today(), CUT_NOTICE_DAYS) });
+    return this.ledger.update('unit', unitId, {
+      cutNoticeDate: addDays(this.today(), CUT_NOTICE_DAYS),
+    });
   }
 
   cut(unitId: string, reason: 'debt' | 'safety'): Unit {
@@ -38,18 +48,28 @@ export class BackOffice {
   }
 
   reconnect(unitId: string): Unit {
-    return this.ledger.update('unit', unitId, { supplyStatus: 'normal', cut: null, cutNoticeDate: null });
+    return this.ledger.update('unit', unitId, {
+      supplyStatus: 'normal',
+      cut: null,
+      cutNoticeDate: null,
+    });
   }
 
   changeHolder(unitId: string, holder: Unit['holder']): Unit {
     const contractId = `C${unitId}-${this.ledger.state.version}`;
-    return this.ledger.update('unit', unitId, { holder, contractId, billEmail: null, dueDayChangeDate: null });
+    return this.ledger.update('unit', unitId, {
+      holder,
+      contractId,
+      billEmail: null,
+      dueDayChangeDate: null,
+    });
   }
 
   /** Finishing a reconnection also turns the power back on. */
   moveProtocol(id: string, status: ProtocolStatus, note: string | null = null): ProtocolProgress {
     const [request] = this.ledger.requestsOf(id);
-    const reconnects = request?.details.type === 'reconnection' || request?.details.type === 'paymentNotice';
+    const reconnects =
+      request?.details.type === 'reconnection' || request?.details.type === 'paymentNotice';
     if (status === 'done' && reconnects && request.unitId) this.reconnect(request.unitId);
 
     const earlier = this.ledger.find('protocol', id)?.events ?? [];

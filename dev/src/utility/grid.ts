@@ -42,7 +42,9 @@ export class Grid {
   }
 
   advanceCrew(id: string): Shutdown {
-    const stage = this.ledger.get('shutdown', id).crewDispatchedAt ? 'crewArrivedAt' : 'crewDispatchedAt';
+    const stage = this.ledger.get('shutdown', id).crewDispatchedAt
+      ? 'crewArrivedAt'
+      : 'crewDispatchedAt';
     return this.ledger.update('shutdown', id, { [stage]: this.now().toISOString() });
   }
 
@@ -56,7 +58,12 @@ export class Grid {
   }
 
   private putWithSupply(unit: Unit): void {
-    const out = unit.shutdownIds.some((id) => this.ledger.find('shutdown', id)?.status === 'active');
-    this.ledger.put('unit', { ...unit, supplyStatus: unit.cut ? 'cut' : out ? 'outage' : 'normal' });
+    const out = unit.shutdownIds.some(
+      (id) => this.ledger.find('shutdown', id)?.status === 'active',
+    );
+    this.ledger.put('unit', {
+      ...unit,
+      supplyStatus: unit.cut ? 'cut' : out ? 'outage' : 'normal',
+    });
   }
 }

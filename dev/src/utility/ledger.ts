@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { cursorExpired, type Outcome } from '@minha-luz/core/utility/contract';
-import type { Bill, Change, ProtocolProgress, Removal, Shutdown, Unit } from '@minha-luz/core/utility/records';
+import type {
+  Bill,
+  Change,
+  ProtocolProgress,
+  Removal,
+  Shutdown,
+  Unit,
+} from '@minha-luz/core/utility/records';
 import type { ServiceRequest } from '@minha-luz/core/utility/requests';
 
 const PAGE_SIZE = 1000;

@@ -2,9 +2,9 @@ import { buffer } from 'node:stream/consumers';
 
 import type { Bill } from '@minha-luz/core/utility/records';
 import PDFDocument from 'pdfkit';
+import type { Profile } from '@minha-luz/core/profile';
 
 import type { Ledger } from './ledger';
-import type { Profile } from '@minha-luz/core/profile';
 
 export function officialPdf(profile: Profile, ledger: Ledger, bill: Bill): Promise<Uint8Array> {
   const document = new PDFDocument();

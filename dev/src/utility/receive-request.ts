@@ -16,7 +16,9 @@ function reasonToRefuse(ledger: Ledger, { unitId, details }: ServiceRequest): st
   if (unitId !== null && !unit) return 'Unidade não encontrada.';
   if (details.type === 'outage' && details.unverified) {
     const { unitNumber, taxId } = details.unverified;
-    return matchUnit(ledger, unitNumber, taxId) ? null : 'Unidade não encontrada para este documento.';
+    return matchUnit(ledger, unitNumber, taxId)
+      ? null
+      : 'Unidade não encontrada para este documento.';
   }
   if (details.type === 'reconnection' && unit?.cut?.reason !== 'debt') {
     return 'A unidade não está suspensa por falta de pagamento.';
@@ -47,7 +49,9 @@ function carryOut(office: BackOffice, { protocolNumber, unitId, details }: Servi
   } else if (details.type === 'contact') {
     const { email, mobile, landline } = details;
     for (const id of details.unitIds) {
-      ledger.update('unit', id, { holder: { ...ledger.get('unit', id).holder, email, mobile, landline } });
+      ledger.update('unit', id, {
+        holder: { ...ledger.get('unit', id).holder, email, mobile, landline },
+      });
     }
     if (details.unverifiedUnitIds.length === 0) office.moveProtocol(protocolNumber, 'done');
   }
@@ -65,13 +69,23 @@ export function receiveRequest(office: BackOffice, request: ServiceRequest): Out
   else office.moveProtocol(request.protocolNumber, 'rejected', reason);
 
   const verdict = reason === null ? 'accepted' : 'refused';
-  const outcome: Outcome = { key: request.key, verdict, reason, changes: state.feed.slice(feedLength) };
+  const outcome: Outcome = {
+    key: request.key,
+    verdict,
+    reason,
+    changes: state.feed.slice(feedLength),
+  };
   state.outcomes.set(request.key, outcome);
   return outcome;
 }
 
 export function withdrawRequest({ state }: Ledger, key: string): Outcome {
-  const outcome = state.outcomes.get(key) ?? { key, verdict: 'withdrawn', reason: null, changes: [] };
+  const outcome = state.outcomes.get(key) ?? {
+    key,
+    verdict: 'withdrawn',
+    reason: null,
+    changes: [],
+  };
   state.outcomes.set(key, outcome);
   return outcome;
 }

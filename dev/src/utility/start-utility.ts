@@ -43,7 +43,10 @@ function serveContract(fastify: FastifyInstance, office: BackOffice, profile: Pr
   serveRoute(fastify, utilityContract.readUnits, ({ query }) => ({
     changes: query.ids
       .split(',')
-      .flatMap((id) => [...asChanges('unit', [ledger.find('unit', id)]), ...asChanges('bill', ledger.billsOf(id))]),
+      .flatMap((id) => [
+        ...asChanges('unit', [ledger.find('unit', id)]),
+        ...asChanges('bill', ledger.billsOf(id)),
+      ]),
   }));
 
   serveRoute(fastify, utilityContract.readShutdowns, ({ query }) => {
@@ -57,10 +60,15 @@ function serveContract(fastify: FastifyInstance, office: BackOffice, profile: Pr
   });
 
   serveRoute(fastify, utilityContract.readProtocols, ({ query }) => ({
-    changes: asChanges('protocol', query.ids.split(',').map((id) => ledger.find('protocol', id))),
+    changes: asChanges(
+      'protocol',
+      query.ids.split(',').map((id) => ledger.find('protocol', id)),
+    ),
   }));
 
-  serveRoute(fastify, utilityContract.readChanges, ({ query }) => ledger.changesAfter(query.cursor));
+  serveRoute(fastify, utilityContract.readChanges, ({ query }) =>
+    ledger.changesAfter(query.cursor),
+  );
 
   serveRoute(fastify, utilityContract.readBillPdf, ({ params }) => {
     const bill = ledger.find('bill', params.id);
@@ -72,11 +80,17 @@ function serveContract(fastify: FastifyInstance, office: BackOffice, profile: Pr
     outcomes: body.requests.map((request) => receiveRequest(office, request)),
   }));
 
-  serveRoute(fastify, utilityContract.withdrawRequest, ({ params }) => withdrawRequest(ledger, params.key));
+  serveRoute(fastify, utilityContract.withdrawRequest, ({ params }) =>
+    withdrawRequest(ledger, params.key),
+  );
 }
 
 /** A utility that speaks the contract over HTTP on loopback, and can be made to fail. */
-export async function startUtility(ledger: Ledger, profile: Profile, now: () => Date): Promise<StandInUtility> {
+export async function startUtility(
+  ledger: Ledger,
+  profile: Profile,
+  now: () => Date,
+): Promise<StandInUtility> {
   const fastify = Fastify({ forceCloseConnections: true });
   const office = new BackOffice(ledger, now, profile.timeZone);
 

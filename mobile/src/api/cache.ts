@@ -1,7 +1,10 @@
 import { overloaded } from '@minha-luz/core/api/refusals';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
 
 import type { Folder } from '../device/folder';
 import { isTransient } from './client';
@@ -41,7 +44,9 @@ export async function openCache(folder: Folder): Promise<Cache> {
   });
 
   // An unreadable cache is discarded by the library, and the app starts without it.
-  await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }).catch(() => undefined);
+  await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }).catch(
+    () => undefined,
+  );
   await queryClient.invalidateQueries();
   const stopSaving = persistQueryClientSubscribe({
     queryClient,

@@ -11,10 +11,17 @@ export function isTransient(error: unknown): boolean {
   return !(error instanceof Refusal) || error.status >= 500;
 }
 
-export function createApiClient(serverUrl: string, token: string | null, onSessionEnded?: () => void): Call {
+export function createApiClient(
+  serverUrl: string,
+  token: string | null,
+  onSessionEnded?: () => void,
+): Call {
   return createClient(async ({ route, target, headers, body }, read) => {
     const attempt = new AbortController();
-    const timer = setTimeout(() => attempt.abort(), route.maxBodyBytes ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);
+    const timer = setTimeout(
+      () => attempt.abort(),
+      route.maxBodyBytes ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+    );
     // A public read goes without the token, so that a CDN may answer it.
     const signed = token !== null && !route.public;
     try {

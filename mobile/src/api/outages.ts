@@ -1,4 +1,9 @@
-import { type OutageReport, reportOutage, reportUnlinkedOutage, type UnlinkedOutageReport } from '@minha-luz/core/api/outages';
+import {
+  type OutageReport,
+  reportOutage,
+  reportUnlinkedOutage,
+  type UnlinkedOutageReport,
+} from '@minha-luz/core/api/outages';
 import type * as v from 'valibot';
 
 import { type Submission, useSubmission } from './use-submission';

@@ -1,6 +1,10 @@
 import { getProtocol, listProtocols, type Protocol } from '@minha-luz/core/api/protocols';
 import type { RouteInput } from '@minha-luz/core/http/route';
-import { useInfiniteQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useSession } from '../runtime/runtime';
 import { useApiQuery, useReadOptions } from './use-api-query';

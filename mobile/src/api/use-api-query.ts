@@ -30,5 +30,9 @@ export function useApiQuery<R extends Route>(
   options: ReadOptions = {},
 ): UseQueryResult<RouteOutput<R>> {
   const call = useSession().call as (route: R, input: RouteInput<R>) => Promise<RouteOutput<R>>;
-  return useQuery({ ...useReadOptions(options), queryKey: [route.path, input], queryFn: () => call(route, input) });
+  return useQuery({
+    ...useReadOptions(options),
+    queryKey: [route.path, input],
+    queryFn: () => call(route, input),
+  });
 }

@@ -24,7 +24,8 @@ export function useSubmission<Input>(
   return useMutation({
     mutationFn(input) {
       const json = JSON.stringify(input);
-      if (unanswered.current?.input !== json) unanswered.current = { input: json, requestId: randomUUID() };
+      if (unanswered.current?.input !== json)
+        unanswered.current = { input: json, requestId: randomUUID() };
       return send(call, { ...input, requestId: unanswered.current.requestId });
     },
     onSettled(receipt, error) {
@@ -32,7 +33,9 @@ export function useSubmission<Input>(
       unanswered.current = null;
       void queryClient.invalidateQueries({ refetchType: receipt ? 'none' : 'active' });
       if (!receipt || !navigation.isFocused()) return;
-      router.replace(`/protocols/${receipt.protocol.number}?sent=${receipt.repeated ? 'again' : 'now'}`);
+      router.replace(
+        `/protocols/${receipt.protocol.number}?sent=${receipt.repeated ? 'again' : 'now'}`,
+      );
     },
   });
 }

@@ -5,14 +5,17 @@ import { AppState } from 'react-native';
 
 /** Tells the query cache when the network comes and goes, and when the app is looked at. */
 export async function watchConnection(): Promise<void> {
-  const report = ({ isConnected }: NetworkState): void => onlineManager.setOnline(isConnected !== false);
+  const report = ({ isConnected }: NetworkState): void =>
+    onlineManager.setOnline(isConnected !== false);
 
   onlineManager.setEventListener(() => {
     const subscription = addNetworkStateListener(report);
     return () => subscription.remove();
   });
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+    const subscription = AppState.addEventListener('change', (state) =>
+      setFocused(state === 'active'),
+    );
     return () => subscription.remove();
   });
   report(await getNetworkStateAsync());

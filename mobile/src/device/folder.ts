@@ -17,7 +17,8 @@ export function fileIn(folder: string, file: string): File {
 }
 
 export function openFolder(name: string): Folder {
-  const existing = (file: string): File | null => (fileIn(name, file).exists ? fileIn(name, file) : null);
+  const existing = (file: string): File | null =>
+    fileIn(name, file).exists ? fileIn(name, file) : null;
   return {
     name,
     readText: async (file) => (await existing(file)?.text()) ?? null,

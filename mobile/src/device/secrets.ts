@@ -8,5 +8,7 @@ export function readSecret(name: string): Promise<string | null> {
 }
 
 export function writeSecret(name: string, value: string | null): Promise<void> {
-  return value === null ? SecureStore.deleteItemAsync(name, OPTIONS) : SecureStore.setItemAsync(name, value, OPTIONS);
+  return value === null
+    ? SecureStore.deleteItemAsync(name, OPTIONS)
+    : SecureStore.setItemAsync(name, value, OPTIONS);
 }

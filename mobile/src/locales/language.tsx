@@ -21,7 +21,10 @@ export const LANGUAGE: Preference<Language> = {
 
 export function LanguageProvider({ children }: { children: ReactNode }): ReactNode {
   const [locale] = usePreference(LANGUAGE);
-  const i18n = useMemo(() => setupI18n({ locale, messages: { en: english, 'pt-BR': portuguese } }), [locale]);
+  const i18n = useMemo(
+    () => setupI18n({ locale, messages: { en: english, 'pt-BR': portuguese } }),
+    [locale],
+  );
   useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = locale;
   }, [locale]);

@@ -17,15 +17,24 @@ export type Preferences = StoreApi<Record<string, string | null>>;
 export async function restorePreferences(): Promise<Preferences> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
   const entries = await AsyncStorage.multiGet(keys);
-  return createStore(() => Object.fromEntries(entries.map(([key, json]) => [key.slice(PREFIX.length), json])));
+  return createStore(() =>
+    Object.fromEntries(entries.map(([key, json]) => [key.slice(PREFIX.length), json])),
+  );
 }
 
-export function parsePreference<Value>({ schema, initial }: Preference<Value>, json: unknown): Value {
+export function parsePreference<Value>(
+  { schema, initial }: Preference<Value>,
+  json: unknown,
+): Value {
   const stored = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), json);
   return stored.success ? stored.output : initial;
 }
 
-export function savePreference<Value>(preferences: Preferences, { name }: Preference<Value>, value: Value): Promise<void> {
+export function savePreference<Value>(
+  preferences: Preferences,
+  { name }: Preference<Value>,
+  value: Value,
+): Promise<void> {
   const json = JSON.stringify(value);
   preferences.setState({ [name]: json });
   return AsyncStorage.setItem(PREFIX + name, json);

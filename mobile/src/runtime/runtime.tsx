@@ -1,10 +1,24 @@
 import type { Profile } from '@minha-luz/core/profile';
-import { createContext, type ReactNode, use, useCallback, useEffect, useMemo, useState } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { useStore } from 'zustand';
 
 import { watchConnection } from '../device/connection';
 import type { Services } from '../services';
-import { parsePreference, type Preference, type Preferences, restorePreferences, savePreference } from './preferences';
+import {
+  parsePreference,
+  type Preference,
+  type Preferences,
+  restorePreferences,
+  savePreference,
+} from './preferences';
 import { restoreSessions, type Session, type Sessions } from './sessions';
 
 /** The running app: what it was handed, and what it found on the device. */
@@ -25,7 +39,13 @@ async function restoreRuntime(services: Services): Promise<Runtime> {
   return { ...services, sessions, preferences };
 }
 
-export function RuntimeProvider({ services, children }: { services: Services; children: ReactNode }): ReactNode {
+export function RuntimeProvider({
+  services,
+  children,
+}: {
+  services: Services;
+  children: ReactNode;
+}): ReactNode {
   const [runtime, setRuntime] = useState<Runtime | null>(null);
   useEffect(() => void restoreRuntime(services).then(setRuntime), [services]);
   return runtime && <RuntimeContext value={runtime}>{children}</RuntimeContext>;
@@ -45,11 +65,16 @@ export function useSession(): Session {
   return useStore(useRuntime().sessions.current);
 }
 
-export function usePreference<Value>(preference: Preference<Value>): [Value, (value: Value) => void] {
+export function usePreference<Value>(
+  preference: Preference<Value>,
+): [Value, (value: Value) => void] {
   const { preferences } = useRuntime();
   const json = useStore(preferences, (stored) => stored[preference.name]);
   return [
     useMemo(() => parsePreference(preference, json), [preference, json]),
-    useCallback((value) => void savePreference(preferences, preference, value), [preferences, preference]),
+    useCallback(
+      (value) => void savePreference(preferences, preference, value),
+      [preferences, preference],
+    ),
   ];
 }

@@ -24,7 +24,10 @@ export function Banner({ tone, title, detail, icon, announced, onPress }: Banner
   const style = [styles.banner, { backgroundColor: useTone(tone).tint }];
   const content = (
     <>
-      <Icon glyph={icon ?? (tone === 'danger' || tone === 'warning' ? TriangleAlert : Info)} colour={tone} />
+      <Icon
+        glyph={icon ?? (tone === 'danger' || tone === 'warning' ? TriangleAlert : Info)}
+        colour={tone}
+      />
       <View style={styles.words}>
         <Text variant="strong" colour={tone}>
           {title}
@@ -50,6 +53,12 @@ export function Banner({ tone, title, detail, icon, announced, onPress }: Banner
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 16, borderRadius: RADIUS.card },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 16,
+    borderRadius: RADIUS.card,
+  },
   words: { flex: 1 },
 });

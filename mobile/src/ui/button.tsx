@@ -22,7 +22,14 @@ export interface ButtonProps {
   busy?: boolean;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, disabled = false, busy = false }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  disabled = false,
+  busy = false,
+}: ButtonProps): ReactNode {
   const colours = useColours();
   const { ink, fill } = VARIANTS[variant];
   return (
@@ -32,7 +39,11 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled = f
       aria-busy={busy}
       style={[styles.button, fill && { backgroundColor: colours[fill] }]}
     >
-      {busy ? <ActivityIndicator aria-hidden color={colours[ink]} /> : icon && <Icon glyph={icon} colour={ink} size={20} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colours[ink]} />
+      ) : (
+        icon && <Icon glyph={icon} colour={ink} size={20} />
+      )}
       <Text variant="strong" colour={ink} centred>
         {label}
       </Text>

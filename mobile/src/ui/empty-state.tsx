@@ -32,4 +32,6 @@ export function EmptyState({ icon, tone, title, detail, children }: EmptyStatePr
   );
 }
 
-const styles = StyleSheet.create({ message: { alignItems: 'center', gap: 8, paddingVertical: 12 } });
+const styles = StyleSheet.create({
+  message: { alignItems: 'center', gap: 8, paddingVertical: 12 },
+});

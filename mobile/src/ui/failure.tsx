@@ -2,7 +2,14 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { holderOnly, linkNotConfirmed } from '@minha-luz/core/api/access';
 import { refusedByUtility, requestInProgress, requestLost } from '@minha-luz/core/api/protocols';
-import { invalidInput, notFound, overloaded, rateLimited, tooLarge, utilityUnavailable } from '@minha-luz/core/api/refusals';
+import {
+  invalidInput,
+  notFound,
+  overloaded,
+  rateLimited,
+  tooLarge,
+  utilityUnavailable,
+} from '@minha-luz/core/api/refusals';
 import { formatProtocolNumber } from '@minha-luz/core/formats/ids';
 import { Refusal } from '@minha-luz/core/http/refusal';
 import { router } from 'expo-router';
@@ -25,8 +32,10 @@ export function useFailureText(): (error: unknown) => string {
       const number = formatProtocolNumber(error.data.protocolNumber);
       return t`There is already a request for this: protocol ${number}.`;
     }
-    if (refusedByUtility.matches(error)) return error.data.reason ?? t`The utility refused this request.`;
-    if (!(error instanceof Refusal)) return t`The server did not answer. Check your connection and try again.`;
+    if (refusedByUtility.matches(error))
+      return error.data.reason ?? t`The utility refused this request.`;
+    if (!(error instanceof Refusal))
+      return t`The server did not answer. Check your connection and try again.`;
 
     const texts = {
       [utilityUnavailable.code]: t`The utility's systems are taking too long. Try again in a moment.`,
@@ -49,5 +58,12 @@ export function Failure({ error, word }: { error: unknown; word?: WordFailure })
   const openProtocol = requestInProgress.matches(error)
     ? () => router.push(`/protocols/${error.data.protocolNumber}`)
     : undefined;
-  return <Banner tone="danger" announced title={word?.(error) ?? failureText(error)} onPress={openProtocol} />;
+  return (
+    <Banner
+      tone="danger"
+      announced
+      title={word?.(error) ?? failureText(error)}
+      onPress={openProtocol}
+    />
+  );
 }

@@ -21,7 +21,15 @@ export function Icon({ glyph: Drawing, colour = 'text', size = 22 }: IconProps):
   );
 }
 
-export function IconTile({ glyph, tone = 'brand', size = 44 }: { glyph: Glyph; tone?: Tone; size?: number }): ReactNode {
+export function IconTile({
+  glyph,
+  tone = 'brand',
+  size = 44,
+}: {
+  glyph: Glyph;
+  tone?: Tone;
+  size?: number;
+}): ReactNode {
   return (
     <View style={[styles.tile, { width: size, height: size, backgroundColor: useTone(tone).tint }]}>
       <Icon glyph={glyph} colour={tone} size={size / 2} />

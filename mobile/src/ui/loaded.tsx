@@ -15,7 +15,10 @@ import { useFailureText } from './failure';
 import { useColours } from './theme';
 import { useTime } from './use-time';
 
-type Read<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'isFetching' | 'dataUpdatedAt' | 'failureCount'> & {
+type Read<Data> = Pick<
+  UseQueryResult<Data>,
+  'data' | 'error' | 'isPaused' | 'isFetching' | 'dataUpdatedAt' | 'failureCount'
+> & {
   refetch: () => unknown;
 };
 
@@ -51,12 +54,29 @@ export function Unloaded({ query }: { query: Read<unknown> }): ReactNode {
   const failureText = useFailureText();
   if (query.isPaused) {
     const detail = t`This is not saved on this device yet. It will appear when the connection returns.`;
-    return <EmptyState icon={CloudOff} tone="muted" title={t`Waiting for a connection`} detail={detail} />;
+    return (
+      <EmptyState
+        icon={CloudOff}
+        tone="muted"
+        title={t`Waiting for a connection`}
+        detail={detail}
+      />
+    );
   }
   if (!query.error) return <Loading />;
   return (
-    <EmptyState icon={CloudOff} tone="danger" title={t`We could not load this`} detail={failureText(query.error)}>
-      <Button label={t`Try again`} variant="tinted" busy={query.isFetching} onPress={query.refetch} />
+    <EmptyState
+      icon={CloudOff}
+      tone="danger"
+      title={t`We could not load this`}
+      detail={failureText(query.error)}
+    >
+      <Button
+        label={t`Try again`}
+        variant="tinted"
+        busy={query.isFetching}
+        onPress={query.refetch}
+      />
     </EmptyState>
   );
 }
@@ -68,7 +88,8 @@ interface LoadedProps<Data> {
 
 /** A read in all its states. Cached data outlives a failure to reach the server, not a refusal. */
 export function Loaded<Data extends object>({ query, children }: LoadedProps<Data>): ReactNode {
-  if (query.data === undefined || (query.error && !isTransient(query.error))) return <Unloaded query={query} />;
+  if (query.data === undefined || (query.error && !isTransient(query.error)))
+    return <Unloaded query={query} />;
   return (
     <>
       <Age query={query} />

@@ -58,7 +58,13 @@ interface ToggleRowProps {
 export function ToggleRow({ title, detail, on, onChange, disabled }: ToggleRowProps): ReactNode {
   const colours = useColours();
   return (
-    <Tappable role="switch" aria-checked={on} disabled={disabled} onPress={() => onChange(!on)} style={styles.row}>
+    <Tappable
+      role="switch"
+      aria-checked={on}
+      disabled={disabled}
+      onPress={() => onChange(!on)}
+      style={styles.row}
+    >
       <View style={styles.words}>
         <Text variant="strong">{title}</Text>
         {detail !== undefined && <Text variant="caption">{detail}</Text>}

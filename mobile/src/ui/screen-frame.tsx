@@ -60,7 +60,10 @@ function OfflineStrip(): ReactNode {
 }
 
 /** What surrounds every screen's content, clear of the status bar and the keyboard. */
-export function ScreenFrame({ children, ...frame }: FrameProps & { children: ReactNode }): ReactNode {
+export function ScreenFrame({
+  children,
+  ...frame
+}: FrameProps & { children: ReactNode }): ReactNode {
   const colours = useColours();
   const { top } = useSafeAreaInsets();
   const online = useOnline();
@@ -72,7 +75,11 @@ export function ScreenFrame({ children, ...frame }: FrameProps & { children: Rea
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" role="main" style={[styles.fill, { backgroundColor: colours.background }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      role="main"
+      style={[styles.fill, { backgroundColor: colours.background }]}
+    >
       <View style={{ paddingTop: top, backgroundColor: frame.banner ? colours.banner : undefined }}>
         {!online && <OfflineStrip />}
         {frame.banner ? <View style={column}>{frame.banner}</View> : <Header {...frame} />}
@@ -83,11 +90,22 @@ export function ScreenFrame({ children, ...frame }: FrameProps & { children: Rea
 }
 
 /** The centred column that all content keeps to. */
-export const column = { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: 16 } as const;
+export const column = {
+  width: '100%',
+  maxWidth: COLUMN_WIDTH,
+  alignSelf: 'center',
+  paddingHorizontal: 16,
+} as const;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 72, paddingVertical: 8 },
   withBack: { paddingLeft: 4 },
-  offline: { flexDirection: 'row', justifyContent: 'center', alignItems: 'center', gap: 8, padding: 8 },
+  offline: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: 8,
+    padding: 8,
+  },
 });

@@ -1,7 +1,15 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { FlatList, Platform, RefreshControl, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  Platform,
+  RefreshControl,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 import { useOnline } from '../device/connection';
 import { useSession } from '../runtime/runtime';
@@ -21,7 +29,9 @@ function useScrolling(): ScrollViewProps {
     keyboardShouldPersistTaps: 'handled',
     ...(Platform.OS === 'web'
       ? { tabIndex: 0 }
-      : { refreshControl: <RefreshControl refreshing={refreshing && online} onRefresh={refresh} /> }),
+      : {
+          refreshControl: <RefreshControl refreshing={refreshing && online} onRefresh={refresh} />,
+        }),
   };
 }
 
@@ -49,7 +59,14 @@ interface ListScreenProps<Item> extends FrameProps {
 }
 
 /** A screen whose list may be long: only the items in view are drawn. */
-export function ListScreen<Item>({ items, keyOf, renderItem, onEndReached, children, ...frame }: ListScreenProps<Item>): ReactNode {
+export function ListScreen<Item>({
+  items,
+  keyOf,
+  renderItem,
+  onEndReached,
+  children,
+  ...frame
+}: ListScreenProps<Item>): ReactNode {
   return (
     <ScreenFrame {...frame}>
       <FlatList

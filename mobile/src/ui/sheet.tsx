@@ -23,12 +23,26 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
   const insets = useSafeAreaInsets();
   const wide = useWide();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, wide && styles.centred, { backgroundColor: colours.scrim, paddingTop: insets.top + 24 }]}
+        style={[
+          styles.scrim,
+          wide && styles.centred,
+          { backgroundColor: colours.scrim, paddingTop: insets.top + 24 },
+        ]}
       >
-        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
         <View
           style={[
             styles.sheet,

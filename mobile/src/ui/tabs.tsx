@@ -16,7 +16,11 @@ interface TabsProps<Value> {
 export function Tabs<Value>({ label, options, value, onChange }: TabsProps<Value>): ReactNode {
   const colours = useColours();
   return (
-    <View role="tablist" aria-label={label} style={[styles.tabs, { backgroundColor: colours.mutedTint }]}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.tabs, { backgroundColor: colours.mutedTint }]}
+    >
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -39,5 +43,10 @@ export function Tabs<Value>({ label, options, value, onChange }: TabsProps<Value
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.control },
-  tab: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 12, borderRadius: RADIUS.control },
+  tab: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.control,
+  },
 });

@@ -11,7 +11,11 @@ export function Tappable({ style, ...props }: TappableProps): ReactNode {
     <Pressable
       role="button"
       style={({ pressed }) => [
-        { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, opacity: props.disabled ? 0.5 : pressed ? 0.7 : 1 },
+        {
+          minHeight: TOUCH_TARGET,
+          minWidth: TOUCH_TARGET,
+          opacity: props.disabled ? 0.5 : pressed ? 0.7 : 1,
+        },
         style,
       ]}
       {...props}

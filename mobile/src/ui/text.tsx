@@ -17,7 +17,12 @@ export function Text({ variant = 'body', colour, centred, style, ...props }: Tex
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[variants[variant], { color, flexShrink: 1 }, centred && { textAlign: 'center' }, style]}
+      style={[
+        variants[variant],
+        { color, flexShrink: 1 },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
       {...props}
     />
   );

@@ -18,12 +18,21 @@ export function Timeline({ steps }: { steps: readonly Step[] }): ReactNode {
       {steps.map(({ title, detail }, index) => {
         const reached = detail !== undefined;
         const next = steps[index + 1];
-        const dot = reached ? { backgroundColor: colours.brand } : { borderWidth: 2, borderColor: colours.outline };
+        const dot = reached
+          ? { backgroundColor: colours.brand }
+          : { borderWidth: 2, borderColor: colours.outline };
         return (
           <View key={index} role="listitem" accessible style={styles.step}>
             <View style={styles.rail}>
               <View style={[styles.dot, dot]} />
-              {next && <View style={[styles.line, { backgroundColor: next.detail ? colours.brand : colours.line }]} />}
+              {next && (
+                <View
+                  style={[
+                    styles.line,
+                    { backgroundColor: next.detail ? colours.brand : colours.line },
+                  ]}
+                />
+              )}
             </View>
             <View style={[styles.words, next && styles.spaced]}>
               <Text variant={reached ? 'strong' : 'body'} colour={reached ? 'text' : 'muted'}>

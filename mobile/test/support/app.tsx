@@ -13,7 +13,10 @@ configure({ asyncUtilTimeout: 20_000 });
 
 /** Calls a function of the backend's world: `world('utility/office/payBill', id)`. */
 export async function world(path: string, ...args: unknown[]) {
-  const response = await httpFetch(`${process.env.TEST_WORLD_URL}/${path}`, { method: 'POST', body: JSON.stringify(args) });
+  const response = await httpFetch(`${process.env.TEST_WORLD_URL}/${path}`, {
+    method: 'POST',
+    body: JSON.stringify(args),
+  });
   if (response.status !== 200) throw new Error(await response.text());
   return response.json();
 }

@@ -7,7 +7,9 @@ export default async function startBackend() {
     execArgv: ['--import', 'tsx'],
   });
   const { serverUrl, worldUrl } = await new Promise((resolve, reject) => {
-    backend.once('message', resolve).once('exit', () => reject(new Error('The backend did not start')));
+    backend
+      .once('message', resolve)
+      .once('exit', () => reject(new Error('The backend did not start')));
   });
   Object.assign(process.env, { TEST_SERVER_URL: serverUrl, TEST_WORLD_URL: worldUrl });
   globalThis.backend = backend;

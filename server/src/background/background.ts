@@ -55,7 +55,9 @@ export class Background {
   /** Lets work that has begun finish after the answer. Its failure is only logged. */
   detach(name: string, work: Promise<unknown>): void {
     const watched = work
-      .catch((error: unknown) => { this.log.error({ err: error, work: name }, 'Detached work failed'); })
+      .catch((error: unknown) => {
+        this.log.error({ err: error, work: name }, 'Detached work failed');
+      })
       .finally(() => this.detached.delete(watched));
     this.detached.add(watched);
   }
@@ -63,7 +65,9 @@ export class Background {
   async start(): Promise<void> {
     const parsedCronItems = parseCronItems(this.schedules);
     this.runner = await run({ ...this.workerOptions(), parsedCronItems, concurrency: 4 });
-    this.running = this.loops.map((loop) => runLoop(this.pool, loop, this.stopping.signal, this.log));
+    this.running = this.loops.map((loop) =>
+      runLoop(this.pool, loop, this.stopping.signal, this.log),
+    );
   }
 
   /** Instead of `start`: does all that is waiting, and returns. A loop that fails is left. */

@@ -18,7 +18,11 @@ export interface Loop {
  * The lock is an advisory one, which PostgreSQL frees the moment its holder dies. The job library
  * would keep a killed job locked for four hours.
  */
-export async function takeStep(locks: pg.Pool, loop: Loop, stopping: AbortSignal): Promise<boolean> {
+export async function takeStep(
+  locks: pg.Pool,
+  loop: Loop,
+  stopping: AbortSignal,
+): Promise<boolean> {
   const client = await locks.connect();
   try {
     const { rows } = await client.query<{ locked: boolean }>(
@@ -28,8 +32,12 @@ export async function takeStep(locks: pg.Pool, loop: Loop, stopping: AbortSignal
     return rows[0]?.locked === true && (await loop.step(stopping));
   } finally {
     await client.query('select pg_advisory_unlock_all()').then(
-      () => { client.release(); },
-      () => { client.release(true); },
+      () => {
+        client.release();
+      },
+      () => {
+        client.release(true);
+      },
     );
   }
 }

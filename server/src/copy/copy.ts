@@ -81,7 +81,11 @@ export class Copy {
       this.basics.log.warn({ faults }, 'Set aside a change that breaks the contract');
       await trx
         .insertInto('setAsideChanges')
-        .values({ change: JSON.stringify(entry), fault: JSON.stringify(faults), setAsideAt: this.basics.now() })
+        .values({
+          change: JSON.stringify(entry),
+          fault: JSON.stringify(faults),
+          setAsideAt: this.basics.now(),
+        })
         .execute();
     }
     return changes;

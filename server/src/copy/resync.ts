@@ -96,7 +96,12 @@ export async function beginResync({ db }: Context, call: Call): Promise<void> {
   await db.updateTable('feed').set({ cursor, resyncPhase: 'shutdowns', resyncAfter: '' }).execute();
 }
 
-export async function continueResync(ctx: Context, call: Call, phase: Phase, from: string): Promise<void> {
+export async function continueResync(
+  ctx: Context,
+  call: Call,
+  phase: Phase,
+  from: string,
+): Promise<void> {
   const { read, next } = PHASES[phase];
   const { changes, after } = await read(ctx, call, from);
   await ctx.copy.write(async (trx) => {

@@ -39,7 +39,9 @@ export function recordsOf<Kind extends keyof RecordOf>(
   changes: readonly Change[],
   kind: Kind,
 ): RecordOf[Kind][] {
-  return changes.filter((change) => change.kind === kind).map(({ record }) => record as RecordOf[Kind]);
+  return changes
+    .filter((change) => change.kind === kind)
+    .map(({ record }) => record as RecordOf[Kind]);
 }
 
 function newestOfEach<Entry extends { id: string; version: number }>(entries: Entry[]): Entry[] {
@@ -80,11 +82,17 @@ async function storeRecords<Record extends Unit | Bill | Shutdown>(
     on conflict ("of", id) do update set version = excluded.version`.execute(trx);
 
   return news
-    .map((entry) => ({ before: known.get(entry.id)?.record ?? null, after: 'of' in entry ? null : entry }))
+    .map((entry) => ({
+      before: known.get(entry.id)?.record ?? null,
+      after: 'of' in entry ? null : entry,
+    }))
     .filter(({ before, after }) => before !== null || after !== null);
 }
 
-async function storeProgress(trx: Db, progress: ProtocolProgress[]): Promise<Transitions['protocols']> {
+async function storeProgress(
+  trx: Db,
+  progress: ProtocolProgress[],
+): Promise<Transitions['protocols']> {
   if (progress.length === 0) return [];
   const { rows } = await sql<Transitions['protocols'][number]>`
     update protocols
@@ -100,7 +108,11 @@ async function storeProgress(trx: Db, progress: ProtocolProgress[]): Promise<Tra
 
 async function watchedAmong(trx: Db, unitIds: string[]): Promise<Set<string>> {
   if (unitIds.length === 0) return new Set();
-  const rows = await trx.selectFrom('watchedUnits').select('id').where('id', '=', anyOf(unitIds)).execute();
+  const rows = await trx
+    .selectFrom('watchedUnits')
+    .select('id')
+    .where('id', '=', anyOf(unitIds))
+    .execute();
   return new Set(rows.map(({ id }) => id));
 }
 

@@ -28,7 +28,11 @@ export const MIGRATIONS: Record<string, string> = {
 export async function migrate(pool: pg.Pool): Promise<void> {
   const migrations: Record<string, Migration> = {};
   for (const [name, statements] of Object.entries(MIGRATIONS)) {
-    migrations[name] = { up: async (db) => void (await sql.raw(statements).execute(db)) };
+    migrations[name] = {
+      async up(db) {
+        await sql.raw(statements).execute(db);
+      },
+    };
   }
   const migrator = new Migrator({
     db: createDb(pool).withoutPlugins(),

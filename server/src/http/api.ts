@@ -58,7 +58,7 @@ export function createApi(fastify: FastifyInstance, sessions: Sessions): Api {
       serveRoute(fastify, route, (exchange) => handler(exchange as Given), { prefix: API_PREFIX });
     } else {
       handleInOneStatement(route, async (exchange) =>
-        handler({ ...exchange, caller: await sessions.identify(exchange.claims) } as Given),
+        handler({ ...exchange, caller: await sessions.identify(exchange.claims) }),
       );
     }
   };

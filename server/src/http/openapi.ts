@@ -58,7 +58,10 @@ export function openApiDocument(title: string, baseUrl: string, routes: readonly
       summary: route.summary,
       security: route.public ? [] : [{ bearer: [] }],
       parameters: [...parameters('path', route.params), ...parameters('query', route.query)],
-      requestBody: route.body && { required: true, content: content('application/json', route.body) },
+      requestBody: route.body && {
+        required: true,
+        content: content('application/json', route.body),
+      },
       responses: responses(route),
     };
   }

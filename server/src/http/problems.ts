@@ -14,7 +14,11 @@ function refusalFor(error: HttpError): Refusal | undefined {
 }
 
 /** The one error handler. A refusal is answered as it is, and anything else is a bug to log. */
-export function answerProblem(error: HttpError, request: FastifyRequest, reply: FastifyReply): void {
+export function answerProblem(
+  error: HttpError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
   let refusal = refusalFor(error);
   if (!refusal) {
     request.log.error({ err: error }, 'A request failed');

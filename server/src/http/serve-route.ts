@@ -17,9 +17,7 @@ export type Exchange<R extends Route> = ParsedInput<R> & {
 
 /** A handler that has sent its own bytes, from a cache for instance, returns the reply. */
 export type Answer<R extends Route> =
-  | RouteOutput<R>
-  | FastifyReply
-  | Promise<RouteOutput<R> | FastifyReply>;
+  RouteOutput<R> | FastifyReply | Promise<RouteOutput<R> | FastifyReply>;
 
 function parsePart(schema: v.GenericSchema | undefined, value: unknown): unknown {
   if (!schema) return undefined;

@@ -5,7 +5,10 @@ import type { FastifyInstance } from 'fastify';
 import { API_PREFIX } from './api';
 
 /** Serves the exported web app, whose one page answers for every address that the app routes. */
-export async function serveWebApp(fastify: FastifyInstance, root: string | undefined): Promise<void> {
+export async function serveWebApp(
+  fastify: FastifyInstance,
+  root: string | undefined,
+): Promise<void> {
   if (root) await fastify.register(staticFiles, { root, wildcard: false, preCompressed: true });
 
   fastify.setNotFoundHandler((request, reply) => {

@@ -1,4 +1,9 @@
-import { type Receipt, refusedByUtility, requestIdReused, requestLost } from '@minha-luz/core/api/protocols';
+import {
+  type Receipt,
+  refusedByUtility,
+  requestIdReused,
+  requestLost,
+} from '@minha-luz/core/api/protocols';
 
 import type { Caller } from '../access/sessions';
 import type { Context } from '../context';
@@ -22,7 +27,9 @@ async function storeOnce(
 ): Promise<Outgoing[]> {
   const { requestId } = submission.body;
   const readStored = (): Promise<Outgoing[]> =>
-    readOutgoing(db, (requests) => requests.where('userId', '=', userId).where('requestId', '=', requestId));
+    readOutgoing(db, (requests) =>
+      requests.where('userId', '=', userId).where('requestId', '=', requestId),
+    );
 
   let stored = await readStored();
   if (stored.length === 0) {
@@ -59,14 +66,24 @@ async function receiptOf(db: Db, { userId }: Caller, { body }: Submission): Prom
  * For a request that the utility decides. It is committed as pending, and then sent outside any
  * transaction under the protocol's number, so that a retry after a time-out takes effect once.
  */
-export async function askUtility(ctx: Context, caller: Caller, submission: Submission, judge: Judge): Promise<Receipt> {
+export async function askUtility(
+  ctx: Context,
+  caller: Caller,
+  submission: Submission,
+  judge: Judge,
+): Promise<Receipt> {
   const stored = await storeOnce(ctx, caller, submission, 'pending', judge);
   if (stored[0]?.state === 'pending') await deliver(ctx, ctx.utility.call, stored);
   return receiptOf(ctx.db, caller, submission);
 }
 
 /** For a request that only has to arrive. It is answered at once, and the forwarder sends it. */
-export async function tellUtility(ctx: Context, caller: Caller, submission: Submission, judge: Judge): Promise<Receipt> {
+export async function tellUtility(
+  ctx: Context,
+  caller: Caller,
+  submission: Submission,
+  judge: Judge,
+): Promise<Receipt> {
   await storeOnce(ctx, caller, submission, 'queued', judge);
   return receiptOf(ctx.db, caller, submission);
 }

@@ -21,7 +21,12 @@ export function claimKey(unit: Unit, name: string): string {
 }
 
 /** The number of the protocol that holds this claim, if any does. */
-export async function claimHolder(db: Db, unit: Unit, name: string, now: Date): Promise<string | null> {
+export async function claimHolder(
+  db: Db,
+  unit: Unit,
+  name: string,
+  now: Date,
+): Promise<string | null> {
   const claim = await db
     .selectFrom('claims')
     .select('protocolNumber')

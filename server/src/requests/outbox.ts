@@ -20,13 +20,22 @@ export interface Outgoing {
 
 type RequestQuery = SelectQueryBuilder<Tables, 'requests', Tables['requests']>;
 
-export async function readOutgoing(db: Db, choose: (requests: RequestQuery) => RequestQuery): Promise<Outgoing[]> {
+export async function readOutgoing(
+  db: Db,
+  choose: (requests: RequestQuery) => RequestQuery,
+): Promise<Outgoing[]> {
   const rows = await db
     .selectFrom(choose(db.selectFrom('requests').selectAll()).as('chosen'))
     .innerJoin('protocols', 'protocols.number', 'chosen.protocolNumber')
     .innerJoin('users', 'users.id', 'chosen.userId')
     .selectAll('chosen')
-    .select(['protocols.unitId', 'protocols.deadline', 'users.taxId', 'users.email', 'users.mobile'])
+    .select([
+      'protocols.unitId',
+      'protocols.deadline',
+      'users.taxId',
+      'users.email',
+      'users.mobile',
+    ])
     .orderBy('chosen.priority')
     .orderBy('chosen.createdAt')
     .execute();
@@ -51,11 +60,18 @@ export async function readOutgoing(db: Db, choose: (requests: RequestQuery) => R
 /** At version 0, so that it never overrides what the utility itself says of the protocol. */
 function rejection(id: string, note: string | null, at: Date): Change {
   const events = [{ status: 'rejected' as const, at: at.toISOString(), note }];
-  return { kind: 'protocol', record: { id, version: 0, status: 'rejected', deadline: null, events } };
+  return {
+    kind: 'protocol',
+    record: { id, version: 0, status: 'rejected', deadline: null, events },
+  };
 }
 
 /** Records the utility's verdicts with their effects, and drops the attachments it now has. */
-export async function settle({ copy, now }: Context, sent: Outgoing[], outcomes: Outcome[]): Promise<void> {
+export async function settle(
+  { copy, now }: Context,
+  sent: Outgoing[],
+  outcomes: Outcome[],
+): Promise<void> {
   const outcomeOf = new Map(outcomes.map((outcome) => [outcome.key, outcome]));
   const verdicts: object[] = [];
   const changes: unknown[] = [];
@@ -74,7 +90,9 @@ export async function settle({ copy, now }: Context, sent: Outgoing[], outcomes:
       update requests set state = verdict.state, attachment = null
       from json_to_recordset(${JSON.stringify(verdicts)})
         as verdict (user_id uuid, request_id uuid, state text)
-      where (requests.user_id, requests.request_id) = (verdict.user_id, verdict.request_id)`.execute(trx);
+      where (requests.user_id, requests.request_id) = (verdict.user_id, verdict.request_id)`.execute(
+      trx,
+    );
     await copy.apply(trx, changes);
   });
   if (verdicts.length < sent.length) throw utilityUnavailable();

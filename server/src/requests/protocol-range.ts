@@ -4,7 +4,10 @@ import { sql } from 'kysely';
 import type { Db } from '../db/database';
 
 /** Points the sequence at the profile's range. At its end the sequence fails rather than leave it. */
-export async function adoptProtocolRange(db: Db, { first, last }: Profile['protocolRange']): Promise<void> {
+export async function adoptProtocolRange(
+  db: Db,
+  { first, last }: Profile['protocolRange'],
+): Promise<void> {
   await db.transaction().execute(async (trx) => {
     await sql`select pg_advisory_xact_lock(hashtext('protocol-range'))`.execute(trx);
     const { rows } = await sql<{ minValue: number; maxValue: number; lastValue: number | null }>`

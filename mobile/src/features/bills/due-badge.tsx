@@ -28,5 +28,11 @@ export function DueBadge({ bill }: DueBadgeProps): ReactNode {
   }
   const days = daysBetween(today, lastDay);
   if (days === 0) return <Badge tone="warning" icon={Calendar} label={t`Due today`} />;
-  return <Badge tone="brand" icon={Calendar} label={t`Due in ${plural(days, { one: '# day', other: '# days' })}`} />;
+  return (
+    <Badge
+      tone="brand"
+      icon={Calendar}
+      label={t`Due in ${plural(days, { one: '# day', other: '# days' })}`}
+    />
+  );
 }

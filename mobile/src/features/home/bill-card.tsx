@@ -28,7 +28,12 @@ export function BillCard({ unit }: { unit: HomeUnit }): ReactNode {
   if (!bill) {
     return (
       <Rows>
-        <Row icon={CircleCheck} title={t`All bills are paid`} detail={t`See your history`} onPress={() => router.push('/bills/history')} />
+        <Row
+          icon={CircleCheck}
+          title={t`All bills are paid`}
+          detail={t`See your history`}
+          onPress={() => router.push('/bills/history')}
+        />
       </Rows>
     );
   }
@@ -43,13 +48,25 @@ export function BillCard({ unit }: { unit: HomeUnit }): ReactNode {
         <DueBadge bill={bill} />
       </View>
       <Text variant="figure">{formatMoney(bill.amountCents)}</Text>
-      {cutDay !== null && <Text variant="strong" colour="danger">{t`Power may be cut from ${cutDay}.`}</Text>}
+      {cutDay !== null && (
+        <Text variant="strong" colour="danger">{t`Power may be cut from ${cutDay}.`}</Text>
+      )}
       <ButtonRow>
-        {pixCode !== null && <Button icon={Copy} label={t`Copy Pix`} onPress={() => copy(pixCode, t`Pix code copied`)} />}
+        {pixCode !== null && (
+          <Button
+            icon={Copy}
+            label={t`Copy Pix`}
+            onPress={() => copy(pixCode, t`Pix code copied`)}
+          />
+        )}
         {pixCode === null && barcode !== null && (
           <Button icon={Copy} label={t`Copy code`} onPress={() => copy(barcode, t`Code copied`)} />
         )}
-        <Button variant="tinted" label={t`See bill`} onPress={() => router.push(`/bills/${bill.id}?unit=${unit.id}`)} />
+        <Button
+          variant="tinted"
+          label={t`See bill`}
+          onPress={() => router.push(`/bills/${bill.id}?unit=${unit.id}`)}
+        />
       </ButtonRow>
     </Card>
   );
@@ -75,5 +92,11 @@ export function OverdueBanner({ unit }: { unit: HomeUnit }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+  },
 });

@@ -37,7 +37,11 @@ export function UnitBanner({ unit }: { unit: HomeUnit }): ReactNode {
   const { name, place } = useUnitWords()(unit);
   return (
     <View style={styles.banner}>
-      <Tappable accessibilityHint={t`Switch unit`} onPress={() => router.push('/units')} style={styles.words}>
+      <Tappable
+        accessibilityHint={t`Switch unit`}
+        onPress={() => router.push('/units')}
+        style={styles.words}
+      >
         <View style={styles.line}>
           <View style={styles.name}>
             <Text variant="title" colour="onBanner" numberOfLines={1} maxFontSizeMultiplier={1.5}>
@@ -51,7 +55,12 @@ export function UnitBanner({ unit }: { unit: HomeUnit }): ReactNode {
           {place}
         </Text>
       </Tappable>
-      <IconButton label={t`Notices`} icon={Bell} colour="onBanner" onPress={() => router.push('/notices')} />
+      <IconButton
+        label={t`Notices`}
+        icon={Bell}
+        colour="onBanner"
+        onPress={() => router.push('/notices')}
+      />
     </View>
   );
 }

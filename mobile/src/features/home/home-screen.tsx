@@ -24,10 +24,18 @@ import { NoPowerCard, PlannedShutdownBanner } from './supply-cards';
 function SignInPrompt(): ReactNode {
   const { t } = useLingui();
   return (
-    <EmptyState icon={UserRound} title={t`Your bills in one place`} detail={t`Sign in to see bills, make requests and get outage alerts.`}>
+    <EmptyState
+      icon={UserRound}
+      title={t`Your bills in one place`}
+      detail={t`Sign in to see bills, make requests and get outage alerts.`}
+    >
       <ButtonRow>
         <Button label={t`Sign in`} onPress={() => router.push('/sign-in')} />
-        <Button variant="tinted" label={t`Create account`} onPress={() => router.push('/create-account')} />
+        <Button
+          variant="tinted"
+          label={t`Create account`}
+          onPress={() => router.push('/create-account')}
+        />
       </ButtonRow>
     </EmptyState>
   );
@@ -54,7 +62,11 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Screen title={t`Home`} banner={unit ? <UnitBanner unit={unit} /> : <BrandBanner />}>
-      {token ? <Loaded query={home}>{() => (unit ? <UnitSummary unit={unit} /> : <LinkPrompt />)}</Loaded> : <SignInPrompt />}
+      {token ? (
+        <Loaded query={home}>{() => (unit ? <UnitSummary unit={unit} /> : <LinkPrompt />)}</Loaded>
+      ) : (
+        <SignInPrompt />
+      )}
       <Rows>
         <Row
           icon={ZapOff}

@@ -42,7 +42,11 @@ const GROUPS: { title: MessageDescriptor; services: Service[] }[] = [
       { href: '/reconnection', label: msg`Reconnection`, icon: PlugZap },
       { href: '/due-date', label: msg`Due date`, icon: CalendarDays },
       { href: '/digital-bill', label: msg`Digital bill`, icon: Mail },
-      { href: '/bills/check', label: msg({ message: 'Is this bill real?', context: 'tile' }), icon: ShieldCheck },
+      {
+        href: '/bills/check',
+        label: msg({ message: 'Is this bill real?', context: 'tile' }),
+        icon: ShieldCheck,
+      },
       { href: '/simulator', label: msg`Appliance simulator`, icon: Calculator },
       { href: '/contact', label: msg`Contact data`, icon: Contact },
     ],
@@ -65,7 +69,10 @@ const MIN_TILE_WIDTH = 112;
 
 export function ServiceTiles(): ReactNode {
   const { t } = useLingui();
-  const ground = { backgroundColor: useColours().card, minWidth: MIN_TILE_WIDTH * useWindowDimensions().fontScale };
+  const ground = {
+    backgroundColor: useColours().card,
+    minWidth: MIN_TILE_WIDTH * useWindowDimensions().fontScale,
+  };
   return GROUPS.map(({ title, services }) => (
     <Section key={title.id} title={t(title)}>
       <View style={styles.grid}>

@@ -23,7 +23,12 @@ function OutageCard({ unit }: { unit: HomeUnit }): ReactNode {
       <Badge tone="warning" icon={ZapOff} label={t`Your unit has no power`} />
       <Text colour="muted">{t`Expected back`}</Text>
       <Text variant="figure">{restoreAt ? time.moment(restoreAt) : t`No estimate yet`}</Text>
-      {shutdown && <Button label={t`Follow the repair`} onPress={() => router.push(`/shutdowns/${shutdown.id}`)} />}
+      {shutdown && (
+        <Button
+          label={t`Follow the repair`}
+          onPress={() => router.push(`/shutdowns/${shutdown.id}`)}
+        />
+      )}
     </Card>
   );
 }
@@ -33,13 +38,20 @@ function CutCard({ unit }: { unit: HomeUnit }): ReactNode {
   const forSafety = unit.cut?.reason === 'safety';
   return (
     <Card>
-      <Badge tone="danger" icon={Unplug} label={forSafety ? t`Cut for safety` : t`Cut for unpaid bills`} />
+      <Badge
+        tone="danger"
+        icon={Unplug}
+        label={forSafety ? t`Cut for safety` : t`Cut for unpaid bills`}
+      />
       <Text>
         {forSafety
           ? t`Power returns once the installation is repaired.`
           : t`Once the overdue bills are paid, ask for the reconnection here.`}
       </Text>
-      <Button label={forSafety ? t`See what to do` : t`Get the power back`} onPress={() => router.push('/reconnection')} />
+      <Button
+        label={forSafety ? t`See what to do` : t`Get the power back`}
+        onPress={() => router.push('/reconnection')}
+      />
     </Card>
   );
 }

@@ -24,7 +24,12 @@ interface UnitScreenProps {
 }
 
 /** A screen about the current unit, which names it and lets the customer switch to another. */
-export function UnitScreen({ holderOnly, withoutUnit = <LinkPrompt />, children, ...frame }: UnitScreenProps): ReactNode {
+export function UnitScreen({
+  holderOnly,
+  withoutUnit = <LinkPrompt />,
+  children,
+  ...frame
+}: UnitScreenProps): ReactNode {
   const { t } = useLingui();
   const home = useHome();
   const unit = useCurrentUnit();
@@ -41,7 +46,12 @@ export function UnitScreen({ holderOnly, withoutUnit = <LinkPrompt />, children,
   }
 
   const action = home.data && home.data.units.length > 1 && (
-    <IconButton label={t`Switch unit`} icon={ArrowLeftRight} colour="brand" onPress={() => router.push('/units')} />
+    <IconButton
+      label={t`Switch unit`}
+      icon={ArrowLeftRight}
+      colour="brand"
+      onPress={() => router.push('/units')}
+    />
   );
   return (
     <Screen {...frame} subtitle={unit && wordsOf(unit).nameAndNumber} action={action}>

@@ -15,10 +15,17 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useCurrentUnit } from '../home/current-unit';
 
-const CHOSEN_MUNICIPALITY: Preference<string | null> = { name: 'municipality', schema: v.string(), initial: null };
+const CHOSEN_MUNICIPALITY: Preference<string | null> = {
+  name: 'municipality',
+  schema: v.string(),
+  initial: null,
+};
 
 /** The municipality last picked on any screen, or else the current unit's. */
-export function useChosenMunicipality(): [Municipality | undefined, (municipality: Municipality) => void] {
+export function useChosenMunicipality(): [
+  Municipality | undefined,
+  (municipality: Municipality) => void,
+] {
   const { municipalities } = useProfile();
   const [pickedId, setPickedId] = usePreference(CHOSEN_MUNICIPALITY);
   const unit = useCurrentUnit();
@@ -34,7 +41,10 @@ interface MunicipalitySheetProps {
 export function MunicipalitySheet({ onPick, onClose }: MunicipalitySheetProps): ReactNode {
   const { t } = useLingui();
   const { municipalities, name: distributor } = useProfile();
-  const search = useMemo(() => createNameSearch(municipalities, ({ name }) => name), [municipalities]);
+  const search = useMemo(
+    () => createNameSearch(municipalities, ({ name }) => name),
+    [municipalities],
+  );
   const [typed, setTyped] = useState('');
   const pick = (municipality: Municipality): void => {
     onPick(municipality);
@@ -43,13 +53,21 @@ export function MunicipalitySheet({ onPick, onClose }: MunicipalitySheetProps): 
 
   return (
     <Sheet tall title={t`Choose a municipality`} onClose={onClose}>
-      <TextBox kind="search" autoFocus label={t`Search by name`} value={typed} onChangeText={setTyped} />
+      <TextBox
+        kind="search"
+        autoFocus
+        label={t`Search by name`}
+        value={typed}
+        onChangeText={setTyped}
+      />
       <FlatList
         data={search(typed)}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={16}
         renderItem={({ item }) => <Row title={item.name} onPress={() => pick(item)} />}
-        ListEmptyComponent={<Text colour="muted">{t`${distributor} serves no municipality by that name.`}</Text>}
+        ListEmptyComponent={
+          <Text colour="muted">{t`${distributor} serves no municipality by that name.`}</Text>
+        }
       />
     </Sheet>
   );

@@ -9,5 +9,12 @@ import { Button } from '../../ui/button';
 export function EmergencyCallButton(): ReactNode {
   const { t } = useLingui();
   const number = useProfile().phones.emergency;
-  return <Button variant="danger" icon={Phone} label={t`Emergency: call ${number}`} onPress={() => dial(number)} />;
+  return (
+    <Button
+      variant="danger"
+      icon={Phone}
+      label={t`Emergency: call ${number}`}
+      onPress={() => dial(number)}
+    />
+  );
 }

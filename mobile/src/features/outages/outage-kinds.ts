@@ -9,8 +9,23 @@ import type { Option } from '../../ui/form/choice-field';
 export function useOutageKinds(): Record<OutageKind, Option<OutageKind>> {
   const { t } = useLingui();
   return {
-    house: { value: 'house', icon: House, label: t`Whole house`, detail: t`Check first that the main breaker is on.` },
-    area: { value: 'area', icon: Building, label: t`Neighbourhood`, detail: t`The neighbours have no power either.` },
-    hazard: { value: 'hazard', icon: TriangleAlert, label: t`Dangerous wire on the ground`, detail: t`Or sparks, fire or a fallen pole.` },
+    house: {
+      value: 'house',
+      icon: House,
+      label: t`Whole house`,
+      detail: t`Check first that the main breaker is on.`,
+    },
+    area: {
+      value: 'area',
+      icon: Building,
+      label: t`Neighbourhood`,
+      detail: t`The neighbours have no power either.`,
+    },
+    hazard: {
+      value: 'hazard',
+      icon: TriangleAlert,
+      label: t`Dangerous wire on the ground`,
+      detail: t`Or sparks, fire or a fallen pole.`,
+    },
   };
 }

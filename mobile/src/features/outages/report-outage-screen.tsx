@@ -41,7 +41,12 @@ function UnlinkedReport(): ReactNode {
   const { t } = useLingui();
   const online = useOnline();
   const report = useReportUnlinkedOutage();
-  const form = useSchemaForm(UnlinkedOutageReport, { unitId: '', taxId: '', kind: 'house', note: '' });
+  const form = useSchemaForm(UnlinkedOutageReport, {
+    unitId: '',
+    taxId: '',
+    kind: 'house',
+    note: '',
+  });
   const send = form.handleSubmit((fields) => report.mutate(fields));
   return (
     <FormProvider {...form}>

@@ -27,7 +27,13 @@ export function ProtocolBadges({ protocol }: { protocol: Protocol }): ReactNode 
   return (
     <View style={styles.badges}>
       <Badge {...LOOKS[protocol.status]} label={t(STATUS_NAMES[protocol.status])} />
-      {late && <Badge tone="danger" icon={TriangleAlert} label={isOpen(protocol) ? t`Past the deadline` : t`Closed late`} />}
+      {late && (
+        <Badge
+          tone="danger"
+          icon={TriangleAlert}
+          label={isOpen(protocol) ? t`Past the deadline` : t`Closed late`}
+        />
+      )}
     </View>
   );
 }

@@ -9,7 +9,13 @@ import { useTime } from '../../ui/use-time';
 import { ProtocolBadges } from './protocol-badges';
 import { TYPE_NAMES } from './protocol-words';
 
-export function ProtocolRow({ protocol, title }: { protocol: Protocol; title?: string }): ReactNode {
+export function ProtocolRow({
+  protocol,
+  title,
+}: {
+  protocol: Protocol;
+  title?: string;
+}): ReactNode {
   const { t } = useLingui();
   const time = useTime();
   return (

@@ -41,7 +41,9 @@ function Outlook({ protocol }: { protocol: Protocol }): ReactNode {
   }
   const rejected = protocol.status === 'rejected';
   const lost = protocol.requests.some(({ delivery }) => delivery === 'lost');
-  const unexplained = lost ? t`It did not reach the utility, and nothing was changed. Please make the request again.` : t`The utility gave no reason.`;
+  const unexplained = lost
+    ? t`It did not reach the utility, and nothing was changed. Please make the request again.`
+    : t`The utility gave no reason.`;
   return (
     <Card>
       <Text variant="heading">{rejected ? t`Why it was rejected` : t`Answer`}</Text>
@@ -64,7 +66,11 @@ function Recourse({ protocol }: { protocol: Protocol }): ReactNode {
   if (protocol.status !== 'rejected' && !isLate(protocol, now)) return null;
   return (
     <Rows>
-      <Row icon={Megaphone} title={t`Take it to the ombudsman`} onPress={() => router.push(`/ombudsman?protocol=${protocol.number}`)} />
+      <Row
+        icon={Megaphone}
+        title={t`Take it to the ombudsman`}
+        onPress={() => router.push(`/ombudsman?protocol=${protocol.number}`)}
+      />
     </Rows>
   );
 }
@@ -95,7 +101,10 @@ export function ProtocolScreen(): ReactNode {
   const id = protocol?.unitId;
 
   return (
-    <Screen title={protocol ? t(TYPE_NAMES[protocol.type]) : t`Protocol`} subtitle={id ? t`Unit ${id}` : undefined}>
+    <Screen
+      title={protocol ? t(TYPE_NAMES[protocol.type]) : t`Protocol`}
+      subtitle={id ? t`Unit ${id}` : undefined}
+    >
       {sent && protocol?.status !== 'rejected' && (
         <Banner
           announced
@@ -107,7 +116,12 @@ export function ProtocolScreen(): ReactNode {
       )}
       {protocol && hasUndeliveredHazard(protocol) && (
         <>
-          <Banner announced tone="danger" title={t`Please phone us as well`} detail={t`Your hazard report has not reached the operations centre yet.`} />
+          <Banner
+            announced
+            tone="danger"
+            title={t`Please phone us as well`}
+            detail={t`Your hazard report has not reached the operations centre yet.`}
+          />
           <EmergencyCallButton />
         </>
       )}
@@ -119,7 +133,12 @@ export function ProtocolScreen(): ReactNode {
           <Text variant="figure" selectable>
             {formatProtocolNumber(number)}
           </Text>
-          <Button variant="tinted" icon={Copy} label={t`Copy number`} onPress={() => copy(number, t`Number copied`)} />
+          <Button
+            variant="tinted"
+            icon={Copy}
+            label={t`Copy number`}
+            onPress={() => copy(number, t`Number copied`)}
+          />
         </Card>
       )}
       <Loaded query={query}>{(loaded) => <Progress protocol={loaded} />}</Loaded>

@@ -16,7 +16,13 @@ import { Tabs } from '../../ui/tabs';
 import { ProtocolRow } from './protocol-row';
 import { TYPE_NAMES } from './protocol-words';
 
-function TypeFilter({ type, onChange }: { type?: RequestType; onChange: (type?: RequestType) => void }): ReactNode {
+function TypeFilter({
+  type,
+  onChange,
+}: {
+  type?: RequestType;
+  onChange: (type?: RequestType) => void;
+}): ReactNode {
   const { t } = useLingui();
   const [open, setOpen] = useState(false);
   const options = [
@@ -29,7 +35,12 @@ function TypeFilter({ type, onChange }: { type?: RequestType; onChange: (type?: 
   };
   return (
     <>
-      <IconButton label={t`Filter`} icon={ListFilter} colour="brand" onPress={() => setOpen(true)} />
+      <IconButton
+        label={t`Filter`}
+        icon={ListFilter}
+        colour="brand"
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <Sheet title={t`Filter`} onClose={() => setOpen(false)}>
           <Choices label={t`Type of request`} options={options} value={type} onChange={choose} />
@@ -49,7 +60,10 @@ export function ProtocolsScreen(): ReactNode {
     { value: 'open', label: t({ message: 'Under way', context: 'protocols' }) },
     { value: 'closed', label: t({ message: 'Closed', context: 'protocols' }) },
   ] as const;
-  const whyEmpty = (type ?? stage) ? t`None matches this filter.` : t`Each request you make gets a protocol, which you can follow here.`;
+  const whyEmpty =
+    (type ?? stage)
+      ? t`None matches this filter.`
+      : t`Each request you make gets a protocol, which you can follow here.`;
 
   return (
     <ListScreen
@@ -70,7 +84,11 @@ export function ProtocolsScreen(): ReactNode {
     >
       <Tabs label={t`Status`} options={stages} value={stage} onChange={setStage} />
       <Loaded query={protocols}>
-        {({ length }) => length === 0 && <EmptyState icon={ClipboardList} title={t`No protocols`} detail={whyEmpty} />}
+        {({ length }) =>
+          length === 0 && (
+            <EmptyState icon={ClipboardList} title={t`No protocols`} detail={whyEmpty} />
+          )
+        }
       </Loaded>
     </ListScreen>
   );

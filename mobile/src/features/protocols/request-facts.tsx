@@ -55,7 +55,10 @@ function useFacts(details: RequestDetails): Fact[] {
     case 'ombudsman':
       return [
         { title: details.subject, detail: details.text },
-        { title: t`Earlier protocol`, value: details.priorProtocol && formatProtocolNumber(details.priorProtocol) },
+        {
+          title: t`Earlier protocol`,
+          value: details.priorProtocol && formatProtocolNumber(details.priorProtocol),
+        },
       ];
   }
 }

@@ -57,7 +57,11 @@ function Item({ destination, current }: { destination: Destination; current: boo
       style={wide ? [styles.sideItem, current && { backgroundColor: brandTint }] : styles.barItem}
     >
       <Icon glyph={destination.icon} colour={colour} />
-      <Text colour={colour} maxFontSizeMultiplier={1.2} style={[!wide && styles.barLabel, current && styles.current]}>
+      <Text
+        colour={colour}
+        maxFontSizeMultiplier={1.2}
+        style={[!wide && styles.barLabel, current && styles.current]}
+      >
         {t(destination.label)}
       </Text>
     </Tappable>
@@ -75,7 +79,11 @@ export function Navigation(): ReactNode {
 
   const first = segments.find((segment) => !segment.startsWith('('));
   const current = DESTINATIONS.find(({ segment }) => segment === first) ?? HOME;
-  const ground = { backgroundColor: colours.card, borderColor: colours.line, paddingBottom: bottom };
+  const ground = {
+    backgroundColor: colours.card,
+    borderColor: colours.line,
+    paddingBottom: bottom,
+  };
   return (
     <View role="navigation" style={[wide ? styles.side : styles.bar, ground]}>
       {wide && (
@@ -86,7 +94,11 @@ export function Navigation(): ReactNode {
       )}
       <View role="tablist" style={!wide && styles.barItems}>
         {DESTINATIONS.map((destination) => (
-          <Item key={destination.segment} destination={destination} current={destination === current} />
+          <Item
+            key={destination.segment}
+            destination={destination}
+            current={destination === current}
+          />
         ))}
       </View>
     </View>
@@ -100,6 +112,12 @@ const styles = StyleSheet.create({
   barLabel: { fontSize: 12, lineHeight: 16 },
   current: { fontWeight: '700' },
   side: { width: 240, padding: 12, borderRightWidth: 1 },
-  sideItem: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12, borderRadius: RADIUS.control },
+  sideItem: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.control,
+  },
   brand: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: 16 },
 });

@@ -11,7 +11,11 @@ export function NotFoundScreen(): ReactNode {
   const { t } = useLingui();
   return (
     <Screen title={t`Page not found`}>
-      <EmptyState icon={Compass} title={t`This address leads nowhere`} detail={t`The link may be incomplete or old.`}>
+      <EmptyState
+        icon={Compass}
+        title={t`This address leads nowhere`}
+        detail={t`The link may be incomplete or old.`}
+      >
         <Button label={t`Go to Home`} onPress={() => router.dismissTo('/')} />
       </EmptyState>
     </Screen>

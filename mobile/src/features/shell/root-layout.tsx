@@ -36,10 +36,18 @@ function AccountOnly({ children }: { children: ReactNode }): ReactNode {
   return useSession().token ? children : <SignInFirst />;
 }
 
-function layOutScreen({ route, children }: { route: { name: string }; children: ReactNode }): ReactElement {
+function layOutScreen({
+  route,
+  children,
+}: {
+  route: { name: string };
+  children: ReactNode;
+}): ReactElement {
   return (
     <SessionScope>
-      <UpdateGate>{route.name.startsWith(ACCOUNT_GROUP) ? <AccountOnly>{children}</AccountOnly> : children}</UpdateGate>
+      <UpdateGate>
+        {route.name.startsWith(ACCOUNT_GROUP) ? <AccountOnly>{children}</AccountOnly> : children}
+      </UpdateGate>
     </SessionScope>
   );
 }

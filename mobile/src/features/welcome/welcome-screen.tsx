@@ -27,9 +27,16 @@ export function WelcomeScreen(): ReactNode {
     <Screen title={t`Welcome`} banner={<BrandBanner />}>
       <Card>
         <Text variant="figure" style={styles.lead}>{t`Your electricity, without the queue`}</Text>
-        <Text colour="muted" style={styles.pitch}>{t`Get your bill, report an outage and know when the power is back.`}</Text>
+        <Text
+          colour="muted"
+          style={styles.pitch}
+        >{t`Get your bill, report an outage and know when the power is back.`}</Text>
         <Button label={t`Sign in`} onPress={() => router.push('/sign-in')} />
-        <Button variant="tinted" label={t`Create account`} onPress={() => router.push('/create-account')} />
+        <Button
+          variant="tinted"
+          label={t`Create account`}
+          onPress={() => router.push('/create-account')}
+        />
         <Button variant="plain" label={t`Continue without account`} onPress={visit} />
       </Card>
       <Banner

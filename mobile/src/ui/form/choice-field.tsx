@@ -28,7 +28,13 @@ interface ChoicesProps<Value> {
 }
 
 /** One choice among a few. In a form, use `ChoiceField`. */
-export function Choices<Value>({ label, options, value, onChange, error }: ChoicesProps<Value>): ReactNode {
+export function Choices<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+}: ChoicesProps<Value>): ReactNode {
   const colours = useColours();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -41,7 +47,10 @@ export function Choices<Value>({ label, options, value, onChange, error }: Choic
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.option, { backgroundColor: colours.card, borderColor: chosen ? colours.brand : colours.card }]}
+            style={[
+              styles.option,
+              { backgroundColor: colours.card, borderColor: chosen ? colours.brand : colours.card },
+            ]}
           >
             {option.icon && <Icon glyph={option.icon} colour="brand" />}
             <View style={styles.words}>
@@ -70,6 +79,13 @@ export function ChoiceField<Typed extends FieldValues, Parsed>({
 
 const styles = StyleSheet.create({
   group: { gap: 8 },
-  option: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12, borderWidth: 2, borderRadius: RADIUS.card },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 12,
+    borderWidth: 2,
+    borderRadius: RADIUS.card,
+  },
   words: { flex: 1 },
 });

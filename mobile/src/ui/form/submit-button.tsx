@@ -13,7 +13,14 @@ interface SubmitButtonProps extends Omit<ButtonProps, 'onPress' | 'busy'> {
 }
 
 /** The button of every write. It is disabled offline, says why it failed, and offers the retry. */
-export function SubmitButton({ mutation, onPress, wordFailure, label, disabled, ...button }: SubmitButtonProps): ReactNode {
+export function SubmitButton({
+  mutation,
+  onPress,
+  wordFailure,
+  label,
+  disabled,
+  ...button
+}: SubmitButtonProps): ReactNode {
   const { t } = useLingui();
   const online = useOnline();
   const { error, isPending } = mutation;

@@ -40,7 +40,14 @@ export interface TextBoxProps extends TextInputProps {
 }
 
 /** A labelled input. In a form, use `TextField`. */
-export function TextBox({ label, kind = 'text', hint, error, onChangeText, ...input }: TextBoxProps): ReactNode {
+export function TextBox({
+  label,
+  kind = 'text',
+  hint,
+  error,
+  onChangeText,
+  ...input
+}: TextBoxProps): ReactNode {
   const { t } = useLingui();
   const colours = useColours();
   const notesId = useId();
@@ -64,7 +71,11 @@ export function TextBox({ label, kind = 'text', hint, error, onChangeText, ...in
             styles.input,
             preset.multiline && styles.paragraph,
             secret && styles.secret,
-            { color: colours.text, backgroundColor: colours.card, borderColor: error ? colours.danger : colours.outline },
+            {
+              color: colours.text,
+              backgroundColor: colours.card,
+              borderColor: error ? colours.danger : colours.outline,
+            },
           ]}
           {...input}
         />
@@ -89,7 +100,13 @@ export function TextBox({ label, kind = 'text', hint, error, onChangeText, ...in
 
 const styles = StyleSheet.create({
   field: { gap: 4 },
-  input: { minHeight: TOUCH_TARGET + 4, padding: 12, fontSize: 16, borderWidth: 1, borderRadius: RADIUS.control },
+  input: {
+    minHeight: TOUCH_TARGET + 4,
+    padding: 12,
+    fontSize: 16,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
   paragraph: { minHeight: 104, textAlignVertical: 'top' },
   secret: { paddingRight: TOUCH_TARGET },
   reveal: { position: 'absolute', right: 0, top: 0, bottom: 0, justifyContent: 'center' },

@@ -18,7 +18,9 @@ export function setConnected(isConnected: boolean) {
 
 /** Real HTTP. A phone's fetch is native code, so the presets have none that works. */
 export async function httpFetch(url, { body, ...options } = {}) {
-  const response = await new Promise((resolve, reject) => request(url, options, resolve).on('error', reject).end(body));
+  const response = await new Promise((resolve, reject) =>
+    request(url, options, resolve).on('error', reject).end(body),
+  );
   const bytes = await buffer(response);
   return {
     status: response.statusCode,
@@ -32,5 +34,7 @@ export async function httpFetch(url, { body, ...options } = {}) {
 beforeEach(() => {
   mockNetwork.isConnected = true;
   globalThis.fetch = (...call) =>
-    mockNetwork.isConnected ? httpFetch(...call) : Promise.reject(new TypeError('Network request failed'));
+    mockNetwork.isConnected
+      ? httpFetch(...call)
+      : Promise.reject(new TypeError('Network request failed'));
 });

@@ -12,7 +12,15 @@ function fieldsOf(record: string, names: string[]): string {
 }
 
 const UNIT_FIELDS = ['id', 'address', 'municipalityId', 'supplyStatus', 'cut', 'cutNoticeDate'];
-const BILL_FIELDS = ['id', 'refMonth', 'amountCents', 'dueDate', 'payableUntil', 'barcode', 'pixCode'];
+const BILL_FIELDS = [
+  'id',
+  'refMonth',
+  'amountCents',
+  'dueDate',
+  'payableUntil',
+  'barcode',
+  'pixCode',
+];
 const SHUTDOWN_FIELDS = ['id', 'kind', 'status', 'start', 'end', 'estimate'];
 
 const HOME = /* sql */ `

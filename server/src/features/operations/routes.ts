@@ -14,6 +14,11 @@ export function registerOperations(api: Api, { profile }: Context): void {
   );
   api.fastify.get(
     `${API_PREFIX}/utility-openapi.json`,
-    () => (utilityDocument ??= openApiDocument('Utility contract', '/', Object.values(utilityContract))),
+    () =>
+      (utilityDocument ??= openApiDocument(
+        'Utility contract',
+        '/',
+        Object.values(utilityContract),
+      )),
   );
 }

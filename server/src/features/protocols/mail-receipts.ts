@@ -60,7 +60,8 @@ export function receiptMailer(ctx: Context): Loop {
 
   async function send(receipt: DueReceipt): Promise<void> {
     try {
-      if (receipt.email && receipt.news) await bulkMailer.send(receiptMail(ctx, receipt.email, receipt));
+      if (receipt.email && receipt.news)
+        await bulkMailer.send(receiptMail(ctx, receipt.email, receipt));
     } catch (error) {
       if (!isUndeliverable(error)) throw error;
     }
@@ -77,7 +78,16 @@ export function receiptMailer(ctx: Context): Loop {
       .selectFrom('requests')
       .innerJoin('protocols', 'number', 'protocolNumber')
       .innerJoin('users', 'users.id', 'userId')
-      .select(['userId', 'requestId', 'email', 'number', 'type', 'unitId', 'requests.createdAt', 'deadline'])
+      .select([
+        'userId',
+        'requestId',
+        'email',
+        'number',
+        'type',
+        'unitId',
+        'requests.createdAt',
+        'deadline',
+      ])
       .select(
         sql<boolean>`not exists (
           select from requests earlier

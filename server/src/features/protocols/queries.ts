@@ -23,7 +23,11 @@ interface ProtocolFilter {
 }
 
 /** A protocol is a user's if they made one of its requests, and they see only those. */
-export async function findProtocols(db: Db, userId: string, filter: ProtocolFilter): Promise<Protocol[]> {
+export async function findProtocols(
+  db: Db,
+  userId: string,
+  filter: ProtocolFilter,
+): Promise<Protocol[]> {
   const ownRequests = db.selectFrom('requests').where('userId', '=', userId);
 
   let query = db
@@ -34,7 +38,8 @@ export async function findProtocols(db: Db, userId: string, filter: ProtocolFilt
   if (filter.number) query = query.where('number', '=', filter.number);
   if (filter.cursor) query = query.where('number', '<', filter.cursor);
   if (filter.type) query = query.where('type', '=', filter.type);
-  if (filter.stage) query = query.where('status', filter.stage === 'open' ? 'in' : 'not in', OPEN_STATUSES);
+  if (filter.stage)
+    query = query.where('status', filter.stage === 'open' ? 'in' : 'not in', OPEN_STATUSES);
   if (filter.limit) query = query.limit(filter.limit);
   const protocols = await query.execute();
   if (protocols.length === 0) return [];
