@@ -1,12 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { openApp, restartApp, world } from './support/app';
+import { cached, openApp, restartApp, world } from './support/app';
 import { setConnected } from './support/native/network';
 import { clipboard } from './support/native/sharing';
-import { disk } from './support/native/storage';
-
-const cached = (text) => waitFor(() => expect([...disk.files.values()].join()).toContain(text));
 
 test('money, dates and plurals render without the APIs that Hermes lacks', async () => {
   const ana = await world('customer', {
@@ -34,7 +31,7 @@ test('an outage is reported in two taps from Home', async () => {
 test('a cold start with no network shows Home, and offers a pre-filled SMS for an outage', async () => {
   const ana = await world('customer', { billing: { unpaid: 2 } });
   openApp('/', ana);
-  await cached(ana.unit.address);
+  await cached(ana.bills[0].id);
 
   setConnected(false);
   restartApp();

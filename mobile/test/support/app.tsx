@@ -1,4 +1,4 @@
-import { configure, render, screen } from '@testing-library/react-native';
+import { configure, render, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -7,7 +7,7 @@ import profile from '../../../profiles/pinhao.json';
 import { RuntimeProvider } from '../../src/runtime/runtime';
 import { productionServices } from '../../src/services';
 import { httpFetch } from './native/network';
-import { keychain } from './native/storage';
+import { disk, keychain } from './native/storage';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -36,4 +36,9 @@ export function openApp(location = '/', { token } = {}) {
 export function restartApp(location = '/') {
   screen.unmount();
   openApp(location);
+}
+
+/** Waits until some file on the device holds this text. */
+export function cached(text: string) {
+  return waitFor(() => expect([...disk.files.values()].join()).toContain(text));
 }

@@ -1,6 +1,8 @@
 import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
+import { act } from '@testing-library/react-native';
+
 const mockNetwork = { isConnected: true, listeners: new Set() };
 
 jest.mock('expo-network', () => ({
@@ -13,7 +15,7 @@ jest.mock('expo-network', () => ({
 
 export function setConnected(isConnected: boolean) {
   mockNetwork.isConnected = isConnected;
-  for (const listener of mockNetwork.listeners) listener({ isConnected });
+  act(() => mockNetwork.listeners.forEach((listener) => listener({ isConnected })));
 }
 
 /** Real HTTP. A phone's fetch is native code, so the presets have none that works. */
