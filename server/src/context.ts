@@ -22,6 +22,8 @@ export interface ServerSettings {
   trustedProxies?: string[];
   /** The origins of a web app that is not served from here. */
   appOrigins?: string[];
+  /** What Prometheus sends as its bearer token. Without one, there are no metrics to read. */
+  metricsToken?: string;
   /** The folder of the exported web app. */
   webRoot?: string;
 }
