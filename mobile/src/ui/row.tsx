@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon, IconTile } from './icon';
 import { Tappable } from './tappable';
 import { Text } from './text';
-import { type Tone, useColours } from './theme';
+import type { Tone } from './theme';
 
 interface RowProps {
   title: string;
@@ -46,40 +46,8 @@ export function Row({ title, detail, icon, tone, value, children, onPress }: Row
   );
 }
 
-interface ToggleRowProps {
-  title: string;
-  detail?: string;
-  on: boolean;
-  onChange: (on: boolean) => void;
-  disabled?: boolean;
-}
-
-/** The whole row is the switch, so that it is as easy to hit as any other. */
-export function ToggleRow({ title, detail, on, onChange, disabled }: ToggleRowProps): ReactNode {
-  const colours = useColours();
-  return (
-    <Tappable
-      role="switch"
-      aria-checked={on}
-      disabled={disabled}
-      onPress={() => onChange(!on)}
-      style={styles.row}
-    >
-      <View style={styles.words}>
-        <Text variant="strong">{title}</Text>
-        {detail !== undefined && <Text variant="caption">{detail}</Text>}
-      </View>
-      <View style={[styles.track, { backgroundColor: on ? colours.brand : colours.outline }]}>
-        <View style={[styles.thumb, { backgroundColor: colours.card, marginLeft: on ? 20 : 0 }]} />
-      </View>
-    </Tappable>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
   spread: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
-  track: { width: 52, padding: 4, borderRadius: 16 },
-  thumb: { width: 24, height: 24, borderRadius: 12 },
 });
