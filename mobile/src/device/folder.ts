@@ -7,6 +7,8 @@ export interface Folder {
   readBytes: (file: string) => Promise<Uint8Array | null>;
   write: (file: string, content: string | Uint8Array) => Promise<void>;
   remove: (file: string) => Promise<void>;
+  /** Removes every file whose name starts with `subfolder/`. */
+  removeSubfolder: (subfolder: string) => Promise<void>;
 }
 
 const ROOT = 'sessions';
@@ -35,6 +37,12 @@ export function openFolder(name: string): Folder {
     remove: (file) =>
       new Promise((resolve) => {
         existing(file)?.delete();
+        resolve();
+      }),
+    removeSubfolder: (subfolder) =>
+      new Promise((resolve) => {
+        const directory = new Directory(Paths.document, ROOT, name, subfolder);
+        if (directory.exists) directory.delete();
         resolve();
       }),
   };

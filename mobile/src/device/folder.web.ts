@@ -9,6 +9,8 @@ export function openFolder(name: string): Folder {
     readBytes: async (file) => (await get<Uint8Array>(`${name}/${file}`)) ?? null,
     write: (file, content) => set(`${name}/${file}`, content),
     remove: (file) => del(`${name}/${file}`),
+    removeSubfolder: async (subfolder) =>
+      delMany((await keys<string>()).filter((key) => key.startsWith(`${name}/${subfolder}/`))),
   };
 }
 
