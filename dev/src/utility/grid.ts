@@ -1,3 +1,4 @@
+import { addMs } from '@minha-luz/core/time/days';
 import type { Shutdown, Unit } from '@minha-luz/core/utility/records';
 
 import type { Ledger } from './ledger';
@@ -48,9 +49,24 @@ export class Grid {
     return this.ledger.update('shutdown', id, { [stage]: this.now().toISOString() });
   }
 
+  /** Starts a planned shutdown now, for as long as it was planned to last. */
+  begin(id: string): Shutdown {
+    const { start, end } = this.ledger.get('shutdown', id);
+    const now = this.now();
+    return this.change(id, {
+      status: 'active',
+      start: now.toISOString(),
+      end: end && addMs(now, Date.parse(end) - Date.parse(start)).toISOString(),
+    });
+  }
+
   move(id: string, status: Shutdown['status']): Shutdown {
     const ending = status === 'restored' ? { end: this.now().toISOString() } : {};
-    const shutdown = this.ledger.update('shutdown', id, { status, ...ending });
+    return this.change(id, { status, ...ending });
+  }
+
+  private change(id: string, fields: Partial<Shutdown>): Shutdown {
+    const shutdown = this.ledger.update('shutdown', id, fields);
     for (const unit of this.ledger.all('unit')) {
       if (unit.shutdownIds.includes(id)) this.putWithSupply(unit);
     }

@@ -74,6 +74,8 @@ export interface Tables {
   shutdowns: Copied<Shutdown> & {
     municipalityId: GeneratedAlways<string>;
     status: GeneratedAlways<Shutdown['status']>;
+    /** An instant as text, or "never", which sorts after them all. */
+    overAt: GeneratedAlways<string>;
   };
   removals: Removal;
   setAsideChanges: { id: Generated<number>; change: string; fault: string; setAsideAt: Date };

@@ -38,9 +38,17 @@ export const utilityCopy = /* sql */ `
     version bigint not null,
     record jsonb not null,
     municipality_id text collate "C" not null generated always as (record->>'municipalityId') stored,
-    status text not null generated always as (record->>'status') stored
+    status text not null generated always as (record->>'status') stored,
+    -- An active shutdown is not over at any time, whatever end was planned for it.
+    over_at text collate "C" not null generated always as (
+      case when record->>'status' = 'active' then 'never'
+      else coalesce(record->>'end', record->>'start') end
+    ) stored
   );
-  create index on shutdowns (municipality_id, status);
+  create index on shutdowns (municipality_id, over_at);
+  create index on shutdowns (over_at);
+  create index shutdowns_open on shutdowns (status, municipality_id)
+    where status in ('active', 'planned');
 
   create table removals (
     "of" text not null,

@@ -1,0 +1,24 @@
+import type { Shutdown } from '../utility/records';
+
+const AREAS_IN_BRIEF = 5;
+
+export function isOver({ status }: Pick<Shutdown, 'status'>): boolean {
+  return status === 'restored' || status === 'cancelled';
+}
+
+/** When power should return: the utility's latest estimate, or else the planned end. */
+export function expectedBackAt(shutdown: Pick<Shutdown, 'estimate' | 'end'>): string | null {
+  return shutdown.estimate?.restoreAt ?? shutdown.end;
+}
+
+/** The first few areas, for a list, and how many that leaves out. A shutdown may name hundreds. */
+export function briefAreas({ areas }: Pick<Shutdown, 'areas'>): { named: string; others: number } {
+  return {
+    named: areas.slice(0, AREAS_IN_BRIEF).join(', '),
+    others: Math.max(0, areas.length - AREAS_IN_BRIEF),
+  };
+}
+
+export function sumUnitsOut(parts: readonly { unitsOut: number }[]): number {
+  return parts.reduce((total, { unitsOut }) => total + unitsOut, 0);
+}
