@@ -32,7 +32,7 @@ export class Inbox extends EventEmitter<{ message: [Message] }> {
 
 /** The one-time code in a message that carries one, which says "código … é 123456". */
 export function codeIn({ text }: Message): string | undefined {
-  return /c[óo]digo[^.\n]* é (\d{6})\b/i.exec(text)?.[1];
+  return /c[óo]digo[^.\n]* é (\d{6}|\d{4}( \d{4}){3})\b/i.exec(text)?.[1];
 }
 
 export interface Sink {

@@ -5,6 +5,7 @@ import { addMs } from '@minha-luz/core/time/days';
 import { sql } from 'kysely';
 
 import type { Basics } from '../context';
+import { anyOf } from '../db/database';
 
 export interface RateLimit {
   name: string;
@@ -12,19 +13,29 @@ export interface RateLimit {
   windowMs: number;
 }
 
-/** Counts one attempt by `subject`, across all server copies, and refuses it past the limit. */
-export async function spendAttempt(
-  { db, now, settings }: Basics,
+export type Counter = [limit: RateLimit, subject: string];
+
+/** Stands for a secret or for personal data, in a table that has no need to keep it. */
+export function keyOf({ settings }: Basics, name: string, subject: string): string {
+  const hmac = createHmac('sha256', settings.signingKey).update(`${name}:${subject}`);
+  return hmac.digest('base64url');
+}
+
+export function retryAfter(now: Date, when: Date): { retryAfterSeconds: number } {
+  return { retryAfterSeconds: Math.ceil((when.getTime() - now.getTime()) / 1000) };
+}
+
+/** Counts one attempt by `subject`, across all server copies. */
+export async function countAttempt(
+  ctx: Basics,
   limit: RateLimit,
   subject: string,
-): Promise<void> {
-  // The subject is often personal data, which a counter has no need to keep.
-  const digest = createHmac('sha256', settings.signingKey).update(subject).digest('base64url');
-  const at = now();
+): Promise<{ allowed: boolean; resetsAt: Date }> {
+  const at = ctx.now();
   const lapsed = sql`rate_limits.resets_at <= ${at}`;
-  const { count, resetsAt } = await db
+  const { count, resetsAt } = await ctx.db
     .insertInto('rateLimits')
-    .values({ key: `${limit.name}:${digest}`, count: 1, resetsAt: addMs(at, limit.windowMs) })
+    .values({ key: keyOf(ctx, limit.name, subject), count: 1, resetsAt: addMs(at, limit.windowMs) })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
         count: sql`case when ${lapsed} then 1 else rate_limits.count + 1 end`,
@@ -33,7 +44,41 @@ export async function spendAttempt(
     )
     .returning(['count', 'resetsAt'])
     .executeTakeFirstOrThrow();
-  if (count > limit.max) {
-    throw rateLimited({ retryAfterSeconds: Math.ceil((resetsAt.getTime() - at.getTime()) / 1000) });
-  }
+  return { allowed: count <= limit.max, resetsAt };
+}
+
+/** Counts one attempt, and refuses it past the limit. */
+export async function spendAttempt(ctx: Basics, limit: RateLimit, subject: string): Promise<void> {
+  const { allowed, resetsAt } = await countAttempt(ctx, limit, subject);
+  if (!allowed) throw rateLimited(retryAfter(ctx.now(), resetsAt));
+}
+
+/** For limits that count only failures: refuses once any is used up, and counts nothing. */
+export async function requireAttemptsLeft(ctx: Basics, counters: Counter[]): Promise<void> {
+  const maxOf = new Map(
+    counters.map(([{ name, max }, subject]) => [keyOf(ctx, name, subject), max]),
+  );
+  const running = await ctx.db
+    .selectFrom('rateLimits')
+    .selectAll()
+    .where('key', '=', anyOf([...maxOf.keys()]))
+    .where('resetsAt', '>', ctx.now())
+    .orderBy('resetsAt', 'desc')
+    .execute();
+  const spent = running.find(({ key, count }) => count >= (maxOf.get(key) ?? 0));
+  if (spent) throw rateLimited(retryAfter(ctx.now(), spent.resetsAt));
+}
+
+export async function forgetAttempts(ctx: Basics, counters: Counter[]): Promise<void> {
+  const keys = counters.map(([{ name }, subject]) => keyOf(ctx, name, subject));
+  await ctx.db.deleteFrom('rateLimits').where('key', '=', anyOf(keys)).execute();
+}
+
+/** Gives back an attempt that turned out to be honest. */
+export async function refundAttempt(ctx: Basics, limit: RateLimit, subject: string): Promise<void> {
+  await ctx.db
+    .updateTable('rateLimits')
+    .set({ count: sql`greatest(count - 1, 0)` })
+    .where('key', '=', keyOf(ctx, limit.name, subject))
+    .execute();
 }

@@ -16,7 +16,8 @@ export const accounts = /* sql */ `
     user_id uuid not null references users on delete cascade,
     device_name text,
     created_at timestamptz not null,
-    last_used_at timestamptz not null
+    last_used_at timestamptz not null,
+    proved_at timestamptz
   ) with (fillfactor = 85);
   create index on sessions (user_id);
 

@@ -1,0 +1,177 @@
+import { randomInt } from 'node:crypto';
+
+import {
+  CODE_DIGITS,
+  CODE_MINUTES,
+  codeNotSent,
+  codesAlreadySent,
+  wrongCode,
+} from '@minha-luz/core/api/codes';
+import { addMs, DAY_MS, MINUTE_MS } from '@minha-luz/core/time/days';
+import { type Selectable, sql } from 'kysely';
+
+import type { Basics } from '../context';
+import type { Tables } from '../db/tables';
+import {
+  countAttempt,
+  forgetAttempts,
+  keyOf,
+  type RateLimit,
+  retryAfter,
+  spendAttempt,
+} from './rate-limit';
+
+const TRIES = 5;
+
+/** A new code cancels no other, so whoever uses up this quota leaves the customer working codes. */
+const MAX_LIVE_CODES = 3;
+
+/**
+ * After this many go unused, codes are long and their tries are not counted. So a stranger has 30
+ * guesses in a million each month, and is then left with nothing to guess and nothing to burn.
+ */
+const SHORT_CODES: RateLimit = { name: 'short-code', max: 6, windowMs: 30 * DAY_MS };
+
+/** A code serves one purpose for one subject: an address, say, or an account and a unit. */
+export interface CodeScope {
+  purpose: string;
+  subject: string;
+}
+
+interface CodeOrder extends CodeScope {
+  /** JSON that is given back to whoever redeems this very code. */
+  payload?: unknown;
+  long?: boolean;
+}
+
+export type Recipient = { email: string } | { mobile: string };
+
+export interface CodeMessage {
+  to: Recipient;
+  /** Completes "Seu código para …", with no full stop. */
+  action: string;
+  /** A further paragraph, in mail only. */
+  note?: string;
+}
+
+type StoredCode = Selectable<Tables['oneTimeCodes']>;
+
+/** One caller at a time, across all server copies, works on a scope's codes. */
+function withLiveCodes<Result>(
+  ctx: Basics,
+  { purpose, subject }: CodeScope,
+  work: (locked: Basics, key: string, oldestFirst: StoredCode[]) => Promise<Result>,
+): Promise<Result> {
+  const key = keyOf(ctx, purpose, subject);
+  return ctx.db.transaction().execute(async (db) => {
+    await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(db);
+    const live = await db
+      .selectFrom('oneTimeCodes')
+      .selectAll()
+      .where('key', '=', key)
+      .where('expiresAt', '>', ctx.now())
+      .where('triesLeft', 'is distinct from', 0)
+      .orderBy('expiresAt')
+      .execute();
+    return work({ ...ctx, db }, key, live);
+  });
+}
+
+export function issueCode(ctx: Basics, order: CodeOrder): Promise<string> {
+  return withLiveCodes(ctx, order, async (locked, key, live) => {
+    const inTheWay = live.at(-MAX_LIVE_CODES);
+    if (inTheWay) throw codesAlreadySent(retryAfter(ctx.now(), inTheWay.expiresAt));
+
+    const short = !order.long && (await countAttempt(locked, SHORT_CODES, key)).allowed;
+    const length = short ? CODE_DIGITS.short : CODE_DIGITS.long;
+    const code = Array.from({ length }, () => randomInt(10)).join('');
+    await locked.db
+      .insertInto('oneTimeCodes')
+      .values({
+        key,
+        digest: keyOf(ctx, key, code),
+        payload: JSON.stringify(order.payload ?? null),
+        triesLeft: short ? TRIES : null,
+        expiresAt: addMs(ctx.now(), CODE_MINUTES * MINUTE_MS),
+      })
+      .execute();
+    return code;
+  });
+}
+
+async function withdrawCode(ctx: Basics, scope: CodeScope, code: string): Promise<void> {
+  await withLiveCodes(ctx, scope, ({ db }, key) =>
+    db
+      .deleteFrom('oneTimeCodes')
+      .where('key', '=', key)
+      .where('digest', '=', keyOf(ctx, key, code))
+      .execute(),
+  );
+}
+
+async function transmit(
+  { mailer, sms, profile }: Basics,
+  { to, action, note }: CodeMessage,
+  code: string,
+): Promise<void> {
+  const sentence = `Seu código para ${action} é ${code.replace(/\d{4}(?=\d{4})/g, '$& ')}.`;
+  const caution = `Vale por ${CODE_MINUTES} minutos. Não informe a ninguém.`;
+  if ('mobile' in to) {
+    if (!sms) throw new Error('There is no SMS gateway');
+    return sms.send({ to: to.mobile, text: `${profile.name}: ${sentence} ${caution}` });
+  }
+  const paragraphs = [sentence, caution, note, 'Se não foi você que pediu, ignore esta mensagem.'];
+  return mailer.send({
+    to: to.email,
+    subject: `Seu código para ${action}`,
+    text: [...paragraphs.filter(Boolean), profile.name].join('\n\n'),
+  });
+}
+
+/** Sends at once, since the job queue would store the code. One that is not sent is withdrawn. */
+export async function deliverCode(
+  ctx: Basics,
+  order: CodeScope & CodeMessage,
+  code: string,
+): Promise<void> {
+  try {
+    await transmit(ctx, order, code);
+  } catch (error) {
+    ctx.log.warn({ err: error, purpose: order.purpose }, 'A code could not be sent');
+    await withdrawCode(ctx, order, code);
+    throw codeNotSent();
+  }
+}
+
+/** Each SMS costs the distributor money. */
+export function smsLimit(purpose: string): RateLimit {
+  return { name: `${purpose}-sms`, max: 10, windowMs: DAY_MS };
+}
+
+export async function sendCode(ctx: Basics, order: CodeOrder & CodeMessage): Promise<void> {
+  if ('mobile' in order.to) await spendAttempt(ctx, smsLimit(order.purpose), order.to.mobile);
+  await deliverCode(ctx, order, await issueCode(ctx, order));
+}
+
+/** Gives the code's payload, and ends all of the scope's codes. A wrong one costs each a try. */
+export async function redeemCode(ctx: Basics, scope: CodeScope, code: string): Promise<unknown> {
+  const redeemed = await withLiveCodes(ctx, scope, async (locked, key, live) => {
+    const match = live.find(({ digest }) => digest === keyOf(ctx, key, code));
+    if (match) {
+      await locked.db.deleteFrom('oneTimeCodes').where('key', '=', key).execute();
+      await forgetAttempts(locked, [[SHORT_CODES, key]]);
+    } else {
+      await locked.db
+        .updateTable('oneTimeCodes')
+        .set((column) => ({ triesLeft: column('triesLeft', '-', 1) }))
+        .where('key', '=', key)
+        .where('triesLeft', '>', 0)
+        .where('expiresAt', '>', ctx.now())
+        .execute();
+    }
+    return match;
+  });
+  // Only now, since a refusal inside the transaction would give the try back.
+  if (!redeemed) throw wrongCode();
+  return redeemed.payload;
+}

@@ -1,0 +1,14 @@
+import type { ColumnType } from 'kysely';
+
+declare module '../../db/tables' {
+  interface Tables {
+    oneTimeCodes: {
+      key: string;
+      digest: string;
+      payload: ColumnType<unknown, string>;
+      /** Null for a long code, which cannot be guessed in any number of tries. */
+      triesLeft: number | null;
+      expiresAt: Date;
+    };
+  }
+}
