@@ -25,6 +25,11 @@ export const OmbudsmanLetter = v.object({
   priorProtocol: v.nullable(ProtocolNumber),
 });
 
+export const ClaimedPayment = v.object({
+  paidDate: Day,
+  channel: v.picklist(['pix', 'bank', 'lottery', 'other']),
+});
+
 export const RequestDetails = v.variant('type', [
   v.object({
     type: v.literal('outage'),
@@ -35,14 +40,16 @@ export const RequestDetails = v.variant('type', [
     /** For a unit that is not linked: the numbers as typed, which the utility must check. */
     unverified: v.optional(v.object({ unitNumber: RecordId, taxId: TaxId })),
   }),
+  /** A later reading in the same window replaces the earlier one. */
   v.object({ type: v.literal('selfReading'), value: Count, consumptionKwh: Count }),
   v.object({ type: v.literal('dueDate'), dueDay: Count }),
   v.object({ type: v.literal('reconnection'), phone: Phone, feeCents: Count }),
   v.object({
     type: v.literal('paymentNotice'),
     phone: Phone,
-    paidDate: Day,
-    channel: v.picklist(['pix', 'bank', 'lottery', 'other']),
+    ...ClaimedPayment.entries,
+    /** If the proof holds, the unit should not have been cut (art. 361). */
+    wrongfulCut: v.optional(v.boolean(), false),
   }),
   v.object({
     type: v.literal('contact'),

@@ -1,6 +1,8 @@
 import { blankOr, text } from '@minha-luz/core/formats/text';
+import { isOpen } from '@minha-luz/core/rules/protocol-status';
+import { formatInstant } from '@minha-luz/core/time/wall-clock';
 import { ProtocolStatus } from '@minha-luz/core/utility/records';
-import type { ServiceRequest } from '@minha-luz/core/utility/requests';
+import type { Attachment, ServiceRequest } from '@minha-luz/core/utility/requests';
 import { html, type SafeHtml } from '@remix-run/html-template';
 import * as v from 'valibot';
 
@@ -21,26 +23,49 @@ const Move = v.pipe(
   ),
 );
 
-function renderRequest({ details, attachment }: ServiceRequest): SafeHtml {
-  const facts = Object.entries(details).map(([name, value]) => `${name}: ${JSON.stringify(value)}`);
-  const file = attachment && `data:${attachment.mediaType};base64,${attachment.base64}`;
-  return html`<p>
-    <small>${facts.join(' · ')}</small> ${file && html`<a download href="${file}">Attachment</a>`}
-  </p>`;
+function renderAttachment({ mediaType, base64 }: Attachment, name: string): SafeHtml {
+  const file = `data:${mediaType};base64,${base64}`;
+  const content = mediaType.startsWith('image/')
+    ? html`<img src="${file}" alt="Attached photo" height="160" />`
+    : 'Attached PDF';
+  return html`<p><a download="${name}" href="${file}">${content}</a></p>`;
 }
 
-function renderProtocol(ledger: Ledger, number: string): SafeHtml {
-  const requests = ledger.requestsOf(number);
-  const status = ledger.find('protocol', number)?.status ?? 'open';
+function renderRequest({ key, customer, details, attachment }: ServiceRequest): SafeHtml {
+  const facts = Object.entries({ from: customer.email, ...details })
+    .filter(([name]) => name !== 'type')
+    .map(([name, value]) => `${name}: ${JSON.stringify(value)}`);
+  return html`<p><small>${facts.join(' · ')}</small></p>
+    ${attachment && renderAttachment(attachment, key)}`;
+}
+
+function renderMoves({ protocolNumber, details }: ServiceRequest): SafeHtml {
+  const finish =
+    details.type === 'ombudsman'
+      ? html`<button name="status" value="done">Answer</button>`
+      : html`<button name="status" value="done" formnovalidate>Finish</button>`;
+  return html`<form method="post" action="/control/protocols/${protocolNumber}">
+    <input name="note" required aria-label="Answer or reason" placeholder="Answer or reason" />
+    <button name="status" value="in_progress" formnovalidate>Start</button>
+    ${finish}
+    <button name="status" value="rejected">Reject</button>
+  </form>`;
+}
+
+function renderProtocol(ledger: Ledger, request: ServiceRequest, timeZone: string): SafeHtml {
+  const { protocolNumber: number, unitId, deadline, details } = request;
+  const { status = 'open', events = [] } = ledger.find('protocol', number) ?? {};
+  const facts = [
+    details.type,
+    status,
+    unitId && `unit ${unitId}`,
+    deadline && `due ${formatInstant(new Date(deadline), timeZone)}`,
+  ];
   return html`<article aria-label="${number}">
-    <b>${number}</b> · ${status} · unit ${requests[0]?.unitId ?? 'none'}
-    ${requests.map(renderRequest)}
-    <form method="post" action="/control/protocols/${number}">
-      <input name="note" aria-label="Answer or reason" placeholder="Answer or reason" />
-      <button name="status" value="in_progress">Start</button>
-      <button name="status" value="done">Finish</button>
-      <button name="status" value="rejected">Reject</button>
-    </form>
+    <b>${number}</b> · ${facts.filter(Boolean).join(' · ')}
+    ${ledger.requestsOf(number).map(renderRequest)}
+    ${events.map((event) => event.note && html`<p>${event.status}: ${event.note}</p>`)}
+    ${isOpen({ status }) ? renderMoves(request) : null}
   </article>`;
 }
 
@@ -48,11 +73,14 @@ export const protocolsPanel: Panel = {
   id: 'protocols',
   title: 'Protocols',
 
-  render({ utility: { ledger } }) {
+  render({ utility: { ledger }, server: { ctx } }) {
     const latest = ledger.state.requests.slice(-SHOWN).reverse();
-    const numbers = [...new Set(latest.map(({ protocolNumber }) => protocolNumber))];
-    if (numbers.length === 0) return html`<p>No request has reached the utility yet.</p>`;
-    return html`${numbers.map((number) => renderProtocol(ledger, number))}`;
+    if (latest.length === 0) return html`<p>No request has reached the utility yet.</p>`;
+    const oneOfEach = new Map(latest.map((request) => [request.protocolNumber, request]));
+    return html`<p>
+        <small>Finishing a reconnection or a payment notice turns the power back on.</small>
+      </p>
+      ${[...oneOfEach.values()].map((request) => renderProtocol(ledger, request, ctx.profile.timeZone))}`;
   },
 
   controls(add) {

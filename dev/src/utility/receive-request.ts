@@ -1,3 +1,4 @@
+import { billStatus } from '@minha-luz/core/rules/bill-status';
 import type { Outcome } from '@minha-luz/core/utility/contract';
 import type { Unit } from '@minha-luz/core/utility/records';
 import type { ServiceRequest } from '@minha-luz/core/utility/requests';
@@ -11,7 +12,16 @@ export function matchUnit(ledger: Ledger, unitNumber: string, taxId: string): Un
   return unit?.holder.taxId === taxId ? unit : undefined;
 }
 
-function reasonToRefuse(ledger: Ledger, { unitId, details }: ServiceRequest): string | null {
+function isInArrears(office: BackOffice, { id, contractId }: Unit): boolean {
+  return office.ledger
+    .billsOf(id)
+    .some(
+      (bill) => bill.contractId === contractId && billStatus(bill, office.today()) === 'overdue',
+    );
+}
+
+function reasonToRefuse(office: BackOffice, { unitId, details }: ServiceRequest): string | null {
+  const { ledger } = office;
   const unit = unitId === null ? undefined : ledger.find('unit', unitId);
   if (unitId !== null && !unit) return 'Unidade não encontrada.';
   if (details.type === 'outage' && details.unverified) {
@@ -23,6 +33,9 @@ function reasonToRefuse(ledger: Ledger, { unitId, details }: ServiceRequest): st
   if (details.type === 'reconnection' && unit?.cut?.reason !== 'debt') {
     return 'A unidade não está suspensa por falta de pagamento.';
   }
+  if (details.type === 'reconnection' && unit && isInArrears(office, unit)) {
+    return 'Ainda há conta vencida nesta unidade.';
+  }
   if (details.type === 'dueDate' && unit?.dueDay === details.dueDay) {
     return 'Este já é o dia de vencimento da unidade.';
   }
@@ -32,20 +45,18 @@ function reasonToRefuse(ledger: Ledger, { unitId, details }: ServiceRequest): st
 /** Carries out what needs no agent. The rest stays open until someone moves it in the console. */
 function carryOut(office: BackOffice, { protocolNumber, unitId, details }: ServiceRequest): void {
   const { ledger } = office;
-  const finishWith = (change: (unit: Unit) => Partial<Unit>): void => {
-    const unit = ledger.get('unit', unitId ?? '');
-    ledger.update('unit', unit.id, change(unit));
+  const finishWith = (change: Partial<Unit>): void => {
+    ledger.update('unit', unitId ?? '', change);
     office.moveProtocol(protocolNumber, 'done');
   };
 
   if (details.type === 'selfReading') {
-    finishWith(({ meter }) => ({
-      meter: { ...meter, lastReading: details.value, lastReadingDate: office.today() },
-    }));
+    // The meter's last reading moves only with the next bill.
+    office.moveProtocol(protocolNumber, 'done');
   } else if (details.type === 'dueDate') {
-    finishWith(() => ({ dueDay: details.dueDay, dueDayChangeDate: office.today() }));
+    finishWith({ dueDay: details.dueDay, dueDayChangeDate: office.today() });
   } else if (details.type === 'digitalBill') {
-    finishWith(() => ({ billEmail: details.email }));
+    finishWith({ billEmail: details.email });
   } else if (details.type === 'contact') {
     const { email, mobile, landline } = details;
     for (const id of details.unitIds) {
@@ -63,7 +74,7 @@ export function receiveRequest(office: BackOffice, request: ServiceRequest): Out
   if (earlier) return earlier;
 
   const feedLength = state.feed.length;
-  const reason = reasonToRefuse(office.ledger, request);
+  const reason = reasonToRefuse(office, request);
   state.requests.push(request);
   if (reason === null) carryOut(office, request);
   else office.moveProtocol(request.protocolNumber, 'rejected', reason);

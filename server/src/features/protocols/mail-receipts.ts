@@ -1,10 +1,12 @@
 import { formatProtocolNumber } from '@minha-luz/core/formats/ids';
 import { formatInstant } from '@minha-luz/core/time/wall-clock';
+import type { ProtocolEvent } from '@minha-luz/core/utility/records';
 import type { RequestType } from '@minha-luz/core/utility/requests';
 import { sql } from 'kysely';
 
 import type { Loop } from '../../background/loops';
 import type { Context } from '../../context';
+import type { RequestState } from '../../db/tables';
 import { isUndeliverable, type Mail } from '../../gateways/mailer';
 
 const BATCH_SIZE = 25;
@@ -29,24 +31,36 @@ interface DueReceipt {
   unitId: string | null;
   createdAt: Date;
   deadline: Date | null;
+  state: RequestState;
+  events: ProtocolEvent[];
   /** False for a customer's repeat of their own report, whose number they have already. */
   news: boolean;
 }
 
+/** Why nothing will come of the request. A refusal gives its reason in writing (art. 416). */
+function setbackOf({ state, events }: DueReceipt): string | null {
+  if (state === 'withdrawn') {
+    return 'A sua solicitação não chegou aos nossos sistemas, e nada foi alterado. Por favor, faça o pedido de novo.';
+  }
+  if (state !== 'refused') return null;
+  return `A sua solicitação foi recusada. ${events.at(-1)?.note ?? ''}`.trim();
+}
+
 function receiptMail({ profile, settings }: Context, to: string, receipt: DueReceipt): Mail {
   const { number, type, unitId, createdAt, deadline } = receipt;
+  const setback = setbackOf(receipt);
   const facts = [
     `Protocolo: ${formatProtocolNumber(number)}`,
     `Assunto: ${SUBJECT_OF[type]}`,
     unitId && `Unidade: ${unitId}`,
     `Registrado em: ${formatInstant(createdAt, profile.timeZone)}`,
-    deadline && `Prazo: ${formatInstant(deadline, profile.timeZone)}`,
+    !setback && deadline && `Prazo: ${formatInstant(deadline, profile.timeZone)}`,
   ];
   return {
     to,
     subject: `Protocolo ${number}: ${SUBJECT_OF[type]}`,
     text: [
-      'Registramos a sua solicitação.',
+      setback ?? 'Registramos a sua solicitação.',
       facts.filter(Boolean).join('\n'),
       `Acompanhe em ${settings.publicUrl}/protocols/${number}`,
       profile.name,
@@ -87,6 +101,8 @@ export function receiptMailer(ctx: Context): Loop {
         'unitId',
         'requests.createdAt',
         'deadline',
+        'state',
+        'events',
       ])
       .select(
         sql<boolean>`not exists (

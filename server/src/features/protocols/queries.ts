@@ -1,6 +1,7 @@
 import type { Delivery, Protocol } from '@minha-luz/core/api/protocols';
 import { OPEN_STATUSES } from '@minha-luz/core/rules/protocol-status';
 import type { RequestType } from '@minha-luz/core/utility/requests';
+import { sql } from 'kysely';
 
 import { anyOf, type Db } from '../../db/database';
 import type { RequestState } from '../../db/tables';
@@ -12,6 +13,9 @@ const DELIVERY_OF: Record<RequestState, Delivery> = {
   refused: 'delivered',
   withdrawn: 'lost',
 };
+
+// As text, 99 would come after 100.
+const ISSUE_ORDER = sql<string>`number::bigint`;
 
 interface ProtocolFilter {
   number?: string;
@@ -34,9 +38,9 @@ export async function findProtocols(
     .selectFrom('protocols')
     .select(['number', 'type', 'unitId', 'status', 'createdAt', 'deadline', 'events'])
     .where('number', 'in', ownRequests.select('protocolNumber'))
-    .orderBy('number', 'desc');
+    .orderBy(ISSUE_ORDER, 'desc');
   if (filter.number) query = query.where('number', '=', filter.number);
-  if (filter.cursor) query = query.where('number', '<', filter.cursor);
+  if (filter.cursor) query = query.where(ISSUE_ORDER, '<', filter.cursor);
   if (filter.type) query = query.where('type', '=', filter.type);
   if (filter.stage)
     query = query.where('status', filter.stage === 'open' ? 'in' : 'not in', OPEN_STATUSES);

@@ -1,3 +1,69 @@
-export function registerReconnection(): void {
-  // Not built yet.
+import {
+  getReconnectionTerms,
+  requestReconnection,
+  sendPaymentNotice,
+} from '@minha-luz/core/api/reconnection';
+import { Refusal } from '@minha-luz/core/http/refusal';
+import { reconnectionDeadline } from '@minha-luz/core/rules/deadlines';
+import { judgePaymentNotice, reconnectionRefusal } from '@minha-luz/core/rules/reconnection';
+import type { Unit } from '@minha-luz/core/utility/records';
+
+import { requireUnit } from '../../access/units';
+import type { Context } from '../../context';
+import type { Api } from '../../http/api';
+import { askUtility, tellUtility } from '../../requests/ask-utility';
+import { admitUpload, PHOTO_TYPES } from '../../requests/attachments';
+import { findOpenProtocol, findOverdueBills, findOwnPhone } from './queries';
+
+const PROOF_TYPES = [...PHOTO_TYPES, 'application/pdf'] as const;
+
+/** Named for the cut, so that a protocol that nobody closed cannot keep a later cut in the dark. */
+function claimName(type: 'reconnection' | 'paymentNotice', { cut }: Unit): string {
+  return `${type}/${cut?.at ?? ''}`;
+}
+
+export function registerReconnection(api: Api, ctx: Context): void {
+  api.handle(getReconnectionTerms, async ({ caller, params }) => {
+    const { unit } = await requireUnit(ctx.db, caller, params.id, 'holder');
+    const { supplyStatus, cut, cutNoticeDate, zone, reconnectionFeeCents } = unit;
+    return {
+      unit: { supplyStatus, cut, cutNoticeDate, zone, reconnectionFeeCents },
+      overdueBills: await findOverdueBills(ctx, unit),
+      reconnection: await findOpenProtocol(ctx, unit, claimName('reconnection', unit)),
+      paymentNotice: await findOpenProtocol(ctx, unit, claimName('paymentNotice', unit)),
+      phone: await findOwnPhone(ctx, caller.userId),
+      outdatedSince: await ctx.copy.outdatedSince(),
+    };
+  });
+
+  api.handle(requestReconnection, async ({ caller, params, body }) => {
+    const { unit } = await requireUnit(ctx.db, caller, params.id, 'holder');
+    return askUtility(ctx, caller, { type: 'reconnection', unitId: unit.id, body }, async () => {
+      const overdueBills = await findOverdueBills(ctx, unit);
+      const refusal = reconnectionRefusal({ unit, overdueBills });
+      if (refusal) throw refusal;
+      return {
+        details: { type: 'reconnection', phone: body.phone, feeCents: unit.reconnectionFeeCents },
+        deadline: reconnectionDeadline(unit.zone, ctx.now(), ctx.profile),
+        claim: { name: claimName('reconnection', unit) },
+      };
+    });
+  });
+
+  api.handle(sendPaymentNotice, async ({ caller, params, body }) => {
+    const { unit } = await requireUnit(ctx.db, caller, params.id, 'holder');
+    const { phone, paidDate, channel, proof } = body;
+    return tellUtility(ctx, caller, { type: 'paymentNotice', unitId: unit.id, body }, async () => {
+      const overdueBills = await findOverdueBills(ctx, unit);
+      const verdict = judgePaymentNotice({ unit, overdueBills }, body, ctx.now(), ctx.profile);
+      if (verdict instanceof Refusal) throw verdict;
+      const { wrongfulCut, deadline } = verdict;
+      return {
+        details: { type: 'paymentNotice', phone, paidDate, channel, wrongfulCut },
+        deadline,
+        attachment: await admitUpload(ctx, caller, proof, PROOF_TYPES),
+        claim: { name: claimName('paymentNotice', unit) },
+      };
+    });
+  });
 }
