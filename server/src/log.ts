@@ -1,4 +1,4 @@
-import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
+import pino, { type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 import * as v from 'valibot';
 
 import { faultsOf } from './http/faults';
@@ -15,6 +15,11 @@ function describeError(error: unknown): object {
   };
 }
 
-export function createLog(level: LevelWithSilent, destination?: DestinationStream): Logger {
+/** A system call for each line would cost a tenth of a request. Pino flushes it at exit. */
+function bufferedOutput(): DestinationStream {
+  return pino.destination({ sync: false, minLength: 8192, periodicFlush: 100 });
+}
+
+export function createLog(level: LevelWithSilent, destination = bufferedOutput()): Logger {
   return pino({ level, serializers: { err: describeError } }, destination);
 }
