@@ -54,6 +54,8 @@ interface ListScreenProps<Item> extends FrameProps {
   keyOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   onEndReached?: () => void;
+  /** Stays in view above the list, so that its own gestures never compete with scrolling. */
+  pinned?: ReactNode;
   /** Goes above the items. */
   children?: ReactNode;
 }
@@ -64,11 +66,13 @@ export function ListScreen<Item>({
   keyOf,
   renderItem,
   onEndReached,
+  pinned,
   children,
   ...frame
 }: ListScreenProps<Item>): ReactNode {
   return (
     <ScreenFrame {...frame}>
+      {pinned && <View style={[column, styles.pinned]}>{pinned}</View>}
       <FlatList
         {...useScrolling()}
         data={items}
@@ -85,6 +89,7 @@ export function ListScreen<Item>({
 const styles = StyleSheet.create({
   content: { gap: 12, paddingBottom: 32 },
   stack: { gap: 12 },
+  pinned: { paddingBottom: 12 },
   // The banner's colour runs on behind the top of the first card.
   bannerTail: { height: 40, marginBottom: -40 },
 });
