@@ -26,6 +26,12 @@ const protocolsOf = async ({ call }) => (await call(listProtocols, { query: {} }
 const arrivalsOf = (world, { taxId }) =>
   world.utility.ledger.state.requests.filter(({ customer }) => customer.taxId === taxId);
 
+/** The mailer is paced, so with other protocols waiting it may take several turns. */
+async function mailsAbout(world, number) {
+  await world.drain();
+  return world.inbox.messages.filter(({ subject }) => subject.startsWith(`Protocolo ${number}:`));
+}
+
 function testRepeats(world, { customer, send, sendOther, onceOnly }) {
   test('twenty identical submissions at once make one protocol, e-mailed once', async () => {
     const ana = await customer();
@@ -37,9 +43,7 @@ function testRepeats(world, { customer, send, sendOther, onceOnly }) {
     expect(receipts).toEqual(Array(20).fill(receipts[0]));
     expect(await protocolsOf(ana)).toMatchObject([{ number }]);
     expect(arrivalsOf(world, ana)).toMatchObject([{ protocolNumber: number }]);
-    expect(
-      world.inbox.messages.filter(({ subject }) => subject?.startsWith(`Protocolo ${number}:`)),
-    ).toHaveLength(1);
+    await expect.poll(() => mailsAbout(world, number), { timeout: 30_000 }).toHaveLength(1);
   });
 
   test('the same id with other input is a conflict', async () => {

@@ -38,6 +38,8 @@ export const getDueDayTerms = defineRoute({
   params: UnitParams,
   response: v.object({
     ...v.pick(Unit, ['dueDay', 'dueDayChangeDate']).entries,
+    /** The days on offer, which may have changed since the app was built. */
+    dueDays: v.array(Count),
     /** The change that is under way, or that was made here in the last twelve months. */
     protocolNumber: v.nullable(ProtocolNumber),
     outdatedSince: OutdatedSince,

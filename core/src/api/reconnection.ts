@@ -73,21 +73,24 @@ export const requestReconnection = defineRoute({
   refusals: [...decisionRefusals, holderOnly, unitNotCut, cutForSafety, billsOverdue],
 });
 
-export const PaymentNotice = v.object({
-  ...Reconnection.entries,
+export const Payment = v.object({
   ...ClaimedPayment.entries,
   /** For a Pix on the very day of the cut: whether it came first. */
   paidBeforeCut: v.optional(v.boolean(), false),
-  proof: Upload,
 });
-export type PaymentNotice = v.InferOutput<typeof PaymentNotice>;
+export type Payment = v.InferOutput<typeof Payment>;
 
 export const sendPaymentNotice = defineRoute({
   method: 'POST',
   path: '/units/:id/payment-notices',
   summary: 'Prove, with a JPEG, PNG or PDF, a payment that the utility has not seen',
   params: UnitParams,
-  body: v.object({ requestId: RequestId, ...PaymentNotice.entries }),
+  body: v.object({
+    requestId: RequestId,
+    ...Reconnection.entries,
+    ...Payment.entries,
+    proof: Upload,
+  }),
   maxBodyBytes: UPLOAD_MAX_BODY_BYTES,
   response: Receipt,
   refusals: [

@@ -3,7 +3,7 @@ import {
   cutForSafety,
   nothingOverdue,
   paidInFuture,
-  type PaymentNotice,
+  type Payment,
   type ReconnectionTerms,
   unitNotCut,
 } from '../api/reconnection';
@@ -12,7 +12,6 @@ import { wallClock } from '../time/wall-clock';
 import { type Calendar, reconnectionDeadline, wrongfulCutDeadline } from './deadlines';
 
 type Supply = ReconnectionTerms['unit'];
-type Payment = Pick<PaymentNotice, 'paidDate' | 'channel' | 'paidBeforeCut'>;
 
 interface Standing {
   unit: Supply;
@@ -31,7 +30,7 @@ export function reconnectionRefusal({ unit, overdueBills }: Standing): Refusal |
 }
 
 /** The bill was paid within the cut notice's limit, or by Pix before the cut (art. 361). */
-export function isWrongfulCut(
+function isWrongfulCut(
   { cut, cutNoticeDate }: Supply,
   { paidDate, channel, paidBeforeCut }: Payment,
   timeZone: string,
@@ -40,6 +39,12 @@ export function isWrongfulCut(
   if (!cut || channel !== 'pix') return false;
   const cutDate = wallClock(new Date(cut.at), timeZone).day;
   return paidDate === cutDate ? paidBeforeCut : paidDate < cutDate;
+}
+
+export function hourOfPaymentMatters(unit: Supply, payment: Payment, timeZone: string): boolean {
+  const wrongfulIf = (paidBeforeCut: boolean): boolean =>
+    isWrongfulCut(unit, { ...payment, paidBeforeCut }, timeZone);
+  return wrongfulIf(true) !== wrongfulIf(false);
 }
 
 export interface PaymentNoticeVerdict {

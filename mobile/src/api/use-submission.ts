@@ -1,5 +1,6 @@
 import type { Receipt } from '@minha-luz/core/api/protocols';
 import type { Call } from '@minha-luz/core/http/client';
+import type { Route, RouteInput } from '@minha-luz/core/http/route';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { router, useNavigation } from 'expo-router';
@@ -9,6 +10,20 @@ import { useSession } from '../runtime/runtime';
 import { isTransient } from './client';
 
 export type Submission<Input> = UseMutationResult<Receipt, Error, Input>;
+
+/** A submission that takes this route's body, less the request id. */
+export type SubmissionTo<R extends Route> =
+  RouteInput<R> extends { body: infer Body } ? Submission<Omit<Body, 'requestId'>> : never;
+
+export type Attempt = Pick<Submission<never>, 'isPending' | 'error'>;
+
+/**
+ * Sent, with the outcome unknown. The read behind a form rests meanwhile, or it would find this
+ * very request under way and take away the form with its retry.
+ */
+export function isUnanswered({ isPending, error }: Attempt): boolean {
+  return isPending || (error !== null && isTransient(error));
+}
 
 /**
  * Sends a request that makes a protocol, and ends on that protocol's page. While the outcome is

@@ -5,26 +5,32 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
 import { useTime } from '../../ui/use-time';
 import { ProtocolBadges } from './protocol-badges';
 import { TYPE_NAMES } from './protocol-words';
 
-export function ProtocolRow({
-  protocol,
-  title,
-}: {
+interface ProtocolRowProps {
   protocol: Protocol;
   title?: string;
-}): ReactNode {
+  /** What to do instead of opening the protocol. */
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
+export function ProtocolRow({ protocol, title, onPress, children }: ProtocolRowProps): ReactNode {
   const { t } = useLingui();
   const time = useTime();
+  const { number, unitId: id } = protocol;
   return (
     <Row
       title={title ?? t(TYPE_NAMES[protocol.type])}
-      detail={`${formatProtocolNumber(protocol.number)} · ${time.moment(protocol.createdAt)}`}
-      onPress={() => router.push(`/protocols/${protocol.number}`)}
+      detail={`${formatProtocolNumber(number)} · ${time.moment(protocol.createdAt)}`}
+      onPress={onPress ?? (() => router.push(`/protocols/${number}`))}
     >
+      {id !== null && <Text variant="caption">{t`Unit ${id}`}</Text>}
       <ProtocolBadges protocol={protocol} />
+      {children}
     </Row>
   );
 }

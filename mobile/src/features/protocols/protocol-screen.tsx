@@ -21,36 +21,11 @@ import { useTime } from '../../ui/use-time';
 import { NotificationOffer } from '../notices/notification-offer';
 import { EmergencyCallButton } from '../outages/emergency-call-button';
 import { AneelRow } from './aneel-row';
-import { Deadline } from './deadline';
+import { Outlook } from './outlook';
 import { ProtocolBadges } from './protocol-badges';
 import { ProtocolHistory } from './protocol-history';
-import { PROSPECTS, TYPE_NAMES } from './protocol-words';
+import { TYPE_NAMES } from './protocol-words';
 import { RequestFacts } from './request-facts';
-
-function Outlook({ protocol }: { protocol: Protocol }): ReactNode {
-  const { t } = useLingui();
-  const note = protocol.events.at(-1)?.note;
-  if (isOpen(protocol)) {
-    return (
-      <Card>
-        <Text variant="heading">{t`What happens next`}</Text>
-        <Text>{t(PROSPECTS[protocol.type].open)}</Text>
-        {protocol.deadline !== null && <Deadline deadline={protocol.deadline} />}
-      </Card>
-    );
-  }
-  const rejected = protocol.status === 'rejected';
-  const lost = protocol.requests.some(({ delivery }) => delivery === 'lost');
-  const unexplained = lost
-    ? t`It did not reach the utility, and nothing was changed. Please make the request again.`
-    : t`The utility gave no reason.`;
-  return (
-    <Card>
-      <Text variant="heading">{rejected ? t`Why it was rejected` : t`Answer`}</Text>
-      <Text selectable>{note ?? (rejected ? unexplained : t(PROSPECTS[protocol.type].done))}</Text>
-    </Card>
-  );
-}
 
 /** The next level to turn to: the ombudsman, and after it the regulator. */
 function Recourse({ protocol }: { protocol: Protocol }): ReactNode {

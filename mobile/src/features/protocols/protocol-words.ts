@@ -1,7 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { ProtocolStatus } from '@minha-luz/core/utility/records';
-import type { RequestType } from '@minha-luz/core/utility/requests';
+import type { DetailsOf, RequestType } from '@minha-luz/core/utility/requests';
 
 export const TYPE_NAMES: Record<RequestType, MessageDescriptor> = {
   outage: msg`Power outage`,
@@ -19,6 +19,20 @@ export const STATUS_NAMES: Record<ProtocolStatus, MessageDescriptor> = {
   in_progress: msg({ message: 'In progress', context: 'protocol' }),
   done: msg({ message: 'Done', context: 'protocol' }),
   rejected: msg({ message: 'Rejected', context: 'protocol' }),
+};
+
+export const LETTER_KIND_NAMES: Record<DetailsOf<'ombudsman'>['kind'], MessageDescriptor> = {
+  complaint: msg`Complaint`,
+  praise: msg`Praise`,
+  suggestion: msg`Suggestion`,
+  report: msg({ message: 'Report', context: 'of wrongdoing' }),
+};
+
+export const CHANNEL_NAMES: Record<DetailsOf<'paymentNotice'>['channel'], MessageDescriptor> = {
+  pix: msg`Pix`,
+  bank: msg`Bank`,
+  lottery: msg`Lottery outlet`,
+  other: msg`Another way`,
 };
 
 /** What happens next while a protocol is open, and what holds once it is done. */

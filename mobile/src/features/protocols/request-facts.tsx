@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { Rows } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { useOutageKinds } from '../outages/outage-kinds';
+import { CHANNEL_NAMES, LETTER_KIND_NAMES } from './protocol-words';
 
 /** A short answer is a `value`, and the customer's own prose a `detail`. */
 interface Fact {
@@ -42,6 +43,7 @@ function useFacts(details: RequestDetails): Fact[] {
     case 'paymentNotice':
       return [
         { title: t`Paid on`, value: formatDay(details.paidDate) },
+        { title: t`Paid through`, value: t(CHANNEL_NAMES[details.channel]) },
         { title: t`Contact phone`, value: formatPhone(details.phone) },
       ];
     case 'contact':
@@ -54,6 +56,7 @@ function useFacts(details: RequestDetails): Fact[] {
       return [{ title: t`Bill delivery`, value: details.email ?? t`On paper` }];
     case 'ombudsman':
       return [
+        { title: t`Type of request`, value: t(LETTER_KIND_NAMES[details.kind]) },
         { title: details.subject, detail: details.text },
         {
           title: t`Earlier protocol`,

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { formatPhone } from '@minha-luz/core/formats/contact';
 import { formatTaxId } from '@minha-luz/core/formats/tax-id';
+import { maskDay } from '@minha-luz/core/formats/typed-day';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, type Ref, useId, useState } from 'react';
@@ -27,6 +28,7 @@ const KINDS = {
   // The full keyboard, since a CNPJ may hold letters.
   taxId: { autoCapitalize: 'characters', autoCorrect: false, mask: formatTaxId },
   phone: { inputMode: 'tel', autoComplete: 'tel', mask: formatPhone },
+  day: { inputMode: 'numeric', mask: maskDay },
   integer: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },
 } satisfies Record<string, Kind>;

@@ -18,6 +18,7 @@ export function registerDueDay(api: Api, ctx: Context): void {
     return {
       dueDay: unit.dueDay,
       dueDayChangeDate: unit.dueDayChangeDate,
+      dueDays: profile.dueDays,
       protocolNumber: await claimHolder(db, unit, DUE_DAY_CLAIM, ctx.now()),
       outdatedSince: await ctx.copy.outdatedSince(),
     };

@@ -1,0 +1,32 @@
+import {
+  getReconnectionTerms,
+  type ReconnectionTerms,
+  requestReconnection,
+  sendPaymentNotice,
+} from '@minha-luz/core/api/reconnection';
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useApiQuery } from './use-api-query';
+import { type Attempt, isUnanswered, type SubmissionTo, useSubmission } from './use-submission';
+
+/** Someone in the dark is watching for their payment to arrive. */
+const PAYMENT_WATCH_MS = 5000;
+
+export type RequestReconnection = SubmissionTo<typeof requestReconnection>;
+export type SendPaymentNotice = SubmissionTo<typeof sendPaymentNotice>;
+
+export function useRequestReconnection(id: string): RequestReconnection {
+  return useSubmission((call, body) => call(requestReconnection, { params: { id }, body }));
+}
+
+export function useSendPaymentNotice(id: string): SendPaymentNotice {
+  return useSubmission((call, body) => call(sendPaymentNotice, { params: { id }, body }));
+}
+
+export function useReconnectionTerms(
+  id: string,
+  request: Attempt,
+): UseQueryResult<ReconnectionTerms> {
+  const options = { offline: true, everyMs: PAYMENT_WATCH_MS, enabled: !isUnanswered(request) };
+  return useApiQuery(getReconnectionTerms, { params: { id } }, options);
+}

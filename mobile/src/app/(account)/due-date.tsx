@@ -1,0 +1,1 @@
+export { DueDayScreen as default } from '../../features/due-day/due-day-screen';

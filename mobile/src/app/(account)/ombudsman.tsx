@@ -1,0 +1,1 @@
+export { OmbudsmanScreen as default } from '../../features/ombudsman/ombudsman-screen';

@@ -1,0 +1,1 @@
+export { PaymentNoticeScreen as default } from '../../features/reconnection/payment-notice-screen';

@@ -1,0 +1,1 @@
+export { ReconnectionScreen as default } from '../../features/reconnection/reconnection-screen';

@@ -1,0 +1,1 @@
+export { SelfReadingScreen as default } from '../../features/self-reading/self-reading-screen';

@@ -1,0 +1,64 @@
+import { useLingui } from '@lingui/react/macro';
+import type { UnpaidBill } from '@minha-luz/core/api/home';
+import { formatMoney, sumCents } from '@minha-luz/core/formats/numbers';
+import { router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, ButtonRow } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { useCopy } from '../../ui/toast';
+import { useTime } from '../../ui/use-time';
+import { DueBadge } from '../bills/due-badge';
+
+function Debt({ bill, alone }: { bill: UnpaidBill; alone: boolean }): ReactNode {
+  const { t } = useLingui();
+  const copy = useCopy();
+  const month = useTime().month(bill.refMonth);
+  const { pixCode, barcode } = bill;
+  return (
+    <View>
+      <Row
+        title={t`Bill for ${month}`}
+        value={alone ? undefined : formatMoney(bill.amountCents)}
+        onPress={() => router.push(`/bills/${bill.id}`)}
+      >
+        <DueBadge bill={bill} />
+      </Row>
+      <ButtonRow>
+        {pixCode !== null && (
+          <Button
+            icon={Copy}
+            label={t`Copy Pix`}
+            onPress={() => copy(pixCode, t`Pix code copied`)}
+          />
+        )}
+        {barcode !== null && (
+          <Button
+            variant="tinted"
+            icon={Copy}
+            label={t`Copy code`}
+            onPress={() => copy(barcode, t`Code copied`)}
+          />
+        )}
+      </ButtonRow>
+    </View>
+  );
+}
+
+export function DebtsInTheWay({ bills }: { bills: UnpaidBill[] }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Card>
+      <Text colour="muted">{t`To get the power back, pay`}</Text>
+      <Text variant="figure">{formatMoney(sumCents(bills))}</Text>
+      {bills.map((bill) => (
+        <Debt key={bill.id} bill={bill} alone={bills.length === 1} />
+      ))}
+      <Text variant="caption">{t`A payment made today may take up to 1 business day to appear.`}</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Receipt } from '@minha-luz/core/api/protocols';
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+
+import { Badge } from '../../ui/badge';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Text } from '../../ui/text';
+import { useTime } from '../../ui/use-time';
+import { useCountdown } from '../protocols/use-countdown';
+
+/** The requests that bring the power back. */
+export type WayBack = 'reconnection' | 'paymentNotice';
+
+function DueBack({ deadline }: { deadline: string }): ReactNode {
+  const { t } = useLingui();
+  const time = useTime();
+  const { tone, text } = useCountdown(deadline);
+  return (
+    <>
+      <Text colour="muted">{t`The power is due back by`}</Text>
+      <Text variant="figure">{time.moment(deadline)}</Text>
+      <Text variant="strong" colour={tone}>
+        {text}
+      </Text>
+    </>
+  );
+}
+
+export function UnderWay({
+  type,
+  protocol,
+}: {
+  type: WayBack;
+  protocol: Receipt['protocol'];
+}): ReactNode {
+  const { t } = useLingui();
+  const { status, remark } = {
+    reconnection: {
+      status: t`Reconnection requested`,
+      remark: t`Leave the way to the meter clear.`,
+    },
+    paymentNotice: {
+      status: t`Receipt sent`,
+      remark: t`This depends on the receipt being accepted.`,
+    },
+  }[type];
+  return (
+    <Card>
+      <Badge tone="brand" icon={Clock} label={status} />
+      {protocol.deadline !== null && <DueBack deadline={protocol.deadline} />}
+      <Text>{remark}</Text>
+      <Button
+        variant="tinted"
+        label={t`See protocol`}
+        onPress={() => router.push(`/protocols/${protocol.number}`)}
+      />
+    </Card>
+  );
+}
