@@ -9,7 +9,7 @@ import { OutdatedSince } from './home';
 import { notFound, rateLimited } from './refusals';
 
 export const IssuedBill = v.object({
-  ...v.omit(Bill, ['contractId', 'hasOfficialPdf']).entries,
+  ...Bill.entries,
   status: BillStatus,
   /** It takes the same Bearer token as any other route. */
   pdfUrl: v.string(),
