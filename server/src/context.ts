@@ -26,6 +26,10 @@ export interface ServerSettings {
   metricsToken?: string;
   /** The folder of the exported web app. */
   webRoot?: string;
+  /** How many notices go out each second by SMS, and how many by e-mail, from all copies together. */
+  alertsPerSecond?: number;
+  /** How many sockets one process holds. */
+  maxSockets?: number;
 }
 
 /** The outside world, as an entry point hands it in. */

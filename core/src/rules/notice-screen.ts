@@ -1,0 +1,18 @@
+import type { NoticeData } from '../api/notices';
+
+/** The address in the app that a notice leads to, from a tap or from a link in an e-mail. */
+export function screenOfNotice(notice: NoticeData): string {
+  const { type, unitId, shutdownId = '', billId = '', protocolNumber = '' } = notice;
+  switch (type) {
+    case 'outage':
+      return '/shutdowns?tab=emergency';
+    case 'overdue':
+      return `/bills/${billId}?unit=${unitId ?? ''}`;
+    case 'cutNotice':
+      return `/bills?unit=${unitId ?? ''}`;
+    case 'protocol':
+      return `/protocols/${protocolNumber}`;
+    default:
+      return `/shutdowns/${shutdownId}`;
+  }
+}

@@ -1,0 +1,69 @@
+import type { PushMessage } from '@minha-luz/core/api/notices';
+import { screenOfNotice } from '@minha-luz/core/rules/notice-screen';
+
+import type { Context } from '../../../context';
+import { isUndeliverable } from '../../../gateways/mailer';
+import type { Sms } from '../../../gateways/sms';
+import { messageOf } from '../words/messages';
+import type { Lane, Recipient } from './recipients';
+
+const OUTAGE_KINDS: Lane['kinds'] = ['outage', 'estimate', 'restored', 'scheduled', 'cancelled'];
+const OVERDUE_KINDS: Lane['kinds'] = ['overdue', 'cutNotice'];
+
+export interface Channel {
+  name: string;
+  /** The more urgent first. */
+  lanes: Lane[];
+  addressOf: (recipient: Recipient) => string | null;
+  send: (to: string, recipient: Recipient) => Promise<void>;
+}
+
+function inPortuguese({ profile }: Context, recipient: Recipient): PushMessage {
+  return messageOf(profile, recipient, { language: 'pt-BR', unitId: recipient.unitId });
+}
+
+/** An SMS carries no link: customers are safer if one that does is never ours. */
+function smsChannel(ctx: Context, sms: Sms): Channel {
+  return {
+    name: 'sms',
+    lanes: [
+      { name: 'outageSms', kinds: OUTAGE_KINDS },
+      { name: 'overdueSms', kinds: OVERDUE_KINDS },
+    ],
+    addressOf: ({ mobile }) => mobile,
+    send(to, recipient) {
+      const { title, body } = inPortuguese(ctx, recipient).notification;
+      return sms.send({ to, text: `${ctx.profile.name}: ${title}. ${body}`, bulk: true });
+    },
+  };
+}
+
+function mailChannel(ctx: Context): Channel {
+  const { bulkMailer, profile, settings } = ctx;
+  return {
+    name: 'mail',
+    lanes: [
+      { name: 'outageEmail', kinds: OUTAGE_KINDS },
+      { name: 'overdueEmail', kinds: OVERDUE_KINDS },
+    ],
+    addressOf: ({ email }) => email,
+    async send(to, recipient) {
+      const { notification, data } = inPortuguese(ctx, recipient);
+      const text = [
+        notification.body,
+        `Veja em ${settings.publicUrl}${screenOfNotice(data)}`,
+        `Para não receber estes avisos, desligue-os em ${settings.publicUrl}/settings`,
+        profile.name,
+      ].join('\n\n');
+      try {
+        await bulkMailer.send({ to, subject: notification.title, text });
+      } catch (error) {
+        if (!isUndeliverable(error)) throw error;
+      }
+    },
+  };
+}
+
+export function alertChannels(ctx: Context): Channel[] {
+  return ctx.sms ? [smsChannel(ctx, ctx.sms), mailChannel(ctx)] : [mailChannel(ctx)];
+}

@@ -1,0 +1,87 @@
+import type { Loop } from '../../../background/loops';
+import type { Context } from '../../../context';
+import type { Channel } from './channels';
+import { type Lane, lookAhead, readRecipients, type Recipient, type Stop } from './recipients';
+
+const DEFAULT_ALERTS_PER_SECOND = 50;
+const SECOND_MS = 1000;
+
+/** Also the most that go out twice if the server dies between sending and noting it. */
+const MAX_STOPS_PER_STEP = 100;
+
+type Retry = Stop & { lane: Lane['name']; userId: string };
+
+/**
+ * Sends a channel's alerts at a set rate. Nothing is stored for a recipient beforehand: each lane
+ * only remembers how far it has come through the notices and their units.
+ */
+export function alertSender(ctx: Context, channel: Channel): Loop {
+  const { db, now } = ctx;
+  const alertMs = SECOND_MS / (ctx.settings.alertsPerSecond ?? DEFAULT_ALERTS_PER_SECOND);
+  const laneNames = channel.lanes.map(({ name }) => name);
+
+  async function addressed(lane: Lane['name'], stops: Stop[]): Promise<[string, Recipient][]> {
+    return (await readRecipients(ctx, lane, stops)).flatMap((recipient) => {
+      const address = channel.addressOf(recipient);
+      return address ? [[address, recipient]] : [];
+    });
+  }
+
+  const retryLater = ctx.background.job(`retry-${channel.name}-alert`, async (retry: Retry) => {
+    for (const [address, recipient] of await addressed(retry.lane, [retry])) {
+      if (recipient.userId === retry.userId) await channel.send(address, recipient);
+    }
+  });
+
+  /** Gives the number tried. If none got through, the gateway is down and the lane stays put. */
+  async function send(lane: Lane['name'], stops: Stop[]): Promise<number> {
+    const alerts = await addressed(lane, stops);
+    const failures: { recipient: Recipient; error: unknown }[] = [];
+    await Promise.all(
+      alerts.map(([address, recipient]) =>
+        channel
+          .send(address, recipient)
+          .catch((error: unknown) => failures.push({ recipient, error })),
+      ),
+    );
+    if (failures[0] && failures.length === alerts.length) throw failures[0].error;
+    for (const { recipient } of failures) {
+      const { id: noticeId, unitId, userId } = recipient;
+      await retryLater(db, { lane, noticeId, unitId, userId });
+    }
+    return alerts.length;
+  }
+
+  /** Each alert books its share of a second in the table, so the rate holds across copies. */
+  async function advance(lane: Lane): Promise<'moved' | 'ended' | 'throttled'> {
+    const { busyUntil, ...from } = await db
+      .selectFrom('alertLanes')
+      .select(['noticeId', 'unitId', 'busyUntil'])
+      .where('name', '=', lane.name)
+      .executeTakeFirstOrThrow();
+    const nowMs = now().getTime();
+    const freeFromMs = Math.max(nowMs, busyUntil.getTime());
+    const freeMs = nowMs + SECOND_MS - freeFromMs;
+    if (freeMs < SECOND_MS / 2) return 'throttled';
+
+    const allowed = Math.min(MAX_STOPS_PER_STEP, Math.ceil(freeMs / alertMs));
+    const ahead = await lookAhead(ctx, lane, from, allowed);
+    if (!ahead) return 'ended';
+    const sent = await send(lane.name, ahead.stops);
+
+    const booked = { busyUntil: new Date(freeFromMs + sent * alertMs) };
+    await db.updateTable('alertLanes').set(ahead.reached).where('name', '=', lane.name).execute();
+    await db.updateTable('alertLanes').set(booked).where('name', 'in', laneNames).execute();
+    return 'moved';
+  }
+
+  async function step(): Promise<boolean> {
+    for (const lane of channel.lanes) {
+      const outcome = await advance(lane);
+      if (outcome !== 'ended') return outcome === 'moved';
+    }
+    return false;
+  }
+
+  return { name: `send-${channel.name}-alerts`, idleMs: 500, step };
+}

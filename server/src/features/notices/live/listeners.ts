@@ -1,0 +1,89 @@
+import { NOTICE_SOCKET } from '@minha-luz/core/api/notices';
+import type { WebSocket } from 'ws';
+
+import type { TokenClaims } from '../../../access/tokens';
+import type { Subscription } from '../audience';
+
+/** A browser has one for each tab. */
+const MAX_SOCKETS_PER_SESSION = 5;
+const MAX_UNREAD_BYTES = 256_000;
+
+/** An open socket that has caught up. */
+export interface Listener {
+  socket: WebSocket;
+  claims: TokenClaims;
+  subscription: Subscription;
+  /** The socket has been given all that it should be, up to this notice. */
+  cursor: number;
+}
+
+class Groups extends Map<string, Set<Listener>> {
+  join(key: string, listener: Listener): void {
+    this.set(key, (this.get(key) ?? new Set<Listener>()).add(listener));
+  }
+
+  leave(key: string, listener: Listener): void {
+    const group = this.get(key);
+    if (group?.delete(listener) && group.size === 0) this.delete(key);
+  }
+}
+
+/** This process's listeners, by what they hear, so that a notice finds them with no query. */
+export class Listeners {
+  readonly bySocket = new Map<WebSocket, Listener>();
+  private readonly byTopic = new Groups();
+  private readonly bySession = new Groups();
+
+  constructor(private readonly onFailedDelivery: (listener: Listener) => void) {}
+
+  of(topic: string): Iterable<Listener> {
+    return this.byTopic.get(topic) ?? [];
+  }
+
+  /** A session's oldest socket gives way, since that is the likeliest to be dead. */
+  add(listener: Listener): void {
+    const [oldest, ...others] = this.bySession.get(listener.claims.sid) ?? [];
+    if (oldest && others.length + 1 >= MAX_SOCKETS_PER_SESSION) {
+      this.dismiss(oldest, NOTICE_SOCKET.closeCodes.replaced);
+    }
+    this.bySocket.set(listener.socket, listener);
+    this.bySession.join(listener.claims.sid, listener);
+    this.subscribe(listener, listener.subscription);
+  }
+
+  subscribe(listener: Listener, subscription: Subscription): void {
+    if (!this.bySocket.has(listener.socket)) return;
+    this.unsubscribe(listener);
+    listener.subscription = subscription;
+    for (const topic of subscription.topics.keys()) this.byTopic.join(topic, listener);
+  }
+
+  remove(socket: WebSocket): void {
+    const listener = this.bySocket.get(socket);
+    if (!listener) return;
+    this.bySocket.delete(socket);
+    this.bySession.leave(listener.claims.sid, listener);
+    this.unsubscribe(listener);
+  }
+
+  dismiss({ socket }: Listener, closeCode: number): void {
+    this.remove(socket);
+    socket.close(closeCode);
+  }
+
+  /** A device that has stopped reading is dropped, so that it cannot fill the server's memory. */
+  send(listener: Listener, frame: string): void {
+    const { socket } = listener;
+    if (socket.bufferedAmount <= MAX_UNREAD_BYTES) {
+      socket.send(frame);
+      return;
+    }
+    this.remove(socket);
+    socket.terminate();
+    this.onFailedDelivery(listener);
+  }
+
+  private unsubscribe(listener: Listener): void {
+    for (const topic of listener.subscription.topics.keys()) this.byTopic.leave(topic, listener);
+  }
+}

@@ -1,0 +1,131 @@
+import { isImminent } from '@minha-luz/core/rules/notice-timing';
+import type { Shutdown, Unit } from '@minha-luz/core/utility/records';
+import { sql } from 'kysely';
+
+import type { Context } from '../../../context';
+import type { Transition, Transitions } from '../../../copy/store-changes';
+import { anyOf, type Db } from '../../../db/database';
+import { type Draft, type ShutdownFacts, topicOf } from '../notice';
+import { storeNotices } from '../queries';
+
+const AREAS_NAMED = 2;
+
+type Kind = ShutdownFacts['kind'];
+
+function draftOf(kind: Kind, shutdown: Shutdown, topic = topicOf.shutdown(shutdown.id)): Draft {
+  const { id: shutdownId, municipalityId, areas, cause, start, end, estimate, version } = shutdown;
+  return {
+    topic,
+    key: `${kind}/${shutdownId}/${kind === 'scheduled' ? start : version}`,
+    facts: {
+      kind,
+      shutdownId,
+      municipalityId,
+      areas: areas.slice(0, AREAS_NAMED),
+      otherAreas: areas.slice(AREAS_NAMED).length,
+      cause,
+      start,
+      end,
+      restoreAt: estimate?.restoreAt ?? null,
+    },
+  };
+}
+
+function isOutage(shutdown: Shutdown | null): boolean {
+  return shutdown?.kind === 'emergency' && shutdown.status === 'active';
+}
+
+function newsOf({ before, after }: Transition<Shutdown>, now: Date): Draft[] {
+  if (!after) return [];
+  if (isOutage(after) && !isOutage(before)) {
+    const region = topicOf.municipality(after.municipalityId);
+    return [draftOf('outage', after), draftOf('nearby', after, region)];
+  }
+  if (isImminent(after, now)) return [draftOf('scheduled', after)];
+  if (!before) return [];
+  if (after.status === 'cancelled' && isImminent(before, now)) return [draftOf('cancelled', after)];
+  if (before.status !== 'active') return [];
+  if (after.status === 'restored') return [draftOf('restored', after)];
+  const moved = after.estimate?.restoreAt !== before.estimate?.restoreAt;
+  return after.status === 'active' && moved ? [draftOf('estimate', after)] : [];
+}
+
+interface Membership {
+  shutdownId: string;
+  unit: Unit;
+}
+
+/** The shutdowns that one state of a unit names and another does not. */
+function namedOnlyBy(unit: Unit | null, other: Unit | null): Membership[] {
+  if (!unit) return [];
+  return unit.shutdownIds
+    .filter((id) => !other?.shutdownIds.includes(id))
+    .map((shutdownId) => ({ shutdownId, unit }));
+}
+
+export async function indexAffectedUnits(trx: Db, { units }: Transitions): Promise<void> {
+  const joined = units.flatMap(({ before, after }) => namedOnlyBy(after, before));
+  const left = units.flatMap(({ before, after }) => namedOnlyBy(before, after));
+  const [joinedRows, leftRows] = [joined, left].map(
+    (memberships) => sql`select * from unnest(
+      ${memberships.map(({ shutdownId }) => shutdownId)}::text[],
+      ${memberships.map(({ unit }) => unit.id)}::text[])`,
+  );
+  if (joined.length > 0) {
+    await sql`insert into affected_units ${joinedRows} on conflict do nothing`.execute(trx);
+  }
+  if (left.length > 0) {
+    await sql`delete from affected_units where (shutdown_id, unit_id) in (${leftRows})`.execute(
+      trx,
+    );
+  }
+}
+
+/**
+ * The feed may name a unit in a later page than its shutdown, when cursors have passed the
+ * shutdown's notice. That notice is then repeated on the unit's own topic, under the same key.
+ */
+async function draftsForLateUnits(trx: Db, units: Transition<Unit>[]): Promise<Draft[]> {
+  const joined = units.flatMap(({ before, after }) => (before ? namedOnlyBy(after, before) : []));
+  if (joined.length === 0) return [];
+  const topics = new Set(joined.map(({ shutdownId }) => topicOf.shutdown(shutdownId)));
+  const announcements = await trx
+    .selectFrom('notices')
+    .innerJoin('shutdowns', (join) => join.on('shutdowns.id', '=', sql`facts->>'shutdownId'`))
+    .select(['key', 'facts', 'record'])
+    .where('topic', '=', anyOf([...topics]))
+    .where(sql`facts->>'kind'`, 'in', ['outage', 'scheduled'])
+    .orderBy('notices.id')
+    .$narrowType<{ facts: ShutdownFacts }>()
+    .execute();
+  const latest = new Map(announcements.map((announced) => [announced.record.id, announced]));
+
+  return joined.flatMap(({ shutdownId, unit }) => {
+    const announced = latest.get(shutdownId);
+    if (!announced) return [];
+    const topic = topicOf.unit(unit.id, unit.contractId);
+    return { ...draftOf(announced.facts.kind, announced.record, topic), key: announced.key };
+  });
+}
+
+export async function shutdownDrafts(trx: Db, changed: Transitions, now: Date): Promise<Draft[]> {
+  return [
+    ...(await draftsForLateUnits(trx, changed.units)),
+    ...changed.shutdowns.flatMap((transition) => newsOf(transition, now)),
+  ];
+}
+
+/** For the shutdowns that were planned long ago, and have only come nearer since. */
+export async function announceImminentShutdowns({ copy, now }: Context): Promise<void> {
+  await copy.write(async (trx) => {
+    const planned = await trx
+      .selectFrom('shutdowns')
+      .select('record')
+      .where('status', '=', 'planned')
+      .execute();
+    const drafts = planned
+      .filter(({ record }) => isImminent(record, now()))
+      .map(({ record }) => draftOf('scheduled', record));
+    await storeNotices(trx, drafts, now());
+  });
+}

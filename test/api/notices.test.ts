@@ -1,0 +1,303 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  followShutdown,
+  listFollowed,
+  listNotices,
+  MAX_FOLLOWED_SHUTDOWNS,
+  pollNotices,
+  unfollowShutdown,
+} from '@minha-luz/core/api/notices';
+import { reportOutage } from '@minha-luz/core/api/outages';
+import { addMs, DAY_MS, HOUR_MS } from '@minha-luz/core/time/days';
+import { CURITIBA, LONDRINA } from '@minha-luz/dev/demo/profile';
+import { describe, expect, test } from 'vitest';
+
+import { refusalOf } from '../support/client';
+import { deviceOf } from '../support/devices';
+import { useWorld } from '../support/use-world';
+
+const world = await useWorld();
+const { clock } = world;
+const { grid, office } = world.utility;
+
+const inHours = (hours) => addMs(clock.now(), hours * HOUR_MS);
+const typesOf = (messages) => messages.map(({ data }) => data.type);
+const listed = async ({ call }) => (await call(listNotices, { query: {} })).messages;
+
+/** Lets the server see a change at the utility. */
+async function seen(change) {
+  await world.drain();
+  return change;
+}
+
+const outage = (unitIds = [], fields = {}) =>
+  seen(
+    grid.open(
+      { kind: 'emergency', municipalityId: CURITIBA, areas: ['Batel'], ...fields },
+      unitIds,
+    ),
+  );
+
+async function withPhone(options = {}, toggles = {}) {
+  const customer = await world.customer(options);
+  return { ...customer, ...(await deviceOf(customer, toggles)) };
+}
+
+describe('outages', () => {
+  test('an emergency reaches its municipality’s devices that have the toggle on, and no others', async () => {
+    const ana = await withPhone();
+    const quiet = await withPhone({}, { regionalOutage: false });
+    const far = await withPhone({ unit: { municipalityId: LONDRINA } });
+    const { id } = await outage([], { areas: ['Centro', 'Batel', 'Cabral', 'Ahú'] });
+
+    expect(await ana.poll()).toMatchObject([
+      {
+        notification: {
+          title: 'Falta de energia em Curitiba',
+          body: 'Região: Centro, Batel e mais 2. Até agora, sua unidade não está entre as afetadas.',
+        },
+        data: { type: 'outage', unitId: ana.unit.id, shutdownId: id },
+      },
+    ]);
+    for (const device of [ana, quiet, far]) expect(await device.poll()).toEqual([]);
+  });
+
+  test('an outage is stored once for each topic, however many it affects', async () => {
+    const customers = await Promise.all(Array.from({ length: 6 }, () => withPhone()));
+    const { id } = await outage(customers.map(({ unit }) => unit.id));
+
+    const stored = world.ctx.db.selectFrom('notices').select('topic');
+    expect(await stored.where('key', 'like', `%/${id}/%`).orderBy('id').execute()).toEqual([
+      { topic: `shutdown/${id}` },
+      { topic: `municipality/${CURITIBA}` },
+    ]);
+    for (const { poll, unit } of customers) {
+      expect(await poll()).toMatchObject([{ data: { unitId: unit.id, elsewhere: false } }]);
+    }
+  });
+
+  test('the affected hear of a new estimate and of restoration, and their neighbours do not', async () => {
+    const [ana, neighbour] = [await withPhone(), await withPhone()];
+    const { id } = await outage([ana.unit.id], { cause: 'Árvore sobre a rede' });
+    expect((await ana.poll())[0].notification.body).toBe(
+      `Unidade ${ana.unit.id}, região: Batel. Causa: Árvore sobre a rede. Ainda sem previsão de retorno.`,
+    );
+    await neighbour.poll();
+
+    await seen(grid.estimate(id, inHours(3.5)));
+    await seen(grid.advanceCrew(id));
+    expect(await ana.poll()).toMatchObject([
+      { notification: { body: expect.stringContaining('07/01/2027, 15h30') } },
+    ]);
+    await seen(grid.move(id, 'restored'));
+    expect(typesOf(await ana.poll())).toEqual(['restored']);
+    expect(await neighbour.poll()).toEqual([]);
+
+    await seen(grid.move(id, 'active'));
+    expect(typesOf(await ana.poll())).toEqual(['outage']);
+  });
+
+  test('a device that was away gets what still matters, once and in order', async () => {
+    const ana = await withPhone();
+    const ended = await outage([ana.unit.id]);
+    const endedElsewhere = await outage();
+    const lasting = await outage();
+    await seen(office.ledger.update('unit', ana.unit.id, { shutdownIds: [ended.id, lasting.id] }));
+    await seen(grid.estimate(lasting.id, inHours(1)));
+    await seen(grid.move(ended.id, 'restored'));
+    await seen(grid.move(endedElsewhere.id, 'restored'));
+    await seen(grid.estimate(lasting.id, inHours(2)));
+
+    expect((await ana.poll()).map(({ data }) => [data.type, data.shutdownId])).toEqual([
+      ['outage', lasting.id],
+      ['restored', ended.id],
+      ['estimate', lasting.id],
+    ]);
+    expect(await ana.poll()).toEqual([]);
+  });
+
+  test('a scheduled shutdown is announced to its units 72 hours ahead, and so is its cancelling', async () => {
+    const [ana, neighbour] = [await withPhone(), await withPhone()];
+    const start = inHours(73).toISOString();
+    const { id } = await outage([ana.unit.id], { kind: 'scheduled', start });
+    await world.ctx.background.runSchedules();
+    expect(await ana.poll()).toEqual([]);
+
+    clock.advance(HOUR_MS);
+    await world.ctx.background.runSchedules();
+    await world.ctx.background.runSchedules();
+    expect(typesOf(await ana.poll())).toEqual(['scheduled']);
+
+    await seen(grid.move(id, 'cancelled'));
+    expect(typesOf(await ana.poll())).toEqual(['cancelled']);
+    expect(await neighbour.poll()).toEqual([]);
+  });
+});
+
+describe('following', () => {
+  test('brings the news of an outage anywhere, until it is undone', async () => {
+    const ana = await withPhone();
+    const { id: shutdownId } = await outage([], { municipalityId: LONDRINA });
+    const params = { shutdownId };
+    expect(await ana.call(followShutdown, { params })).toEqual({ shutdownIds: [shutdownId] });
+    await seen(grid.estimate(shutdownId, inHours(1)));
+    expect(await ana.poll()).toMatchObject([{ data: { type: 'estimate', unitId: null } }]);
+
+    await ana.call(unfollowShutdown, { params });
+    await seen(grid.move(shutdownId, 'restored'));
+    expect(await ana.poll()).toEqual([]);
+    expect(await refusalOf(ana.call(followShutdown, { params }))).toMatchObject({ status: 404 });
+  });
+
+  test('stops at its limit, even for requests that come at once', async () => {
+    const ana = await world.account();
+    const shutdowns = Array.from({ length: MAX_FOLLOWED_SHUTDOWNS + 3 }, () =>
+      grid.open({ kind: 'emergency', municipalityId: LONDRINA, areas: [] }),
+    );
+    await world.drain();
+    await Promise.allSettled(
+      shutdowns.map(({ id }) => ana.call(followShutdown, { params: { shutdownId: id } })),
+    );
+    expect((await ana.call(listFollowed)).shutdownIds).toHaveLength(MAX_FOLLOWED_SHUTDOWNS);
+  });
+});
+
+describe('the overdue reminder', () => {
+  async function withBillDue(dueDate, payableUntil = null) {
+    const ana = await withPhone();
+    const bill = await seen(
+      office.ledger.update('bill', ana.bills[0].id, { dueDate, payableUntil, payment: null }),
+    );
+    return { ...ana, bill };
+  }
+
+  async function runWorkerAt(instant) {
+    clock.set(instant);
+    await world.ctx.background.runSchedules();
+  }
+
+  test('comes once on the third day, by daylight, however many workers run', async () => {
+    const ana = await withBillDue('2027-01-20');
+    await runWorkerAt('2027-01-22T20:00:00-03:00');
+    await runWorkerAt('2027-01-23T00:02:00-03:00');
+    expect(await ana.poll()).toEqual([]);
+
+    clock.set('2027-01-23T08:02:00-03:00');
+    const workers = [world.server, await world.addServer()];
+    await Promise.all([...workers, ...workers].map(({ ctx }) => ctx.background.runSchedules()));
+    expect(await ana.poll()).toMatchObject([
+      { data: { type: 'overdue', unitId: ana.unit.id, billId: ana.bill.id } },
+    ]);
+
+    for (const day of ['01-24', '03-01', '03-02']) await runWorkerAt(`2027-${day}T12:00:00-03:00`);
+    expect(await ana.poll()).toEqual([]);
+  });
+
+  test('comes on the fourth day if the server was down on the third, unless it was paid', async () => {
+    const [ana, bia] = [await withBillDue('2027-01-20'), await withBillDue('2027-01-20')];
+    await seen(office.payBill(bia.bill.id));
+    await runWorkerAt('2027-01-24T09:00:00-03:00');
+    expect(typesOf(await ana.poll())).toEqual(['overdue']);
+    expect(await listed(bia)).not.toContainEqual(
+      expect.objectContaining({ data: expect.objectContaining({ type: 'overdue' }) }),
+    );
+  });
+
+  test('waits while a bill due on a long weekend can still be paid on time', async () => {
+    const ana = await withBillDue('2027-02-06', '2027-02-10');
+    await runWorkerAt('2027-02-10T12:00:00-03:00');
+    expect(await ana.poll()).toEqual([]);
+    await runWorkerAt('2027-02-11T12:00:00-03:00');
+    expect(typesOf(await ana.poll())).toEqual(['overdue']);
+  });
+
+  test('and the cut notice follow their toggle, and lapse once there is no debt', async () => {
+    const customers = [
+      await withPhone(),
+      await withPhone({}, { overdueReminder: false }),
+      await withPhone(),
+    ];
+    for (const { bills, unit } of customers) {
+      office.makeOverdue(bills[0].id, 3);
+      await seen(office.sendCutNotice(unit.id));
+    }
+    const [ana, quiet, payer] = customers;
+    office.payBill(payer.bills[0].id);
+    await seen(office.reconnect(payer.unit.id));
+
+    expect(typesOf(await ana.poll())).toEqual(['overdue', 'cutNotice']);
+    expect([await quiet.poll(), await payer.poll()]).toEqual([[], []]);
+  });
+});
+
+test('everyone who shares a protocol hears its new status', async () => {
+  const ana = await withPhone();
+  const son = await world.account();
+  await world.link(son, ana.unit, { role: 'relative' });
+  const sons = await deviceOf(son);
+  const report = ({ call }) =>
+    call(reportOutage, {
+      params: { id: ana.unit.id },
+      body: { requestId: randomUUID(), kind: 'house' },
+    });
+  const { number } = (await report(ana)).protocol;
+  await seen(await report(son));
+  expect(await ana.poll()).toEqual([]);
+
+  await seen(office.moveProtocol(number, 'in_progress'));
+  for (const device of [ana, sons]) {
+    expect(await device.poll()).toMatchObject([
+      { data: { type: 'protocol', protocolNumber: number } },
+    ]);
+  }
+});
+
+describe('the list of past notices', () => {
+  test('keeps what has lapsed, in pages, with one entry for other streets', async () => {
+    const ana = await withPhone();
+    const { id } = await outage([ana.unit.id]);
+    for (let hours = 1; hours <= 30; hours++) await seen(grid.estimate(id, inHours(hours)));
+    await seen(grid.move(id, 'restored'));
+    await outage();
+    await outage();
+
+    const first = await ana.call(listNotices, { query: {} });
+    const second = await ana.call(listNotices, { query: { cursor: first.cursor } });
+    const estimates = Array(30).fill('estimate');
+    expect(typesOf([...first.messages, ...second.messages])).toEqual([
+      'outage',
+      'restored',
+      ...estimates,
+      'outage',
+    ]);
+    expect(second.cursor).toBeNull();
+  });
+
+  test('shows a new holder none of the old holder’s debts', async () => {
+    const ana = await withPhone({ unit: { municipalityId: '4100103' } });
+    await seen(office.makeOverdue(ana.bills[0].id, 3));
+    expect(typesOf(await listed(ana))).toEqual(['overdue']);
+
+    const bia = await world.account();
+    await world.link(
+      bia,
+      await seen(office.changeHolder(ana.unit.id, { ...ana.unit.holder, taxId: bia.taxId })),
+    );
+    expect([await listed(ana), await listed(bia)]).toEqual([[], []]);
+  });
+});
+
+test('notices are cleared after 30 days, and a token after 60 days unseen', async () => {
+  const [gone, present] = [await withPhone({ billing: { unpaid: 0 } }), await withPhone()];
+  await outage([gone.unit.id]);
+  clock.advance(31 * DAY_MS);
+  await seen(await present.poll());
+  await world.ctx.background.runSchedules();
+  expect(await listed(gone)).toEqual([]);
+
+  clock.advance(30 * DAY_MS);
+  await world.ctx.background.runSchedules();
+  expect(await gone.call(pollNotices, { query: {} })).toMatchObject({ registered: false });
+  expect(await present.call(pollNotices, { query: {} })).toMatchObject({ registered: true });
+});
