@@ -1,0 +1,104 @@
+import { TypedInteger } from '@minha-luz/core/formats/numbers';
+import { sql } from 'kysely';
+import * as v from 'valibot';
+
+import type { StreetBlock } from '../../features/geocoding/tables';
+import { counted, type Importer } from '../importer';
+import { insertRows } from '../store-rows';
+import { LatitudeCell, LongitudeCell, parsed, textCell } from '../table/cells';
+import { type Column, optional } from '../table/header';
+import { municipalityColumn } from '../table/municipality-column';
+import { readRows } from '../table/read-rows';
+import type { Row } from '../table/row';
+import { indexPlaces } from './index-places';
+
+const BATCH_SIZE = 2000;
+const MAX_HOUSE_NUMBER = 999_999;
+const ZERO_DECIMALS = /[.,]00?$/;
+
+const HouseNumberCell = parsed((text) => {
+  const { success, output } = v.safeParse(TypedInteger, text.replace(ZERO_DECIMALS, ''));
+  return success && output <= MAX_HOUSE_NUMBER ? output : undefined;
+}, 'is not a house number');
+
+// A spreadsheet drops the zero that São Paulo's CEPs begin with.
+const CepCell = parsed((text) => {
+  const digits = text.replace(ZERO_DECIMALS, '').replace(/[\s.-]/g, '');
+  return /^\d{7,8}$/.test(digits) ? digits.padStart(8, '0') : undefined;
+}, 'is not a CEP such as 80020-310');
+
+// A file of points is a file of blocks with fewer columns.
+const COLUMNS = {
+  street: { names: ['street', 'logradouro', 'rua'], cell: textCell(150) },
+  lat: { names: ['lat', 'mid_lat', 'latitude'], cell: LatitudeCell },
+  lng: { names: ['lng', 'mid_lng', 'longitude', 'lon', 'long'], cell: LongitudeCell },
+  streetCode: optional(textCell(40), 'street_code', 'codigo_logradouro'),
+  numberFrom: optional(HouseNumberCell, 'number_from', 'numero_inicial'),
+  numberTo: optional(HouseNumberCell, 'number_to', 'numero_final'),
+  neighbourhoodLeft: optional(
+    textCell(100),
+    'neighbourhood_left',
+    'bairro_esquerdo',
+    'neighbourhood',
+    'bairro',
+  ),
+  neighbourhoodRight: optional(textCell(100), 'neighbourhood_right', 'bairro_direito'),
+  cepLeft: optional(CepCell, 'cep_left', 'cep_esquerdo', 'cep'),
+  cepRight: optional(CepCell, 'cep_right', 'cep_direito'),
+  startLat: optional(LatitudeCell, 'start_lat'),
+  startLng: optional(LongitudeCell, 'start_lng'),
+  endLat: optional(LatitudeCell, 'end_lat'),
+  endLng: optional(LongitudeCell, 'end_lng'),
+};
+
+function readBlock(row: Row<typeof COLUMNS & { municipality: Column<string> }>): StreetBlock {
+  const lat = row.read('lat');
+  const lng = row.read('lng');
+  return {
+    municipalityId: row.read('municipality'),
+    street: row.read('street'),
+    streetCode: row.read('streetCode'),
+    numberFrom: row.read('numberFrom'),
+    numberTo: row.read('numberTo'),
+    neighbourhoodLeft: row.read('neighbourhoodLeft'),
+    neighbourhoodRight: row.read('neighbourhoodRight'),
+    cepLeft: row.read('cepLeft'),
+    cepRight: row.read('cepRight'),
+    lat,
+    lng,
+    startLat: row.read('startLat') ?? lat,
+    startLng: row.read('startLng') ?? lng,
+    endLat: row.read('endLat') ?? lat,
+    endLng: row.read('endLng') ?? lng,
+  };
+}
+
+/** Replaces the streets of each municipality in the file. */
+export const importStreets: Importer = async (text, settings) => {
+  const { db } = settings;
+  const columns = { ...COLUMNS, municipality: municipalityColumn(settings) };
+  const municipalityIds = new Set<string>();
+  const batch: StreetBlock[] = [];
+  let count = 0;
+
+  for await (const row of readRows(text, columns)) {
+    const block = readBlock(row);
+    if (!municipalityIds.has(block.municipalityId)) {
+      municipalityIds.add(block.municipalityId);
+      await db
+        .deleteFrom('streetBlocks')
+        .where('municipalityId', '=', block.municipalityId)
+        .execute();
+    }
+    count++;
+    if (batch.push(block) === BATCH_SIZE) await insertRows(db, 'streetBlocks', batch.splice(0));
+  }
+  await insertRows(db, 'streetBlocks', batch);
+
+  for (const municipalityId of municipalityIds) await indexPlaces(db, municipalityId);
+  // Without fresh statistics, the first searches would be planned for empty tables.
+  await sql`analyze street_blocks (municipality_id, street, cep_left, cep_right), place_words (word, municipality_id)`.execute(
+    db,
+  );
+  return `${counted(count, 'street block')} in ${counted(municipalityIds.size, 'municipality', 'municipalities')}`;
+};

@@ -1,0 +1,41 @@
+import type { Readable, Transform } from 'node:stream';
+
+import AutoDetectDecoderStream from 'autodetect-decoder-stream';
+import { sql } from 'kysely';
+
+import type { Importer, ImportSettings } from './importer';
+import { importBoundaries } from './kinds/boundaries';
+import { importCentres } from './kinds/centres';
+import { importFlags } from './kinds/flags';
+import { importLighting } from './kinds/lighting';
+import { importStreets } from './kinds/streets';
+import { importTariffs } from './kinds/tariffs';
+
+// The package ships without types.
+const Decoder = AutoDetectDecoderStream as new (options: object) => Transform;
+
+export const IMPORTERS = {
+  centres: importCentres,
+  lighting: importLighting,
+  tariffs: importTariffs,
+  flags: importFlags,
+  streets: importStreets,
+  boundaries: importBoundaries,
+} satisfies Record<string, Importer>;
+
+export type ImportKind = keyof typeof IMPORTERS;
+
+/** All or nothing. Until it ends, the server goes on answering from the data that it had. */
+export async function runImport(
+  kind: ImportKind,
+  bytes: Readable,
+  settings: ImportSettings,
+): Promise<string> {
+  return settings.db.transaction().execute(async (db) => {
+    // Two at once would each miss the other's rows when clearing away the old ones.
+    await sql`select pg_advisory_xact_lock(hashtext(${`import ${kind}`}))`.execute(db);
+    const text = new Decoder({ defaultEncoding: 'windows-1252', consumeSize: 65_536 });
+    bytes.on('error', (error) => text.destroy(error)).pipe(text);
+    return IMPORTERS[kind](text, { ...settings, db });
+  });
+}
