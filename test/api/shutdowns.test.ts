@@ -176,7 +176,12 @@ test('the map counts the units that are without power now', async () => {
   await world.drain();
 
   const { totals } = await world.visitor(getShutdownTotals);
-  expect(totals).toContainEqual({ municipalityId: id, shutdowns: 2, unitsOut: 1284 });
+  expect(totals).toContainEqual({
+    municipalityId: id,
+    shutdowns: 2,
+    emergencies: 1,
+    unitsOut: 1284,
+  });
 });
 
 test('a customer learns which shutdowns name their unit, and sees only their own report', async () => {

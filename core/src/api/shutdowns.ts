@@ -51,6 +51,8 @@ export const getShutdown = defineRoute({
 const MunicipalityTotal = v.object({
   municipalityId: MunicipalityId,
   shutdowns: Count,
+  /** How many of those are emergencies. */
+  emergencies: Count,
   unitsOut: Count,
 });
 export type MunicipalityTotal = v.InferOutput<typeof MunicipalityTotal>;

@@ -22,3 +22,16 @@ export function briefAreas({ areas }: Pick<Shutdown, 'areas'>): { named: string;
 export function sumUnitsOut(parts: readonly { unitsOut: number }[]): number {
   return parts.reduce((total, { unitsOut }) => total + unitsOut, 0);
 }
+
+/**
+ * Puts the customer's own shutdowns ahead of a list that may run to hundreds. Each comes once, in
+ * its newest version: the two lists, and the pages of one, are read at different moments.
+ */
+export function leadWithOwn(own: readonly Shutdown[], listed: readonly Shutdown[]): Shutdown[] {
+  const newest = new Map<string, Shutdown>();
+  for (const shutdown of [...own, ...listed]) {
+    const known = newest.get(shutdown.id);
+    if (!known || known.version < shutdown.version) newest.set(shutdown.id, shutdown);
+  }
+  return [...newest.values()];
+}

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Municipality } from '@minha-luz/core/profile';
 import { createNameSearch } from '@minha-luz/core/rules/name-search';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import * as v from 'valibot';
 
@@ -33,12 +33,14 @@ export function useChosenMunicipality(): [
   return [municipalities.find(({ id }) => id === chosenId), ({ id }) => setPickedId(id)];
 }
 
-interface MunicipalitySheetProps {
+interface MunicipalitySearchProps {
   onPick: (municipality: Municipality) => void;
-  onClose: () => void;
+  /** A choice that is not a municipality, offered first until something is typed. */
+  children?: ReactElement;
 }
 
-export function MunicipalitySheet({ onPick, onClose }: MunicipalitySheetProps): ReactNode {
+/** The content of a tall sheet. */
+export function MunicipalitySearch({ onPick, children }: MunicipalitySearchProps): ReactNode {
   const { t } = useLingui();
   const { municipalities, name: distributor } = useProfile();
   const search = useMemo(
@@ -46,13 +48,9 @@ export function MunicipalitySheet({ onPick, onClose }: MunicipalitySheetProps): 
     [municipalities],
   );
   const [typed, setTyped] = useState('');
-  const pick = (municipality: Municipality): void => {
-    onPick(municipality);
-    onClose();
-  };
 
   return (
-    <Sheet tall title={t`Choose a municipality`} onClose={onClose}>
+    <>
       <TextBox
         kind="search"
         autoFocus
@@ -64,11 +62,29 @@ export function MunicipalitySheet({ onPick, onClose }: MunicipalitySheetProps): 
         data={search(typed)}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={16}
-        renderItem={({ item }) => <Row title={item.name} onPress={() => pick(item)} />}
+        renderItem={({ item }) => <Row title={item.name} onPress={() => onPick(item)} />}
+        ListHeaderComponent={typed === '' ? children : undefined}
         ListEmptyComponent={
           <Text colour="muted">{t`${distributor} serves no municipality by that name.`}</Text>
         }
       />
+    </>
+  );
+}
+
+export function MunicipalitySheet({
+  onPick,
+  onClose,
+  children,
+}: MunicipalitySearchProps & { onClose: () => void }): ReactNode {
+  const { t } = useLingui();
+  const pick = (municipality: Municipality): void => {
+    onPick(municipality);
+    onClose();
+  };
+  return (
+    <Sheet tall title={t`Choose a municipality`} onClose={onClose}>
+      <MunicipalitySearch onPick={pick}>{children}</MunicipalitySearch>
     </Sheet>
   );
 }

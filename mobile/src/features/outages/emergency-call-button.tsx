@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { unbreakable } from '@minha-luz/core/formats/unbreakable';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 
@@ -8,7 +9,7 @@ import { Button } from '../../ui/button';
 
 export function EmergencyCallButton(): ReactNode {
   const { t } = useLingui();
-  const number = useProfile().phones.emergency;
+  const number = unbreakable(useProfile().phones.emergency);
   return (
     <Button
       variant="danger"

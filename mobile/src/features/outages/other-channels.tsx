@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { unbreakable } from '@minha-luz/core/formats/unbreakable';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
@@ -12,7 +13,9 @@ import { Text } from '../../ui/text';
 /** A call and an SMS get through on a signal too weak for data. */
 export function OtherChannels({ unitId }: { unitId: string }): ReactNode {
   const { t } = useLingui();
-  const { emergency, outageSms } = useProfile().phones;
+  const { phones } = useProfile();
+  const emergency = unbreakable(phones.emergency);
+  const outageSms = unbreakable(phones.outageSms);
   return (
     <Card>
       <Text variant="heading">{t`Report it without internet`}</Text>

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { HomeUnit } from '@minha-luz/core/api/home';
 import { OutageReport, UnlinkedOutageReport } from '@minha-luz/core/api/outages';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
@@ -64,7 +65,9 @@ export function ReportOutageScreen(): ReactNode {
   const { t } = useLingui();
   const home = useHome();
   const title = t`Report outage`;
-  if (!home.data && (home.isPaused || home.isError)) {
+  const { by } = useLocalSearchParams<{ by?: string }>();
+  const unitsUnknown = !home.data && (home.isPaused || home.isError);
+  if (by === 'number' || unitsUnknown) {
     return (
       <Screen title={title}>
         <UnlinkedReport />

@@ -71,6 +71,7 @@ export function findTotals(db: Db): Promise<MunicipalityTotal[]> {
     .select([
       'municipalityId',
       sql<number>`count(*)`.as('shutdowns'),
+      sql<number>`count(*) filter (where record->>'kind' = 'emergency')`.as('emergencies'),
       sql<number>`sum((record->'unitsOut')::bigint)::bigint`.as('unitsOut'),
     ])
     .where('status', '=', 'active')

@@ -1,0 +1,1 @@
+export { CentresScreen as default } from '../features/centres/centres-screen';

@@ -1,0 +1,1 @@
+export { ShutdownScreen as default } from '../../features/shutdowns/shutdown-screen';

@@ -1,0 +1,1 @@
+export { ShutdownsScreen as default } from '../../features/shutdowns/shutdowns-screen';

@@ -1,0 +1,1 @@
+export { OutageMapScreen as default } from '../../features/shutdowns/outage-map-screen';

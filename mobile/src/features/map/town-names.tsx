@@ -1,0 +1,68 @@
+import { type Box, type Camera, overlap, toScreen } from '@minha-luz/core/map/camera';
+import type { Point } from '@minha-luz/core/map/projection';
+import { Fragment, type ReactNode } from 'react';
+
+import { useColours } from '../../ui/theme';
+import { MapText } from './map-text';
+import type { Town } from './use-area';
+
+const MAX_NAMES = 10;
+const LETTER_WIDTH = 7;
+const CLEARANCE = 11;
+const LINE_HEIGHT = 16;
+
+/** From this many pixels to a kilometre there is room to name any municipality. */
+const NAME_ALL_FROM_SCALE = 2.5;
+
+interface TownNamesProps {
+  towns: readonly Town[];
+  /** The municipalities that matter, most of all the first. */
+  namedIds: readonly string[];
+  /** What no name may cover, on the ground. */
+  marks: readonly Point[];
+  camera: Camera;
+  frame: Box;
+}
+
+function placeNames({ towns, namedIds, marks, camera, frame }: TownNamesProps): (Town & Point)[] {
+  const byId = new Map(towns.map((town) => [town.id, town]));
+  const others = camera.scale >= NAME_ALL_FROM_SCALE ? towns : [];
+  const taken = marks.map((mark) => {
+    const { x, y } = toScreen(camera, mark);
+    return { left: x - CLEARANCE, right: x + CLEARANCE, top: y - CLEARANCE, bottom: y + CLEARANCE };
+  });
+  const isFree = (box: Box): boolean =>
+    box.left > 0 &&
+    box.right < frame.right &&
+    box.top > 0 &&
+    box.top < frame.bottom &&
+    !taken.some((other) => overlap(box, other));
+
+  const placed = [];
+  for (const town of new Set([...namedIds.flatMap((id) => byId.get(id) ?? []), ...others])) {
+    const { x, y } = toScreen(camera, town.point);
+    const half = (town.name.length * LETTER_WIDTH) / 2;
+    const box = [y + CLEARANCE + 2, y - CLEARANCE - 2 - LINE_HEIGHT]
+      .map((top) => ({ left: x - half, right: x + half, top, bottom: top + LINE_HEIGHT }))
+      .find(isFree);
+    if (!box) continue;
+    taken.push(box);
+    if (placed.push({ ...town, x, y: box.top + CLEARANCE }) === MAX_NAMES) break;
+  }
+  return placed;
+}
+
+/** As many names as fit without touching, each under its town or else over it. */
+export function TownNames(props: TownNamesProps): ReactNode {
+  const colours = useColours();
+  return placeNames(props).map(({ id, name, x, y }) => (
+    <Fragment key={id}>
+      <MapText at={{ x, y }} stroke={colours.card} strokeWidth={3} strokeLinejoin="round">
+        {name}
+      </MapText>
+      <MapText at={{ x, y }} fill={colours.text}>
+        {name}
+      </MapText>
+    </Fragment>
+  ));
+}
