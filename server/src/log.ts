@@ -15,9 +15,11 @@ function describeError(error: unknown): object {
   };
 }
 
-/** A system call for each line would cost a tenth of a request. Pino flushes it at exit. */
+/** A system call for each line would cost a tenth of a request. */
 function bufferedOutput(): DestinationStream {
-  return pino.destination({ sync: false, minLength: 8192, periodicFlush: 100 });
+  const output = pino.destination({ sync: true, minLength: 4096, periodicFlush: 100 });
+  process.once('exit', () => output.flushSync());
+  return output;
 }
 
 export function createLog(level: LevelWithSilent, destination = bufferedOutput()): Logger {
