@@ -50,7 +50,7 @@ export async function bundleServer(folder: string): Promise<string[]> {
   );
   const { metafile } = await build({
     absWorkingDir: ROOT,
-    entryPoints: ['server/src/main.ts'],
+    entryPoints: ['server/src/main.ts', 'server/src/admin.ts'],
     outdir: folder,
     bundle: true,
     external: Object.keys(dependencies),

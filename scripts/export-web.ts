@@ -3,6 +3,8 @@ import { fileURLToPath } from 'node:url';
 
 import { generateSW } from 'workbox-build';
 
+import { writeWebManifest } from './web-manifest';
+
 // Exports the web app to mobile/dist/web, with the service worker that lets it start offline.
 
 const mobile = fileURLToPath(new URL('../mobile', import.meta.url));
@@ -11,12 +13,20 @@ const output = `${mobile}/dist/web`;
 execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', output], {
   cwd: mobile,
   stdio: 'inherit',
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  // The web app calls the server that serves it, whatever address phone builds are given.
+  env: {
+    ...process.env,
+    EXPO_PUBLIC_API_URL: undefined,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+  },
 });
+
+await writeWebManifest(mobile, output);
 
 await generateSW({
   globDirectory: output,
-  globPatterns: ['**/*.{html,js,css,ico,png}'],
+  globPatterns: ['**/*.{html,js,css,png,webmanifest}'],
   swDest: `${output}/sw.js`,
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/api\//, /^\/p\//],

@@ -4,6 +4,7 @@ import { MunicipalityId } from './formats/ids';
 import { Count, Millicents } from './formats/numbers';
 import { TaxId } from './formats/tax-id';
 import { requiredText } from './formats/text';
+import { AppVersion } from './rules/app-version';
 import { isTimeZone } from './time/wall-clock';
 
 const Colour = v.pipe(v.string(), v.regex(/^#[\dA-F]{6}$/i));
@@ -37,7 +38,18 @@ export const Profile = v.object({
     /** The bundle identifier on iOS and the package on Android. */
     id: v.pipe(v.string(), v.regex(/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/)),
     scheme: v.pipe(v.string(), v.regex(/^[a-z][a-z\d]*$/)),
-    minimumVersion: v.pipe(v.string(), v.regex(/^\d+\.\d+\.\d+$/)),
+    minimumVersion: AppVersion,
+    /** Known once the app is registered with Apple. */
+    apple: v.optional(
+      v.object({
+        teamId: v.pipe(v.string(), v.regex(/^[A-Z\d]{10}$/)),
+        appStoreId: v.pipe(v.string(), v.digits()),
+      }),
+    ),
+    /** The SHA-256 fingerprints of the certificates that sign the Android app. */
+    androidCertificates: v.optional(
+      v.array(v.pipe(v.string(), v.regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/))),
+    ),
   }),
   timeZone: v.pipe(v.string(), v.check(isTimeZone, 'Not a time zone')),
   phones: v.object({

@@ -8,5 +8,6 @@ export default () => {
     isPublicConfig: true,
     skipPlugins: true,
   });
-  return exp;
+  // The icons' paths start from the app's folder, and nothing is installed from this one.
+  return { ...exp, icon: undefined, android: { ...exp.android, adaptiveIcon: undefined } };
 };

@@ -6,7 +6,7 @@ import { buildServer } from './build-server';
 import { connect, disconnect } from './connect';
 import { createLog } from './log';
 import { readProfile } from './read-profile';
-import { blaming, readSettings, Settings, SettingsError } from './settings';
+import { blaming, readSettings, Settings, SettingsError, utilityAddressOf } from './settings';
 
 // Longer than a call to the utility, and shorter than the 30 s that orchestrators usually allow.
 const STOP_WITHIN_MS = 25_000;
@@ -17,11 +17,7 @@ async function main(): Promise<void> {
   const log = createLog(env.LOG_LEVEL);
   const addresses = {
     databaseUrl: env.DATABASE_URL,
-    utility: {
-      url: env.UTILITY_URL,
-      apiKey: env.UTILITY_API_KEY,
-      timeoutMs: env.UTILITY_TIMEOUT_MS,
-    },
+    utility: utilityAddressOf(env),
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
     smsUrl: env.SMS_URL,

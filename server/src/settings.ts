@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import type { UtilityAddress } from './gateways/utility';
+
 const MIN_SECRET_LENGTH = 32;
 const MIN_DISTINCT_CHARACTERS = 10;
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
@@ -84,6 +86,17 @@ export const Settings = v.object({
   UTILITY_TIMEOUT_MS: v.optional(wholeNumber(100, 10_000)),
   LOG_LEVEL: v.optional(v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`), 'info'),
 });
+
+export const UtilitySettings = v.pick(Settings, [
+  'PROFILE_FILE',
+  'UTILITY_URL',
+  'UTILITY_API_KEY',
+  'UTILITY_TIMEOUT_MS',
+]);
+
+export function utilityAddressOf(env: v.InferOutput<typeof UtilitySettings>): UtilityAddress {
+  return { url: env.UTILITY_URL, apiKey: env.UTILITY_API_KEY, timeoutMs: env.UTILITY_TIMEOUT_MS };
+}
 
 export function readSettings<Schema extends v.GenericSchema>(
   schema: Schema,

@@ -48,9 +48,12 @@ test.describe('with the service worker', () => {
     page,
     world,
   }) => {
-    await app.open('/', await world.customer({ billing: { unpaid: 2 } }));
+    const ana = await world.customer({ billing: { unpaid: 2 } });
+    const stored = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
+    await app.open('/', ana);
     await expect(app.button('1 overdue bill')).toBeVisible();
     await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await expect.poll(stored).toContain(ana.bills[0].id);
 
     await context.setOffline(true);
     await page.reload();

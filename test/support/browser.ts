@@ -48,6 +48,10 @@ export const test = base.extend<{ app: ReturnType<typeof appIn> }, { world: Worl
   async app({ page, world }, use) {
     const crashes: Error[] = [];
     page.on('pageerror', (error) => crashes.push(error));
+    page.on('console', (message) => {
+      if (message.text().includes('Content Security Policy'))
+        crashes.push(new Error(message.text()));
+    });
     await use(appIn(page, world));
     world.mend();
     base.expect(crashes).toEqual([]);

@@ -3,28 +3,9 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-import { DEMO_PROFILE_FILE } from '@minha-luz/dev/demo/profile';
-import type { Stack } from '@minha-luz/dev/stack';
+import { environmentOf } from '@minha-luz/dev/environment';
 
 const MAIN = fileURLToPath(new URL('../../server/src/main.ts', import.meta.url));
-
-/** The settings with which the production entry points join a stack. */
-export function environmentOf({ addresses, server }: Pick<Stack, 'addresses' | 'server'>) {
-  return {
-    DATABASE_URL: addresses.databaseUrl,
-    PROFILE_FILE: DEMO_PROFILE_FILE,
-    PUBLIC_URL: server.ctx.settings.publicUrl,
-    SIGNING_KEY: server.ctx.settings.signingKey,
-    UTILITY_URL: addresses.utility.url,
-    UTILITY_API_KEY: addresses.utility.apiKey,
-    UTILITY_TIMEOUT_MS: addresses.utility.timeoutMs?.toString(),
-    SMTP_URL: addresses.smtpUrl,
-    MAIL_FROM: addresses.mailFrom,
-    SMS_URL: addresses.smsUrl,
-    HOST: '127.0.0.1',
-    PORT: '0',
-  };
-}
 
 interface ProcessOptions {
   env?: NodeJS.ProcessEnv;

@@ -1,12 +1,44 @@
 import { randomUUID } from 'node:crypto';
 
 import cors from '@fastify/cors';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  LogController,
+  type onResponseHookHandler,
+} from 'fastify';
 
 import type { Context } from '../context';
-import { answerProblem } from './problems';
+import { API_PREFIX } from './api';
+import { PAGE_HEADERS } from './page-headers';
+import { answerProblem, TRY_AGAIN_SOON } from './problems';
+import { watchLoad } from './shed-load';
 
 const MAX_BODY_BYTES = 32_000;
+/** Time enough for a photo on one bar of signal. */
+const MAX_UPLOAD_MS = 120_000;
+const API_ROOT = `${API_PREFIX}/`;
+
+/** The route's pattern, never its URL, which may hold a unit number or an address. */
+const logAnswer: onResponseHookHandler = (request, reply, done) => {
+  request.log.info({
+    method: request.method,
+    route: request.routeOptions.url,
+    status: reply.statusCode,
+    ms: Math.round(reply.elapsedTime),
+  });
+  done();
+};
+
+/** Node closes idle connections once. One that was busy then would hold up the stop for a minute. */
+function closeConnectionsAsTheyFinish(fastify: FastifyInstance): void {
+  let sweep: NodeJS.Timeout | undefined;
+  fastify.addHook('preClose', (done) => {
+    sweep = setInterval(() => fastify.server.closeIdleConnections(), 50);
+    done();
+  });
+  fastify.addHook('onClose', () => clearInterval(sweep));
+}
 
 export async function createFastify({ log, settings }: Context): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = log;
@@ -15,21 +47,12 @@ export async function createFastify({ log, settings }: Context): Promise<Fastify
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: MAX_UPLOAD_MS,
     trustProxy: settings.trustedProxies,
     frameworkErrors: answerProblem,
   });
   fastify.setErrorHandler(answerProblem);
-
-  // The route's pattern, never its URL, which may hold a unit number or an address.
-  fastify.addHook('onResponse', (request, reply, done) => {
-    request.log.info({
-      method: request.method,
-      route: request.routeOptions.url,
-      status: reply.statusCode,
-      ms: Math.round(reply.elapsedTime),
-    });
-    done();
-  });
+  closeConnectionsAsTheyFinish(fastify);
 
   if (settings.appOrigins) {
     await fastify.register(cors, {
@@ -38,5 +61,15 @@ export async function createFastify({ log, settings }: Context): Promise<Fastify
       maxAge: 7200,
     });
   }
+
+  // Every request pays for this, so it is one hook with no promise in it.
+  const hasRoomFor = watchLoad(fastify);
+  fastify.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id).header('x-content-type-options', 'nosniff');
+    if (!request.url.startsWith(API_ROOT)) reply.headers(PAGE_HEADERS);
+    if (hasRoomFor(reply)) done();
+    else answerProblem(TRY_AGAIN_SOON, request, reply);
+  });
+  fastify.addHook('onResponse', logAnswer);
   return fastify;
 }

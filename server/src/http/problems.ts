@@ -1,16 +1,26 @@
-import { internalError, invalidInput, tooLarge } from '@minha-luz/core/api/refusals';
+import { internalError, invalidInput, overloaded, tooLarge } from '@minha-luz/core/api/refusals';
 import { Refusal } from '@minha-luz/core/http/refusal';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
-type HttpError = Error & { statusCode?: number };
+import { isDatabaseUnreachable } from '../db/unreachable';
 
-function refusalFor(error: HttpError): Refusal | undefined {
+/** Made once, because turning a request away must cost less than serving it. */
+export const TRY_AGAIN_SOON = overloaded({ retryAfterSeconds: 3 });
+
+type HttpError = Error & { statusCode?: number; code?: string };
+
+function refusalFor(error: HttpError, { log }: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error as Refusal;
   if (error.statusCode === 413) return tooLarge();
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return invalidInput({ fields: [{ field: '', code: 'unreadable' }] });
   }
-  return undefined;
+  if (isDatabaseUnreachable(error)) {
+    log.warn({ reason: error.code ?? error.message }, 'The database is out of reach');
+    return TRY_AGAIN_SOON;
+  }
+  log.error({ err: error }, 'A request failed');
+  return internalError();
 }
 
 /** The one error handler. A refusal is answered as it is, and anything else is a bug to log. */
@@ -19,11 +29,7 @@ export function answerProblem(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  let refusal = refusalFor(error);
-  if (!refusal) {
-    request.log.error({ err: error }, 'A request failed');
-    refusal = internalError();
-  }
+  const refusal = refusalFor(error, request);
   if ('retryAfterSeconds' in refusal.data) {
     reply.header('retry-after', refusal.data.retryAfterSeconds);
   }

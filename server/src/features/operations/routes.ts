@@ -1,24 +1,53 @@
+import { getMinimumVersion } from '@minha-luz/core/api/update';
 import { utilityContract } from '@minha-luz/core/utility/contract';
 
 import type { Context } from '../../context';
 import { type Api, API_PREFIX } from '../../http/api';
 import { openApiDocument } from '../../http/openapi';
+import { serveAppLinks } from './app-links';
+import { clearOldRecords } from './clear-old-records';
+import { serveMetrics } from './metrics';
 
-export function registerOperations(api: Api, { profile }: Context): void {
+function serveDocuments({ fastify, routes }: Api, appName: string): void {
+  const utilityRoutes = Object.values(utilityContract);
   let apiDocument: object | undefined;
   let utilityDocument: object | undefined;
 
-  api.fastify.get(
+  fastify.get(
     `${API_PREFIX}/openapi.json`,
-    () => (apiDocument ??= openApiDocument(profile.app.name, API_PREFIX, api.routes)),
+    () => (apiDocument ??= openApiDocument(appName, API_PREFIX, routes)),
   );
-  api.fastify.get(
+  fastify.get(
     `${API_PREFIX}/utility-openapi.json`,
-    () =>
-      (utilityDocument ??= openApiDocument(
-        'Utility contract',
-        '/',
-        Object.values(utilityContract),
-      )),
+    () => (utilityDocument ??= openApiDocument('Utility contract', '/', utilityRoutes)),
   );
+}
+
+function serveProbes({ fastify }: Api, { pool }: Context): void {
+  fastify.get('/health', (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+    return { status: 'up' };
+  });
+
+  // The utility is left out on purpose: it is when it is down that this server is needed most.
+  fastify.get('/ready', async (_request, reply) => {
+    await pool.query('select');
+    reply.header('cache-control', 'no-store');
+    return { status: 'ready' };
+  });
+}
+
+export function registerOperations(api: Api, ctx: Context): void {
+  const { app } = ctx.profile;
+  serveDocuments(api, app.name);
+  serveProbes(api, ctx);
+  serveAppLinks(api.fastify, app);
+  if (ctx.settings.metricsToken) serveMetrics(api.fastify, ctx, ctx.settings.metricsToken);
+
+  api.handle(getMinimumVersion, ({ reply }) => {
+    reply.header('cache-control', 'public, max-age=300');
+    return { minimumVersion: app.minimumVersion };
+  });
+
+  ctx.background.schedule('clear-old-records', '40 6 * * *', () => clearOldRecords(ctx));
 }

@@ -1,0 +1,198 @@
+import { randomUUID } from 'node:crypto';
+
+import { getHome } from '@minha-luz/core/api/home';
+import { reportOutage } from '@minha-luz/core/api/outages';
+import { signOut } from '@minha-luz/core/api/sessions';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+
+import { clientOf, refusalOf } from '../support/client';
+import { startServerProcess } from '../support/server-process';
+import { startTcpProxy } from '../support/tcp-proxy';
+import { useWorld } from '../support/use-world';
+
+// Two real copies do all the serving and all the background work. The world's own only sets up.
+
+const world = await useWorld({ now: () => new Date() });
+const { ledger, office } = world.utility;
+const database = await startTcpProxy(world.addresses.databaseUrl, 5432);
+const env = { DATABASE_URL: database.url, UTILITY_TIMEOUT_MS: '1500' };
+const startCopy = () => startServerProcess(world, { env });
+const copies = await Promise.all([startCopy(), startCopy()]);
+
+afterAll(async () => {
+  await Promise.all(copies.map((copy) => copy.stop('SIGKILL')));
+  database.cut();
+});
+
+const eventually = (check) => vi.waitFor(check, { timeout: 40_000, interval: 50 });
+const crowdOf = (length: number) => Promise.all(Array.from({ length }, () => world.customer()));
+const statusOf = async (copy, path: string) => (await fetch(copy.url + path)).status;
+const homeAt = async (copy, { token }) => (await clientOf(copy.url, token)(getHome)).units[0];
+
+/** The note is the request's id, by which it is found again at the utility. */
+function report(copy, { token, unit }, requestId = randomUUID()) {
+  const body = { requestId, kind: 'house', note: requestId };
+  return clientOf(copy.url, token)(reportOutage, { params: { id: unit.id }, body });
+}
+
+/** Customers who report without pause, and who send a failed report again as the app does. */
+async function startStorm() {
+  const acknowledged = new Map<string, string>();
+  const failures = [];
+  let raging = true;
+  onTestFinished(() => void (raging = false));
+
+  const reporters = (await crowdOf(8)).map(async (customer, index) => {
+    while (raging) {
+      const requestId = randomUUID();
+      const { protocol } = await eventually(() =>
+        report(copies[index % 2], customer, requestId).catch((error) => {
+          failures.push(error);
+          throw error;
+        }),
+      );
+      acknowledged.set(requestId, protocol.number);
+    }
+  });
+  await eventually(() => expect(acknowledged.size).toBeGreaterThan(40));
+
+  return {
+    failures,
+    /** No new report starts. Those under way go on until they are acknowledged. */
+    abate: () => void (raging = false),
+    async expectEachToArriveOnce() {
+      raging = false;
+      await Promise.all(reporters);
+      await expectToArriveOnce(acknowledged);
+    },
+  };
+}
+
+async function expectToArriveOnce(acknowledged: Map<string, string>) {
+  const stored = world.ctx.db
+    .selectFrom('requests')
+    .select('state')
+    .where('requestId', 'in', [...acknowledged.keys()])
+    .where('state', '=', 'accepted');
+  await eventually(async () => expect(await stored.execute()).toHaveLength(acknowledged.size));
+
+  const arrived = ledger.state.requests
+    .filter(({ details }) => acknowledged.has(details.note))
+    .map(({ details, protocolNumber }) => [details.note, protocolNumber]);
+  expect(arrived.sort()).toEqual([...acknowledged].sort());
+}
+
+test('kill -9 of both copies under load loses no report, and repeats none', async () => {
+  const storm = await startStorm();
+  const killed = copies.map((copy) => copy.stop('SIGKILL'));
+  await eventually(() => expect(storm.failures).not.toEqual([]));
+  storm.abate();
+  expect(await Promise.all(killed)).toEqual(['SIGKILL', 'SIGKILL']);
+
+  copies.splice(0, 2, ...(await Promise.all([startCopy(), startCopy()])));
+  await storm.expectEachToArriveOnce();
+});
+
+test('while PostgreSQL is away the answer is 503, and the copies recover by themselves', async () => {
+  const storm = await startStorm();
+  database.cut();
+  try {
+    await eventually(() => expect(storm.failures.length).toBeGreaterThan(40));
+    storm.abate();
+    expect(await statusOf(copies[0], '/ready')).toBe(503);
+    expect(await statusOf(copies[0], '/health')).toBe(200);
+  } finally {
+    await database.restore();
+  }
+
+  await storm.expectEachToArriveOnce();
+  expect(new Set(storm.failures.map(({ status }) => status))).toEqual(new Set([503]));
+  expect(await statusOf(copies[0], '/ready')).toBe(200);
+
+  const mail = { to: `${randomUUID()}@example.com`, subject: 'Depois', text: 'da queda' };
+  await world.ctx.queueMail(world.ctx.db, mail);
+  await eventually(() => expect(world.inbox.to(mail.to)).toHaveLength(1));
+});
+
+test.each(['slow', 'garbled'])(
+  'with a %s utility, customers are served and each report takes effect once',
+  async (availability) => {
+    const crowd = await crowdOf(4);
+    const failedForwards = () =>
+      copies.flatMap(({ logLines }) => logLines).filter((line) => line.includes('forward-outages'));
+    const failedBefore = failedForwards().length;
+    world.utility.availability = availability;
+
+    const acknowledged = new Map<string, string>();
+    for (const [index, customer] of crowd.entries()) {
+      const [copy, requestId] = [copies[index % 2], randomUUID()];
+      acknowledged.set(requestId, (await report(copy, customer, requestId)).protocol.number);
+      expect(await homeAt(copy, customer)).toMatchObject({ id: customer.unit.id });
+      expect(await statusOf(copy, '/ready')).toBe(200);
+    }
+    await eventually(() => expect(failedForwards().length).toBeGreaterThan(failedBefore));
+
+    world.utility.availability = 'up';
+    await expectToArriveOnce(acknowledged);
+  },
+);
+
+test('a feed that is replayed and reordered ends in the same place', async () => {
+  const ana = await world.customer({ billing: { unpaid: 3 } });
+  const [kept, paid, paidLast] = ana.bills;
+  const { feed } = ledger.state;
+  const from = feed.length;
+  office.makeOverdue(paid.id, 20);
+  office.cut(ana.unit.id, 'debt');
+  office.payBill(paid.id);
+  office.reconnect(ana.unit.id);
+  const backwards = feed.splice(from).reverse();
+  feed.push(...backwards, ...backwards, { kind: 'bill', record: paid });
+  office.payBill(paidLast.id);
+
+  for (const copy of copies) {
+    await eventually(async () =>
+      expect(await homeAt(copy, ana)).toMatchObject({
+        supplyStatus: 'normal',
+        unpaidBills: [{ id: kept.id }],
+      }),
+    );
+  }
+});
+
+test('a mail server that refuses holds up no report, and the receipt follows once', async () => {
+  const ana = await world.customer();
+  world.inbox.refusing = true;
+  const requestId = randomUUID();
+  const { protocol } = await report(copies[0], ana, requestId);
+  await expectToArriveOnce(new Map([[requestId, protocol.number]]));
+  expect(world.inbox.to(ana.email)).toEqual([]);
+
+  world.inbox.refusing = false;
+  const stored = world.ctx.db.selectFrom('requests').where('requestId', '=', requestId);
+  await eventually(async () =>
+    expect(await stored.select('receiptDue').execute()).toEqual([{ receiptDue: false }]),
+  );
+  expect(world.inbox.to(ana.email)).toHaveLength(1);
+});
+
+test('two copies give one protocol for one request, and for one outage', async () => {
+  const [ana, bia] = await crowdOf(2);
+  const numbersFrom = async (customer, requestId?: string) => {
+    const racing = Array.from({ length: 20 }, (_, n) => report(copies[n % 2], customer, requestId));
+    return [...new Set((await Promise.all(racing)).map(({ protocol }) => protocol.number))];
+  };
+
+  const requestId = randomUUID();
+  const numbers = await numbersFrom(ana, requestId);
+  expect(numbers).toHaveLength(1);
+  expect(await numbersFrom(bia)).toHaveLength(1);
+  await expectToArriveOnce(new Map([[requestId, numbers[0]]]));
+});
+
+test('signing out on one copy ends the session on the other at once', async () => {
+  const ana = await world.customer();
+  await homeAt(copies[1], ana);
+  await clientOf(copies[0].url, ana.token)(signOut);
+  expect(await refusalOf(homeAt(copies[1], ana))).toMatchObject({ status: 401 });
+});
