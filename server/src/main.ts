@@ -28,6 +28,8 @@ async function main(): Promise<void> {
     trustedProxies: env.TRUSTED_PROXIES,
     appOrigins: env.APP_ORIGINS,
     metricsToken: env.METRICS_TOKEN,
+    alertsPerSecond: env.ALERTS_PER_SECOND,
+    maxSockets: env.MAX_SOCKETS,
     webRoot: fileURLToPath(new URL('web', import.meta.url)),
   };
 

@@ -84,6 +84,8 @@ export const Settings = v.object({
   APP_ORIGINS: v.optional(listOf(Origin)),
   METRICS_TOKEN: v.optional(Secret),
   UTILITY_TIMEOUT_MS: v.optional(wholeNumber(100, 10_000)),
+  ALERTS_PER_SECOND: v.optional(wholeNumber(1, 10_000)),
+  MAX_SOCKETS: v.optional(wholeNumber(0, 1_000_000)),
   LOG_LEVEL: v.optional(v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`), 'info'),
 });
 

@@ -1,7 +1,15 @@
+import * as v from 'valibot';
+
+import { createDb, createPool } from '../db/database';
+import { migrate } from '../db/migrate';
+import { IMPORT_USAGE, importCommand } from '../imports/import-command';
+import { ImportError } from '../imports/import-error';
+import { createLog } from '../log';
 import { readProfile } from '../read-profile';
 import {
   blaming,
   readSettings,
+  Settings,
   SettingsError,
   utilityAddressOf,
   UtilitySettings,
@@ -9,10 +17,25 @@ import {
 import { checkUtility } from './check-utility/check-utility';
 
 const USAGE = `Commands:
+  ${IMPORT_USAGE}
   check-utility [--unit NUMBER --tax-id NUMBER] [--cursor CURSOR] [--write]`;
 
 /** Resolves to the exit code. */
 type Command = (args: string[], environment: NodeJS.ProcessEnv) => Promise<number>;
+
+const runImport: Command = async (args, environment) => {
+  const env = readSettings(v.pick(Settings, ['DATABASE_URL', 'PROFILE_FILE']), environment);
+  const profile = await blaming('PROFILE_FILE', readProfile(env.PROFILE_FILE));
+  const pool = createPool(env.DATABASE_URL, 3, createLog('error'));
+  try {
+    await blaming('DATABASE_URL', pool.query('select'));
+    await migrate(pool);
+    await importCommand(args, { db: createDb(pool), profile });
+    return 0;
+  } finally {
+    await pool.end();
+  }
+};
 
 const runCheckUtility: Command = async (args, environment) => {
   const env = readSettings(UtilitySettings, environment);
@@ -21,7 +44,10 @@ const runCheckUtility: Command = async (args, environment) => {
   return (await checkUtility(args, tools)) ? 0 : 1;
 };
 
-const COMMANDS = new Map([['check-utility', runCheckUtility]]);
+const COMMANDS = new Map([
+  ['import', runImport],
+  ['check-utility', runCheckUtility],
+]);
 
 export const runAdmin: Command = async ([name = '', ...args], environment) => {
   try {

@@ -25,9 +25,14 @@ function timeAnswers(fastify: FastifyInstance, registry: Registry): void {
 }
 
 /** Gives the function that brings the gauges up to date. */
-function createGauges(ctx: Context, registry: Registry): () => Promise<void> {
+function createGauges(
+  fastify: FastifyInstance,
+  ctx: Context,
+  registry: Registry,
+): () => Promise<void> {
   const gauge = (name: string, help: string): Gauge =>
     new Gauge({ name: PREFIX + name, help, registers: [registry] });
+  const sockets = gauge('sockets', 'WebSockets open on this copy');
   const databaseUp = gauge('database_up', 'Whether this copy can read the database');
   const vitals = Object.entries(VITALS).map(
     ([name, help]) => [name as Vital, gauge(name, help)] as const,
@@ -41,6 +46,7 @@ function createGauges(ctx: Context, registry: Registry): () => Promise<void> {
     });
     for (const [name, vital] of vitals) vital.set(values?.[name] ?? NaN);
     databaseUp.set(values ? 1 : 0);
+    sockets.set(fastify.openSockets());
   };
 }
 
@@ -48,7 +54,7 @@ export function serveMetrics(fastify: FastifyInstance, ctx: Context, token: stri
   const digestOf = (authorization = ''): Buffer => hash('sha256', authorization, 'buffer');
   const expected = digestOf(`Bearer ${token}`);
   const registry = new Registry();
-  const refreshGauges = createGauges(ctx, registry);
+  const refreshGauges = createGauges(fastify, ctx, registry);
   timeAnswers(fastify, registry);
   collectDefaultMetrics({ register: registry });
 
