@@ -33,6 +33,11 @@ export const getHome = defineRoute({
   method: 'GET',
   path: '/home',
   summary: "The caller's units, with all that Home shows",
-  response: v.object({ units: v.array(HomeUnit), outdatedSince: OutdatedSince }),
+  response: v.object({
+    units: v.array(HomeUnit),
+    /** Whether an invitation to someone's unit waits for an answer. */
+    invited: v.boolean(),
+    outdatedSince: OutdatedSince,
+  }),
 });
 export type Home = v.InferOutput<typeof getHome.response>;

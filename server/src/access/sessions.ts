@@ -20,7 +20,7 @@ export interface Caller {
  * It reads `input.sid` and `input.sub`, and the present instant as `$1`.
  */
 export const LIVE_SESSION = /* sql */ `(
-  select sessions.user_id, sessions.created_at,
+  select sessions.user_id, sessions.created_at, users.email,
     sessions.last_used_at < $1::timestamptz - interval '1 day' as idle
   from sessions join users on users.id = sessions.user_id
   where sessions.id = input.sid and users.auth_id = input.sub

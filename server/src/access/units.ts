@@ -10,6 +10,19 @@ export type AccessLevel = 'linked' | 'holder' | 'confirmedHolder';
 
 export type UnitAccess = Tables['unitAccess'];
 
+export function findAccess(
+  db: Db,
+  userId: string,
+  unitId: string,
+): Promise<UnitAccess | undefined> {
+  return db
+    .selectFrom('unitAccess')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('unitId', '=', unitId)
+    .executeTakeFirst();
+}
+
 /** The access check that every operation on a unit starts with. */
 export async function requireUnit(
   db: Db,
@@ -17,12 +30,7 @@ export async function requireUnit(
   unitId: string,
   level: AccessLevel,
 ): Promise<UnitAccess> {
-  const access = await db
-    .selectFrom('unitAccess')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('unitId', '=', unitId)
-    .executeTakeFirst();
+  const access = await findAccess(db, userId, unitId);
   if (!access) throw notFound();
   if (level !== 'linked' && access.role !== 'holder') throw holderOnly();
   if (level === 'confirmedHolder' && !access.confirmed) throw linkNotConfirmed();

@@ -80,7 +80,7 @@ export interface Tables {
   removals: Removal;
   setAsideChanges: { id: Generated<number>; change: string; fault: string; setAsideAt: Date };
 
-  unitLinks: UnitLink;
+  unitLinks: UnitLink & { invitedBy: string | null };
   /** A view: the links that hold today, each with its unit. All access to a unit goes through it. */
   unitAccess: UnitLink & { municipalityId: string; unit: Unit };
 

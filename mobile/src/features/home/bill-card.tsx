@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { HomeUnit } from '@minha-luz/core/api/home';
 import { formatMoney, sumCents } from '@minha-luz/core/formats/numbers';
-import { billStatus } from '@minha-luz/core/rules/bill-status';
+import { overdueBills } from '@minha-luz/core/rules/unit-urgency';
 import { formatDay } from '@minha-luz/core/time/days';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -75,7 +75,7 @@ export function BillCard({ unit }: { unit: HomeUnit }): ReactNode {
 export function OverdueBanner({ unit }: { unit: HomeUnit }): ReactNode {
   const { t } = useLingui();
   const { today } = useTime();
-  const overdue = unit.unpaidBills.filter((bill) => billStatus(bill, today) === 'overdue');
+  const overdue = overdueBills(unit, today);
   if (!overdue[0]) return null;
 
   const count = overdue.length;

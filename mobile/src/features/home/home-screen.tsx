@@ -13,11 +13,13 @@ import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { ReceivedInvitations } from '../family/received-invitations';
 import { VISITING } from '../welcome/visiting';
 import { BillCard, OverdueBanner } from './bill-card';
 import { useCurrentUnit } from './current-unit';
 import { BrandBanner, UnitBanner } from './home-banner';
 import { LinkPrompt } from './link-prompt';
+import { OtherUnitsRow } from './other-units-row';
 import { ServiceTiles } from './service-tiles';
 import { NoPowerCard, PlannedShutdownBanner } from './supply-cards';
 
@@ -41,13 +43,20 @@ function SignInPrompt(): ReactNode {
   );
 }
 
-function UnitSummary({ unit }: { unit: HomeUnit }): ReactNode {
+function Summary({ unit }: { unit: HomeUnit | undefined }): ReactNode {
   return (
     <>
-      <NoPowerCard unit={unit} />
-      <BillCard unit={unit} />
-      <OverdueBanner unit={unit} />
-      <PlannedShutdownBanner unit={unit} />
+      {unit && <NoPowerCard unit={unit} />}
+      <ReceivedInvitations />
+      {unit ? (
+        <>
+          <BillCard unit={unit} />
+          <OverdueBanner unit={unit} />
+          <PlannedShutdownBanner unit={unit} />
+        </>
+      ) : (
+        <LinkPrompt />
+      )}
     </>
   );
 }
@@ -62,11 +71,7 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Screen title={t`Home`} banner={unit ? <UnitBanner unit={unit} /> : <BrandBanner />}>
-      {token ? (
-        <Loaded query={home}>{() => (unit ? <UnitSummary unit={unit} /> : <LinkPrompt />)}</Loaded>
-      ) : (
-        <SignInPrompt />
-      )}
+      {token ? <Loaded query={home}>{() => <Summary unit={unit} />}</Loaded> : <SignInPrompt />}
       <Rows>
         <Row
           icon={ZapOff}
@@ -76,6 +81,7 @@ export function HomeScreen(): ReactNode {
           onPress={() => router.push('/report-outage')}
         />
       </Rows>
+      <OtherUnitsRow />
       <ServiceTiles />
     </Screen>
   );

@@ -8,6 +8,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Contact from 'lucide-react-native/icons/contact';
 import Gauge from 'lucide-react-native/icons/gauge';
+import House from 'lucide-react-native/icons/house';
 import LampFloor from 'lucide-react-native/icons/lamp-floor';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -16,6 +17,7 @@ import PlugZap from 'lucide-react-native/icons/plug-zap';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -48,7 +50,6 @@ const GROUPS: { title: MessageDescriptor; services: Service[] }[] = [
         icon: ShieldCheck,
       },
       { href: '/simulator', label: msg`Appliance simulator`, icon: Calculator },
-      { href: '/contact', label: msg`Contact data`, icon: Contact },
     ],
   },
   {
@@ -60,6 +61,14 @@ const GROUPS: { title: MessageDescriptor; services: Service[] }[] = [
       { href: '/shutdowns', label: msg`Shutdowns`, icon: ZapOff },
       { href: '/protocols', label: msg`Protocols`, icon: ClipboardList },
       { href: '/safety', label: msg`Fallen wire`, icon: TriangleAlert },
+    ],
+  },
+  {
+    title: msg`Units and people`,
+    services: [
+      { href: '/units', label: msg`My units`, icon: House },
+      { href: '/family', label: msg`Family access`, icon: UsersRound },
+      { href: '/contact', label: msg`Contact data`, icon: Contact },
     ],
   },
 ];

@@ -9,6 +9,7 @@ import { useSession } from '../../runtime/runtime';
 import { useColours, useWide } from '../../ui/theme';
 import { ToastProvider } from '../../ui/toast';
 import { NoticeListener } from '../notices/notice-listener';
+import { UnitForgetter } from '../units/unit-forgetter';
 import { UpdateGate } from '../update/update-gate';
 import { Navigation } from './navigation';
 
@@ -74,6 +75,7 @@ export function RootLayout(): ReactNode {
         </View>
         <SessionScope>
           <NoticeListener />
+          <UnitForgetter />
         </SessionScope>
       </ToastProvider>
     </LanguageProvider>

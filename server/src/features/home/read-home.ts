@@ -1,4 +1,4 @@
-import type { HomeUnit, UnpaidBill } from '@minha-luz/core/api/home';
+import type { Home, HomeUnit, UnpaidBill } from '@minha-luz/core/api/home';
 import { billStatus } from '@minha-luz/core/rules/bill-status';
 
 import { LIVE_SESSION } from '../../access/sessions';
@@ -41,31 +41,36 @@ const HOME = /* sql */ `
       ) end
     )
     from unit_access access where user_id = session.user_id order by linked_at, unit_id
-  )) as units
+  )) as units,
+  exists (select from invitations where email = session.email and expires_at > $1) as invited
   from unnest($2::uuid[], $3::uuid[]) with ordinality as input (sid, sub, ordinal)
   cross join lateral ${LIVE_SESSION} session`;
 
 interface HomeRow {
   ordinal: number;
   idle: boolean;
+  invited: boolean;
   units: (Omit<HomeUnit, 'unpaidBills'> & { unpaidBills: Omit<UnpaidBill, 'status'>[] })[];
 }
 
-export type ReadHomeUnits = (claims: TokenClaims) => Promise<HomeUnit[]>;
+export type ReadHome = (claims: TokenClaims) => Promise<Pick<Home, 'units' | 'invited'>>;
 
 /** One statement checks the sessions and reads the units of all who are asking at once. */
-export function createReadHomeUnits({ pool, sessions, now, today }: Context): ReadHomeUnits {
+export function createReadHome({ pool, sessions, now, today }: Context): ReadHome {
   const readRow = coalesce(async (batch: TokenClaims[]) => {
     const values = [now(), batch.map(({ sid }) => sid), batch.map(({ sub }) => sub)];
     return (await pool.query<HomeRow>({ name: 'home', text: HOME, values })).rows;
   });
 
   return async (claims) => {
-    const { units } = sessions.admit(claims, await readRow(claims));
+    const { units, invited } = sessions.admit(claims, await readRow(claims));
     const day = today();
-    return units.map((unit) => ({
-      ...unit,
-      unpaidBills: unit.unpaidBills.map((bill) => ({ ...bill, status: billStatus(bill, day) })),
-    }));
+    return {
+      invited,
+      units: units.map((unit) => ({
+        ...unit,
+        unpaidBills: unit.unpaidBills.map((bill) => ({ ...bill, status: billStatus(bill, day) })),
+      })),
+    };
   };
 }

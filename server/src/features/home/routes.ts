@@ -2,13 +2,13 @@ import { getHome } from '@minha-luz/core/api/home';
 
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
-import { createReadHomeUnits } from './read-home';
+import { createReadHome } from './read-home';
 
 export function registerHome(api: Api, ctx: Context): void {
-  const readHomeUnits = createReadHomeUnits(ctx);
+  const readHome = createReadHome(ctx);
 
   api.handleInOneStatement(getHome, async ({ claims }) => ({
-    units: await readHomeUnits(claims),
+    ...(await readHome(claims)),
     outdatedSince: await ctx.copy.outdatedSince(),
   }));
 }

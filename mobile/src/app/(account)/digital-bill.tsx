@@ -1,0 +1,1 @@
+export { DigitalBillScreen as default } from '../../features/digital-bill/digital-bill-screen';

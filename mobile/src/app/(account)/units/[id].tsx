@@ -1,0 +1,1 @@
+export { UnitSettingsScreen as default } from '../../../features/units/unit-settings-screen';

@@ -1,0 +1,1 @@
+export { LinkUnitScreen as default } from '../../../features/units/link-unit-screen';

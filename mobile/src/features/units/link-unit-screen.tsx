@@ -1,0 +1,104 @@
+import { useLingui } from '@lingui/react/macro';
+import {
+  type LinkedUnit,
+  linkUndone,
+  tooManyUnits,
+  unitNotFound,
+  UnitNumbers,
+} from '@minha-luz/core/api/units';
+import { router } from 'expo-router';
+import ZapOff from 'lucide-react-native/icons/zap-off';
+import type { ReactNode } from 'react';
+
+import { isTransient } from '../../api/client';
+import { useLinkUnit } from '../../api/units';
+import { useOnline } from '../../device/connection';
+import { useProfile } from '../../runtime/runtime';
+import { Rows } from '../../ui/card';
+import type { WordFailure } from '../../ui/failure';
+import { SubmitButton } from '../../ui/form/submit-button';
+import { TextField } from '../../ui/form/text-field';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useToast } from '../../ui/toast';
+import { ReceivedInvitations } from '../family/received-invitations';
+import { useChooseUnit } from '../home/current-unit';
+
+function useLinkFailureText(): WordFailure {
+  const { t } = useLingui();
+  const phone = useProfile().phones.service;
+  return (error) => {
+    if (unitNotFound.matches(error)) return t`Unit not found for this document`;
+    if (linkUndone.matches(error))
+      return t`The holder undid this account's link to the unit. If that was a mistake, call ${phone}.`;
+    if (tooManyUnits.matches(error)) return t`This account is full. Unlink a unit first.`;
+    return undefined;
+  };
+}
+
+function ReportWithoutLink(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Rows>
+      <Row
+        icon={ZapOff}
+        tone="warning"
+        title={t`No power? Report it now`}
+        detail={t`It works by the unit number, with no need to link it`}
+        onPress={() => router.push('/report-outage?by=number')}
+      />
+    </Rows>
+  );
+}
+
+export function LinkUnitScreen(): ReactNode {
+  const { t } = useLingui();
+  const toast = useToast();
+  const online = useOnline();
+  const chooseUnit = useChooseUnit();
+  const link = useLinkUnit();
+  const { control, handleSubmit } = useSchemaForm(UnitNumbers, { unitId: '', taxId: '' });
+
+  const goHome = (): void => router.dismissTo('/');
+  const onSuccess = (unit: LinkedUnit): void => {
+    chooseUnit(unit.id);
+    toast(t`Unit linked`);
+    goHome();
+  };
+  const send = handleSubmit((numbers) => link.mutate(numbers, { onSuccess }));
+
+  return (
+    <Screen title={t`Link unit`}>
+      <ReceivedInvitations onAccepted={goHome} />
+      <Text colour="muted">{t`Both numbers are at the top of your electricity bill.`}</Text>
+      <TextField
+        control={control}
+        name="unitId"
+        kind="integer"
+        label={t`Unit number`}
+        hint={t`The new one, with 15 digits, or the old, shorter one.`}
+      />
+      <TextField
+        control={control}
+        name="taxId"
+        kind="taxId"
+        label={t`Holder's CPF or CNPJ`}
+        hint={t`It must be the same as your account's.`}
+        returnKeyType="go"
+        onSubmitEditing={() => online && void send()}
+      />
+      <SubmitButton
+        label={t`Link unit`}
+        mutation={link}
+        wordFailure={useLinkFailureText()}
+        onPress={send}
+      />
+      {(!online || (link.isError && isTransient(link.error))) && <ReportWithoutLink />}
+      <Text variant="caption">
+        {t`Is the bill in someone else's name? Ask that person to invite you, under Family access.`}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { hash, randomBytes } from 'node:crypto';
+
+import { addMs, DAY_MS } from '@minha-luz/core/time/days';
+
+import type { Basics } from '../../context';
+import { changeAccess, readAccount } from './queries';
+import type { LinkKey } from './tables';
+
+export const UNDO_PATH = '/p/desfazer';
+export const UNDO_DAYS = 90;
+
+export async function issueUndoUrl(ctx: Basics, link: LinkKey): Promise<string> {
+  const token = randomBytes(16).toString('hex');
+  const expiresAt = addMs(ctx.now(), UNDO_DAYS * DAY_MS);
+  await ctx.db
+    .insertInto('undoTokens')
+    .values({ ...link, digest: hash('sha256', token), expiresAt })
+    .execute();
+  return `${ctx.settings.publicUrl}${UNDO_PATH}/${token}`;
+}
+
+export function findLinkToUndo(ctx: Basics, token: string): Promise<LinkKey | undefined> {
+  return ctx.db
+    .selectFrom('undoTokens')
+    .select(['userId', 'unitId', 'contractId'])
+    .where('digest', '=', hash('sha256', token))
+    .where('expiresAt', '>', ctx.now())
+    .executeTakeFirst();
+}
+
+/** Two, so that neither a new e-mail nor a new account on the same e-mail gets back in. */
+async function digestsOf(ctx: Basics, { userId, unitId, contractId }: LinkKey): Promise<string[]> {
+  const { id, email } = await readAccount(ctx.db, userId);
+  return [id, email].flatMap((identity) =>
+    identity ? hash('sha256', `${unitId}/${contractId}/${identity}`) : [],
+  );
+}
+
+export async function isUndone(ctx: Basics, link: LinkKey): Promise<boolean> {
+  const undone = await ctx.db
+    .selectFrom('undoneLinks')
+    .select('digest')
+    .where('digest', 'in', await digestsOf(ctx, link))
+    .executeTakeFirst();
+  return undone !== undefined;
+}
+
+/** Ends a link, and keeps the account from making it again for as long as the contract lasts. */
+export async function undoLink(ctx: Basics, link: LinkKey): Promise<void> {
+  const { userId, unitId, contractId } = link;
+  const digests = await digestsOf(ctx, link);
+  await changeAccess(ctx.db, unitId, async (trx) => {
+    await trx
+      .insertInto('undoneLinks')
+      .values(digests.map((digest) => ({ digest })))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await trx
+      .deleteFrom('unitLinks')
+      .where((where) => where.and({ userId, unitId, contractId }))
+      .execute();
+  });
+}
+
+export async function forgetExpiredUndoTokens({ db, now }: Basics): Promise<void> {
+  await db.deleteFrom('undoTokens').where('expiresAt', '<=', now()).execute();
+}

@@ -1,0 +1,154 @@
+import {
+  confirmLink,
+  listContactsOnFile,
+  sendLinkCode,
+  unlinkUnit,
+} from '@minha-luz/core/api/units';
+import { DAY_MS } from '@minha-luz/core/time/days';
+import { describe, expect, test } from 'vitest';
+
+import { refusalOf } from '../support/client';
+import { link, relativeOf, strangerAt, undoUrlIn, unitsOf } from '../support/units';
+import { useWorld } from '../support/use-world';
+
+const world = await useWorld();
+const { ledger, office } = world.utility;
+
+/** Someone who typed the numbers of a unit whose holder has this contact on file. */
+async function linkedByNumbers(onFile = {}) {
+  const ana = await world.account();
+  const { id, holder } = world.unitOf(ana).unit;
+  const unit = ledger.update('unit', id, { holder: { ...holder, ...onFile } });
+  return strangerAt(world, { ...ana, unit });
+}
+
+async function undoUrlSentTo(recipient) {
+  await world.drain();
+  return world.inbox.to(recipient).map(undoUrlIn).findLast(Boolean);
+}
+
+const pressUndo = (url) => fetch(url, { method: 'POST', body: new URLSearchParams() });
+const isConfirmed = async (account) => (await unitsOf(account))[0].confirmed;
+const askCode = ({ call, unit }, channel) =>
+  call(sendLinkCode, { params: { id: unit.id }, body: { channel } });
+const confirm = ({ call, unit }, code) =>
+  call(confirmLink, { params: { id: unit.id }, body: { code } });
+
+describe("the holder's undo", () => {
+  test('opening the link changes nothing, and pressing its button undoes for good', async () => {
+    const eve = await linkedByNumbers();
+    const url = await undoUrlSentTo(eve.unit.holder.email);
+
+    expect(await (await fetch(url)).text()).toContain('Desfazer o vínculo');
+    expect(await unitsOf(eve)).toHaveLength(1);
+
+    for (const open of [pressUndo, pressUndo, fetch]) {
+      expect(await (await open(url)).text()).toContain('Vínculo desfeito');
+    }
+    expect(await unitsOf(eve)).toEqual([]);
+    world.clock.advance(60 * DAY_MS);
+    await world.ctx.background.runSchedules();
+    expect(await refusalOf(link(eve, eve.unit.id))).toEqual({ status: 403, code: 'link_undone' });
+    expect(world.logLines.join()).not.toContain(url.split('/').at(-1));
+  });
+
+  test('a holder with only a mobile on file gets the link by SMS', async () => {
+    const eve = await linkedByNumbers({ email: null, mobile: '41988887001' });
+    await pressUndo(await undoUrlSentTo('41988887001'));
+    expect(await unitsOf(eve)).toEqual([]);
+  });
+
+  test('unlinking first, a new e-mail or a new account on the old one are no way around', async () => {
+    const eve = await linkedByNumbers();
+    await eve.call(unlinkUnit, { params: { id: eve.unit.id } });
+    await pressUndo(await undoUrlSentTo(eve.unit.holder.email));
+
+    const email = `novo.${eve.email}`;
+    await world.ctx.db.updateTable('users').set({ email }).where('id', '=', eve.id).execute();
+    const again = await world.account({ email: eve.email, taxId: eve.taxId });
+    for (const account of [eve, again]) {
+      expect((await refusalOf(link(account, eve.unit.id))).code).toBe('link_undone');
+    }
+  });
+
+  test('it ends a link that was confirmed since, with its relatives', async () => {
+    const eve = await linkedByNumbers();
+    const { email } = eve.unit.holder;
+    await askCode(eve, 'email');
+    await confirm(eve, await world.codeSentTo(email));
+    const relative = await relativeOf(world, eve);
+
+    await pressUndo(await undoUrlSentTo(email));
+    expect([...(await unitsOf(eve)), ...(await unitsOf(relative))]).toEqual([]);
+  });
+
+  test('it has no power over a later contract', async () => {
+    const eve = await linkedByNumbers();
+    const url = await undoUrlSentTo(eve.unit.holder.email);
+    office.changeHolder(eve.unit.id, { ...eve.unit.holder, email: eve.email });
+    await link(eve, eve.unit.id);
+
+    await pressUndo(url);
+    expect(await unitsOf(eve)).toHaveLength(1);
+  });
+
+  test('a mistyped link, or one 90 days old, says so and undoes nothing', async () => {
+    const eve = await linkedByNumbers();
+    const url = await undoUrlSentTo(eve.unit.holder.email);
+    expect((await pressUndo(url.slice(0, -1))).status).toBe(404);
+    world.clock.advance(90 * DAY_MS);
+    expect(await (await pressUndo(url)).text()).toContain('Este link não vale mais');
+    expect(await unitsOf(await world.signIn(eve))).toHaveLength(1);
+  });
+});
+
+describe('a link is confirmed', () => {
+  test("when the account's own mobile is the one on file", async () => {
+    const { unit, taxId } = await linkedByNumbers({ mobile: '41988887002' });
+    const ana = await world.account({ taxId, mobile: '41988887002' });
+    expect((await link(ana, unit.id)).confirmed).toBe(true);
+  });
+
+  test('when no e-mail or mobile is on file', async () => {
+    expect(await isConfirmed(await linkedByNumbers({ email: null }))).toBe(true);
+  });
+
+  test.each([
+    ['email', 'email'],
+    ['sms', 'mobile'],
+  ])('by a code sent by %s to the contact on file', async (channel, field) => {
+    const ana = await linkedByNumbers({ mobile: '41988887003' });
+    expect(await ana.call(listContactsOnFile, { params: { id: ana.unit.id } })).toEqual({
+      contacts: [
+        { channel: 'email', hint: 'c•••@example.com' },
+        { channel: 'sms', hint: '(41) •••••-••03' },
+      ],
+    });
+
+    await askCode(ana, channel);
+    const code = await world.codeSentTo(ana.unit.holder[field]);
+    const other = await strangerAt(world, ana);
+    expect((await refusalOf(confirm(other, code))).code).toBe('wrong_code');
+    expect(await isConfirmed(ana)).toBe(false);
+
+    await confirm(ana, code);
+    expect([await isConfirmed(ana), await isConfirmed(other)]).toEqual([true, false]);
+  });
+
+  test("once an agent files the account's own e-mail", async () => {
+    const ana = await linkedByNumbers();
+    const other = await strangerAt(world, ana);
+    ledger.update('unit', ana.unit.id, { holder: { ...ana.unit.holder, email: ana.email } });
+    await world.drain();
+    expect([await isConfirmed(ana), await isConfirmed(other)]).toEqual([true, false]);
+  });
+
+  test('never by a channel that is not on file, nor for a relative', async () => {
+    const [ana, relative] = [
+      await linkedByNumbers(),
+      await relativeOf(world, await world.customer()),
+    ];
+    expect((await refusalOf(askCode(ana, 'sms'))).code).toBe('no_contact_on_file');
+    expect((await refusalOf(askCode(relative, 'email'))).code).toBe('holder_only');
+  });
+});

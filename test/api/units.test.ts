@@ -1,0 +1,175 @@
+import { randomUUID } from 'node:crypto';
+
+import { reportOutage } from '@minha-luz/core/api/outages';
+import { listProtocols } from '@minha-luz/core/api/protocols';
+import { linkUnit, renameUnit, unlinkUnit } from '@minha-luz/core/api/units';
+import { HOUR_MS } from '@minha-luz/core/time/days';
+import { describe, expect, test } from 'vitest';
+
+import { refusalOf } from '../support/client';
+import { invitationsOf, invite, link, relativeOf, unitsOf } from '../support/units';
+import { useWorld } from '../support/use-world';
+
+const world = await useWorld();
+const { ledger, office } = world.utility;
+
+const NOT_FOUND = { status: 404, code: 'unit_not_found' };
+
+const unlink = ({ call, unit }) => call(unlinkUnit, { params: { id: unit.id } });
+
+async function holderWithoutLink() {
+  const ana = await world.account();
+  return { ...ana, ...world.unitOf(ana, { billing: { unpaid: 1 } }) };
+}
+
+async function miss(account, times) {
+  for (let guess = 1; guess <= times; guess++) {
+    expect(await refusalOf(link(account, String(guess)))).toEqual(NOT_FOUND);
+  }
+}
+
+describe('linking', () => {
+  test('a holder links a unit, sees its bills at once, and later its payment', async () => {
+    const ana = await holderWithoutLink();
+    const { id, address } = ana.unit;
+    expect(await link(ana, id)).toMatchObject({ id, address, role: 'holder', confirmed: true });
+    expect(await unitsOf(ana)).toMatchObject([{ id, unpaidBills: [{ id: ana.bills[0].id }] }]);
+
+    office.payBill(ana.bills[0].id);
+    await world.drain();
+    expect(await unitsOf(ana)).toMatchObject([{ id, unpaidBills: [] }]);
+  });
+
+  test('the 15-digit number and a CNPJ with letters are taken as they are printed', async () => {
+    const firm = await world.account({ taxId: '12ABC34501DE35' });
+    const { unit } = world.unitOf(firm, { unit: { id: '1347925802810' } });
+    const body = { unitId: '0.013.479.258.028-10', taxId: '12.abc.345/01de-35' };
+    expect((await firm.call(linkUnit, { body })).id).toBe(unit.id);
+  });
+
+  test("the typed, the account's and the holder's tax numbers must all agree", async () => {
+    const [ana, bia] = [await holderWithoutLink(), await world.account()];
+    const attempts = [{ ...ana, taxId: bia.taxId }, { ...bia, taxId: ana.taxId }, bia];
+    for (const attempt of attempts) {
+      expect(await refusalOf(link(attempt, ana.unit.id))).toEqual(NOT_FOUND);
+    }
+    expect([...(await unitsOf(ana)), ...(await unitsOf(bia))]).toEqual([]);
+  });
+
+  test('linking twenty times at once makes one link and tells the holder once', async () => {
+    const ana = await holderWithoutLink();
+    await Promise.all(Array.from({ length: 20 }, () => link(ana, ana.unit.id)));
+    await world.drain();
+    expect(await unitsOf(ana)).toHaveLength(1);
+    expect(world.inbox.to(ana.email)).toHaveLength(1);
+  });
+
+  test('after ten misses even the right number waits for the hour to pass', async () => {
+    const ana = await holderWithoutLink();
+    await miss(ana, 10);
+    expect(await refusalOf(link(ana, ana.unit.id))).toMatchObject({ retryAfterSeconds: 3600 });
+    world.clock.advance(HOUR_MS);
+    expect((await link(ana, ana.unit.id)).id).toBe(ana.unit.id);
+  });
+
+  test('more accounts under one tax number buy no more than thirty misses', async () => {
+    const { taxId } = await world.account();
+    for (let count = 0; count < 3; count++) await miss(await world.account({ taxId }), 10);
+    const fourth = await world.account({ taxId });
+    expect(await refusalOf(link(fourth, '1'))).toMatchObject({ code: 'rate_limited' });
+  });
+
+  test('neither successes nor a utility that is down count as misses', async () => {
+    const ana = await holderWithoutLink();
+    for (let count = 0; count < 11; count++) {
+      const { id } = world.unitOf(ana).unit;
+      world.utility.availability = 'down';
+      expect(await refusalOf(link(ana, id))).toEqual({ status: 503, code: 'utility_unavailable' });
+      world.utility.availability = 'up';
+      await link(ana, id);
+    }
+    expect(await unitsOf(ana)).toHaveLength(11);
+  });
+
+  test('linking and unlinking writes to the holder five times a day at most', async () => {
+    const ana = await holderWithoutLink();
+    for (let count = 0; count < 5; count++) {
+      await link(ana, ana.unit.id);
+      await unlink(ana);
+    }
+    expect(await refusalOf(link(ana, ana.unit.id))).toMatchObject({ code: 'rate_limited' });
+  });
+});
+
+test('a nickname is tidied, private, limited, and removed by leaving it blank', async () => {
+  const ana = await world.customer();
+  const bia = await relativeOf(world, ana);
+  const rename = ({ call }, nickname) =>
+    call(renameUnit, { params: { id: ana.unit.id }, body: { nickname } });
+
+  await rename(bia, ' Casa\u0000 da\nmãe ');
+  expect(await unitsOf(bia)).toMatchObject([{ nickname: 'Casa da mãe' }]);
+  expect(await unitsOf(ana)).toMatchObject([{ nickname: null }]);
+  expect((await refusalOf(rename(bia, 'a'.repeat(31)))).fields).toEqual([
+    { field: 'nickname', code: 'too_long' },
+  ]);
+  expect((await refusalOf(rename(await world.account(), 'Minha'))).status).toBe(404);
+
+  await rename(bia, ' ');
+  expect(await unitsOf(bia)).toMatchObject([{ nickname: null }]);
+});
+
+test("a change of holder ends the old links, and neither holder sees the other's", async () => {
+  const ana = await world.customer({ billing: { unpaid: 2 } });
+  const [relative, guest] = [await relativeOf(world, ana), await world.account()];
+  await invite(ana, guest.email);
+  const params = { id: ana.unit.id };
+  const report = async ({ call }) =>
+    (await call(reportOutage, { params, body: { requestId: randomUUID(), kind: 'house' } }))
+      .protocol.number;
+  const protocolsOf = async ({ call }) =>
+    (await call(listProtocols, { query: {} })).protocols.map(({ number }) => number);
+  const anasProtocol = await report(ana);
+
+  const bia = await world.account();
+  const { contractId } = office.changeHolder(params.id, { ...ana.unit.holder, taxId: bia.taxId });
+  const biasBill = ledger.put('bill', { ...ana.bills[0], id: `new-${params.id}`, contractId });
+  await world.drain();
+
+  expect([...(await unitsOf(ana)), ...(await unitsOf(relative))]).toEqual([]);
+  expect(await invitationsOf(guest)).toEqual([]);
+  expect(await refusalOf(link(ana, params.id))).toEqual(NOT_FOUND);
+
+  await link(bia, params.id);
+  const biasProtocol = await report(bia);
+  expect(await unitsOf(bia)).toMatchObject([{ unpaidBills: [{ id: biasBill.id }] }]);
+  expect(biasProtocol).not.toBe(anasProtocol);
+  expect(await protocolsOf(ana)).toEqual([anasProtocol]);
+  expect(await protocolsOf(bia)).toEqual([biasProtocol]);
+});
+
+test('the copy of a unit that nobody links is dropped, and made anew by the next link', async () => {
+  const [ana, bia] = [await world.customer({ billing: { unpaid: 2 } }), await world.customer()];
+  const rowsOf = async ({ unit }) => {
+    const count = async (table, column) =>
+      (await world.ctx.db.selectFrom(table).where(column, '=', unit.id).execute()).length;
+    return [
+      await count('watchedUnits', 'id'),
+      await count('units', 'id'),
+      await count('bills', 'unitId'),
+    ];
+  };
+  await unlink(ana);
+  await world.ctx.background.runSchedules();
+  expect(await rowsOf(ana), 'a link may be under way').toEqual([1, 1, ana.bills.length]);
+
+  world.clock.advance(HOUR_MS);
+  await world.ctx.background.runSchedules();
+  office.payBill(ana.bills[1].id);
+  await world.drain();
+  expect(await rowsOf(ana)).toEqual([0, 0, 0]);
+  expect(await rowsOf(bia)).toEqual([1, 1, bia.bills.length]);
+
+  await link(ana, ana.unit.id);
+  expect(await unitsOf(ana)).toMatchObject([{ unpaidBills: [{ id: ana.bills[0].id }] }]);
+});
