@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { Email, Mobile } from '../formats/contact';
 import { defineRefusal } from '../http/refusal';
 import { rateLimited } from './refusals';
 
@@ -17,6 +18,25 @@ export const OneTimeCode = v.pipe(
 );
 
 export const TypedCode = v.object({ code: OneTimeCode });
+
+/** Where a code goes. */
+export const Recipient = v.union([v.object({ email: Email }), v.object({ mobile: Mobile })]);
+export type Recipient = v.InferOutput<typeof Recipient>;
+
+/** One field that takes either. */
+export const TypedRecipient = v.message(
+  v.pipe(
+    v.string(),
+    v.transform((typed) => (/[a-z@]/i.test(typed) ? { email: typed } : { mobile: typed })),
+    v.check((recipient) => v.is(Recipient, recipient)),
+    Recipient,
+  ),
+  'invalid_recipient',
+);
+
+export function addressOf(recipient: Recipient): string {
+  return 'email' in recipient ? recipient.email : recipient.mobile;
+}
 
 export const wrongCode = defineRefusal(
   'wrong_code',

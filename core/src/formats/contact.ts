@@ -12,9 +12,12 @@ export const Email = v.pipe(
   v.check((address) => /\.[a-z]{2,}$/.test(address), 'invalid_email'),
 );
 
+// A number copied from a phone's contacts has direction marks and non-breaking hyphens.
+const PUNCTUATION = /[\s().\u200e\u2010-\u2015\u202a-\u202e-]/g;
+
 /** Drops punctuation, and a country code or trunk zero where a whole number follows it. */
 function nationalNumber(typed: string): string {
-  return typed.replace(/[\s().-]/g, '').replace(/^(\+?55|0055|0)(?=\d{10,11}$)/, '');
+  return typed.replace(PUNCTUATION, '').replace(/^(\+?55|0055|0)(?=\d{10,11}$)/, '');
 }
 
 function isMobile(number: string): boolean {
@@ -41,5 +44,5 @@ export const Phone = phone((number) => isMobile(number) || isLandline(number), '
 /** Masks a whole number, or as much as was typed. What cannot be one is left for its error. */
 export function formatPhone(typed: string): string {
   const number = nationalNumber(typed);
-  return /^[1-9]\d{0,10}$/.test(number) ? maskPhone(number, { mask: 'nanp' }) : typed;
+  return /^([1-9]\d{0,10})?$/.test(number) ? maskPhone(number, { mask: 'nanp' }) : typed;
 }

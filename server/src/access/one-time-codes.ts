@@ -5,6 +5,7 @@ import {
   CODE_MINUTES,
   codeNotSent,
   codesAlreadySent,
+  type Recipient,
   wrongCode,
 } from '@minha-luz/core/api/codes';
 import { addMs, DAY_MS, MINUTE_MS } from '@minha-luz/core/time/days';
@@ -14,6 +15,7 @@ import type { Basics } from '../context';
 import type { Tables } from '../db/tables';
 import {
   countAttempt,
+  type Counter,
   forgetAttempts,
   keyOf,
   type RateLimit,
@@ -43,8 +45,6 @@ interface CodeOrder extends CodeScope {
   payload?: unknown;
   long?: boolean;
 }
-
-export type Recipient = { email: string } | { mobile: string };
 
 export interface CodeMessage {
   to: Recipient;
@@ -109,7 +109,8 @@ async function withdrawCode(ctx: Basics, scope: CodeScope, code: string): Promis
   );
 }
 
-async function transmit(
+/** Sends at once, since the job queue would store the code. */
+export async function transmitCode(
   { mailer, sms, profile }: Basics,
   { to, action, note }: CodeMessage,
   code: string,
@@ -128,29 +129,22 @@ async function transmit(
   });
 }
 
-/** Sends at once, since the job queue would store the code. One that is not sent is withdrawn. */
-export async function deliverCode(
-  ctx: Basics,
-  order: CodeScope & CodeMessage,
-  code: string,
-): Promise<void> {
+/** Each SMS costs the distributor money. */
+export function smsCounter({ purpose, subject }: CodeScope): Counter {
+  return [{ name: `${purpose}-sms`, max: 10, windowMs: DAY_MS }, subject];
+}
+
+/** A code that could not be sent is withdrawn, so that it takes up none of the quota. */
+export async function sendCode(ctx: Basics, order: CodeOrder & CodeMessage): Promise<void> {
+  if ('mobile' in order.to) await spendAttempt(ctx, ...smsCounter(order));
+  const code = await issueCode(ctx, order);
   try {
-    await transmit(ctx, order, code);
+    await transmitCode(ctx, order, code);
   } catch (error) {
     ctx.log.warn({ err: error, purpose: order.purpose }, 'A code could not be sent');
     await withdrawCode(ctx, order, code);
     throw codeNotSent();
   }
-}
-
-/** Each SMS costs the distributor money. */
-export function smsLimit(purpose: string): RateLimit {
-  return { name: `${purpose}-sms`, max: 10, windowMs: DAY_MS };
-}
-
-export async function sendCode(ctx: Basics, order: CodeOrder & CodeMessage): Promise<void> {
-  if ('mobile' in order.to) await spendAttempt(ctx, smsLimit(order.purpose), order.to.mobile);
-  await deliverCode(ctx, order, await issueCode(ctx, order));
 }
 
 /** Gives the code's payload, and ends all of the scope's codes. A wrong one costs each a try. */

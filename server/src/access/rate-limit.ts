@@ -73,12 +73,3 @@ export async function forgetAttempts(ctx: Basics, counters: Counter[]): Promise<
   const keys = counters.map(([{ name }, subject]) => keyOf(ctx, name, subject));
   await ctx.db.deleteFrom('rateLimits').where('key', '=', anyOf(keys)).execute();
 }
-
-/** Gives back an attempt that turned out to be honest. */
-export async function refundAttempt(ctx: Basics, limit: RateLimit, subject: string): Promise<void> {
-  await ctx.db
-    .updateTable('rateLimits')
-    .set({ count: sql`greatest(count - 1, 0)` })
-    .where('key', '=', keyOf(ctx, limit.name, subject))
-    .execute();
-}

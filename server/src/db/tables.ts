@@ -41,7 +41,10 @@ export interface Tables {
     email: string | null;
     taxId: string;
     passwordHash: string | null;
+    /** Confirmed by a code. */
     mobile: string | null;
+    /** Given where there is no SMS gateway to confirm it. It proves nothing. */
+    unconfirmedMobile: string | null;
     landline: string | null;
     createdAt: Date;
   };
@@ -51,6 +54,8 @@ export interface Tables {
     deviceName: string | null;
     createdAt: Date;
     lastUsedAt: Date;
+    /** When its owner last proved again who they are, if they have since signing in. */
+    provedAt: Date | null;
   };
   rateLimits: { key: string; count: number; resetsAt: Date };
 

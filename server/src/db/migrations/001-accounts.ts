@@ -6,6 +6,7 @@ export const accounts = /* sql */ `
     tax_id text not null,
     password_hash text,
     mobile text unique,
+    unconfirmed_mobile text,
     landline text,
     created_at timestamptz not null
   );

@@ -1,3 +1,69 @@
-export function registerContact(): void {
-  // Not built yet.
+import { addressOf, type Recipient } from '@minha-luz/core/api/codes';
+import {
+  changeContact,
+  confirmContact,
+  type ContactData,
+  contactNotConfirmed,
+  getContact,
+  requestContactCode,
+} from '@minha-luz/core/api/contact';
+import { nextToConfirm } from '@minha-luz/core/rules/contact-change';
+import { HOUR_MS } from '@minha-luz/core/time/days';
+
+import { type CodeScope, redeemCode, sendCode } from '../../access/one-time-codes';
+import { type RateLimit, spendAttempt } from '../../access/rate-limit';
+import type { Caller } from '../../access/sessions';
+import type { Context } from '../../context';
+import type { Api } from '../../http/api';
+import { askUtility } from '../../requests/ask-utility';
+import type { Draft } from '../../requests/commit-request';
+import { requireRecentProof } from '../accounts/recent-proof';
+import { confirmOwnLinks } from '../units/confirm-link';
+import { readContact } from './read-contact';
+import { saveContact } from './save-contact';
+
+const CONTACT_CODES: RateLimit = { name: 'contact-code', max: 10, windowMs: 3 * HOUR_MS };
+
+function scopeOf({ userId }: Caller, recipient: Recipient): CodeScope {
+  return { purpose: 'contact', subject: `${userId} ${addressOf(recipient)}` };
+}
+
+/** The account's details are ours to keep, so they are saved whatever the utility then says. */
+async function judge(ctx: Context, caller: Caller, wanted: ContactData): Promise<Draft> {
+  const { email, mobile, landline } = wanted;
+  const status = await readContact(ctx, caller);
+  if (nextToConfirm(status, wanted)) throw contactNotConfirmed();
+
+  if (mobile === status.contact.mobile) {
+    await saveContact(ctx, caller, { landline });
+  } else {
+    await requireRecentProof(ctx, caller);
+    await saveContact(ctx, caller, { landline, mobile: null, unconfirmedMobile: mobile });
+  }
+  const { unitIds, unverifiedUnitIds } = status;
+  return { details: { type: 'contact', email, mobile, landline, unitIds, unverifiedUnitIds } };
+}
+
+export function registerContact(api: Api, ctx: Context): void {
+  api.handle(getContact, ({ caller }) => readContact(ctx, caller));
+
+  api.handle(requestContactCode, async ({ caller, body: to }) => {
+    await requireRecentProof(ctx, caller);
+    await spendAttempt(ctx, CONTACT_CODES, caller.userId);
+    const action = 'email' in to ? 'confirmar este e-mail' : 'confirmar este celular';
+    await sendCode(ctx, { ...scopeOf(caller, to), to, action });
+  });
+
+  api.handle(confirmContact, async ({ caller, body: { recipient, code } }) => {
+    await redeemCode(ctx, scopeOf(caller, recipient), code);
+    await saveContact(ctx, caller, recipient);
+    await confirmOwnLinks(ctx.db, caller.userId);
+    return readContact(ctx, caller);
+  });
+
+  api.handle(changeContact, ({ caller, body }) =>
+    askUtility(ctx, caller, { type: 'contact', unitId: null, body }, () =>
+      judge(ctx, caller, body),
+    ),
+  );
 }

@@ -1,0 +1,94 @@
+import { useLingui } from '@lingui/react/macro';
+import { SignUp } from '@minha-luz/core/api/accounts';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useConfirmAccount, useCreateAccount } from '../../api/accounts';
+import type { CodeRequest } from '../../api/use-code-request';
+import { Button } from '../../ui/button';
+import { SubmitButton } from '../../ui/form/submit-button';
+import { TextField } from '../../ui/form/text-field';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { useToast } from '../../ui/toast';
+import { CodeSheet } from './code-sheet';
+import { EntranceScreen, useEntranceFailure, useNext } from './entrance-screen';
+import { NewPasswordField } from './new-password-field';
+
+function Confirmation({
+  signUp,
+  request,
+}: {
+  signUp: SignUp;
+  request: CodeRequest<SignUp>;
+}): ReactNode {
+  const { t } = useLingui();
+  const toast = useToast();
+  const next = useNext();
+  const confirm = useConfirmAccount(({ newAccount }) => {
+    if (newAccount) router.setParams({ next: next ?? '/units/link' });
+    else toast(t`You already had an account. Its password has not changed.`);
+  });
+  const { email } = signUp;
+  return (
+    <CodeSheet
+      sentTo={t`We sent a code to ${email}. Check the spam folder too.`}
+      label={t`Confirm`}
+      mutation={confirm}
+      wordFailure={useEntranceFailure()}
+      onSubmit={(code) => confirm.mutate({ ...signUp, code })}
+      onResend={() => request.resend(signUp)}
+      onClose={request.reset}
+    />
+  );
+}
+
+export function CreateAccountScreen(): ReactNode {
+  const { t } = useLingui();
+  const request = useCreateAccount();
+  const form = useSchemaForm(SignUp, { email: '', taxId: '', password: '' });
+  const submit = form.handleSubmit((signUp) => request.mutate(signUp));
+
+  return (
+    <EntranceScreen
+      title={t`Create account`}
+      otherwise={{ question: t`Already have an account?`, label: t`Sign in`, pathname: '/sign-in' }}
+    >
+      <TextField
+        control={form.control}
+        name="email"
+        kind="email"
+        autoComplete="username"
+        label={t`E-mail`}
+        hint={t`We will send a code to confirm it.`}
+        onSubmitEditing={() => form.setFocus('taxId')}
+      />
+      <TextField
+        control={form.control}
+        name="taxId"
+        kind="taxId"
+        label={t`CPF or CNPJ`}
+        hint={t`To link a unit, it must be the one on the electricity bill.`}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="password"
+        label={t`Password (optional)`}
+        hint={t`Without one, you sign in with a code.`}
+        onSubmitEditing={() => void submit()}
+      />
+      <SubmitButton
+        label={t`Create account`}
+        mutation={request}
+        wordFailure={useEntranceFailure()}
+        onPress={submit}
+      />
+      <Button
+        variant="plain"
+        label={t`How we use your data`}
+        onPress={() => router.push('/settings/privacy')}
+      />
+      {request.data && <Confirmation signUp={request.data} request={request} />}
+    </EntranceScreen>
+  );
+}

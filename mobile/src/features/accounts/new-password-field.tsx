@@ -1,0 +1,21 @@
+import { useLingui } from '@lingui/react/macro';
+import { PASSWORD_MIN_LENGTH } from '@minha-luz/core/formats/password';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import type { TextBoxProps } from '../../ui/form/text-box';
+import { type FieldProps, TextField } from '../../ui/form/text-field';
+
+export function NewPasswordField<Typed extends FieldValues, Parsed>(
+  props: FieldProps<Typed, Parsed> & TextBoxProps,
+): ReactNode {
+  const { t } = useLingui();
+  return (
+    <TextField
+      kind="newPassword"
+      hint={t`At least ${PASSWORD_MIN_LENGTH} characters. A short sentence works well.`}
+      rule={t`Use at least ${PASSWORD_MIN_LENGTH} characters, and no sequence like 12345678.`}
+      {...props}
+    />
+  );
+}

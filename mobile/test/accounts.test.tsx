@@ -1,0 +1,99 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { openApp, restartApp, world } from './support/app';
+import { httpFetch, setConnected } from './support/native/network';
+import { system } from './support/native/notifications';
+import { shared } from './support/native/sharing';
+import { disk, keychain } from './support/native/storage';
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+
+async function signInWithCode({ email }) {
+  await press('Com código', 'tab');
+  fireEvent.changeText(screen.getByLabelText('E-mail ou celular'), email);
+  await press('Enviar código');
+  const field = await screen.findByLabelText('Código');
+  expect(field.props).toMatchObject({ autoComplete: 'one-time-code', inputMode: 'numeric' });
+  fireEvent.changeText(field, await world('codeSentTo', email));
+  await press('Confirmar');
+}
+
+function askServer(path, { token }) {
+  return httpFetch(`${process.env.TEST_SERVER_URL}/api${path}`, {
+    headers: { authorization: `Bearer ${token}` },
+  });
+}
+
+/** From now on, lists of bills are answered only once `release` is called. */
+function holdBills() {
+  const network = globalThis.fetch;
+  const held = [];
+  globalThis.fetch = async (url, options) => {
+    const answer = await network(url, options);
+    if (url.endsWith('/bills')) await new Promise((resolve) => held.push(resolve));
+    return answer;
+  };
+  const release = () => {
+    globalThis.fetch = network;
+    held.forEach((resolve) => resolve());
+  };
+  return { held, release };
+}
+
+test('signing in leads where the visitor was going, and the keychain keeps the session', async () => {
+  const ana = await world('customer');
+  openApp('/contact');
+  expect((await screen.findByLabelText('Senha')).props).toMatchObject({
+    autoComplete: 'current-password',
+    secureTextEntry: true,
+  });
+  await signInWithCode(ana);
+  expect(await screen.findByLabelText('Telefone fixo (opcional)')).toBeOnTheScreen();
+  expect(keychain.has('session-token')).toBe(true);
+
+  restartApp('/settings');
+  await press(/Baixar meus dados/);
+  await waitFor(() => expect(shared).toMatchObject([{ mimeType: 'application/json' }]));
+  expect(JSON.parse(shared[0].text).account.email).toBe(ana.email);
+});
+
+test("on a shared phone, the next person gets none of the last one's bills, PDFs or notices", async () => {
+  const [ana, bia] = [await world('customer'), await world('customer')];
+  const anasBill = `/bills/${ana.bills[0].id}?unit=${ana.unit.id}`;
+  system.permission = 'granted';
+  openApp(anasBill, ana);
+  await press('2ª via em PDF');
+  await waitFor(() => expect(shared).toHaveLength(1));
+  await waitFor(async () =>
+    expect(await (await askServer('/notifications', ana)).json()).toMatchObject({
+      registered: true,
+    }),
+  );
+  const { municipalityId } = ana.unit;
+  await world('utility/grid/open', { kind: 'emergency', municipalityId, areas: ['Rua da Ana'] }, [
+    ana.unit.id,
+  ]);
+  await world('drain');
+
+  const bills = holdBills();
+  restartApp(anasBill);
+  await waitFor(() => expect([bills.held.length, system.tray.size]).not.toContain(0));
+  setConnected(false);
+  await press('Ajustes', 'tab');
+  await press('Sair');
+  await press('Entrar');
+  setConnected(true);
+  await signInWithCode(bia);
+  await screen.findByText('Copiar Pix');
+  bills.release();
+
+  for (const start of [() => press('Contas', 'tab'), () => restartApp('/bills')]) {
+    await start();
+    await screen.findByText(new RegExp(bia.unit.id));
+    expect(screen.queryByText(new RegExp(ana.unit.id), { includeHiddenElements: true })).toBeNull();
+    expect([...disk.files].join()).not.toMatch(new RegExp(`\\b${ana.unit.id}\\b|\\.pdf`));
+    expect(JSON.stringify([...system.tray.values()])).not.toContain(ana.unit.id);
+  }
+  await waitFor(async () => expect((await askServer('/home', ana)).status).toBe(401));
+});
