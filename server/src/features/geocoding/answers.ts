@@ -28,12 +28,20 @@ function describe({ block, number }: Spot, typedNeighbourhoods: string[] = []): 
   return neighbourhood ? `${address} - ${capitalize(neighbourhood)}` : address;
 }
 
+/** "Av. Paulista, São Paulo" is not the Rua Paulista of a town that has a Parque São Paulo elsewhere. */
+function isInTypedArea(
+  { neighbourhoods, municipalityNamed }: PlaceMatch,
+  blocks: StreetBlock[],
+): boolean {
+  if (!neighbourhoods || municipalityNamed) return true;
+  return blocks.flatMap(neighbourhoodsOf).some((name) => neighbourhoods.includes(name));
+}
+
 /** A CEP settles a doubtful name where it agrees, and casts doubt where it is from far away. */
-function isCertain({ certain }: PlaceMatch, block: StreetBlock, cep: string | undefined): boolean {
-  if (!cep || !block.cepLeft) return certain;
-  return (
-    hasCep(block, cep) || (certain && block.cepLeft.startsWith(cep.slice(0, CEP_SUBREGION_DIGITS)))
-  );
+function verdictOfCep(cep: string | undefined, block: StreetBlock): boolean | undefined {
+  if (!cep || !block.cepLeft) return undefined;
+  if (hasCep(block, cep)) return true;
+  return block.cepLeft.startsWith(cep.slice(0, CEP_SUBREGION_DIGITS)) ? undefined : false;
 }
 
 async function streetAnswers(
@@ -42,6 +50,7 @@ async function streetAnswers(
   cep: string | undefined,
 ): Promise<Answer[]> {
   const blocks = await blocksOfStreet(db, match.place);
+  const certain = match.certain && isInTypedArea(match, blocks);
   return [...new Set(blocks.map(({ streetCode }) => streetCode))]
     .map((code) => blocks.filter(({ streetCode }) => streetCode === code))
     .flatMap((street) => locate(street, { ...match, cep }))
@@ -51,7 +60,7 @@ async function streetAnswers(
       precision: spot.number === undefined ? 'street' : 'number',
       within: describe(spot, match.neighbourhoods),
       cost: match.cost + spot.cost,
-      certain: isCertain(match, spot.block, cep),
+      certain: verdictOfCep(cep, spot.block) ?? certain,
     }));
 }
 
@@ -67,10 +76,15 @@ export async function placeAnswers(
     : [];
 }
 
-/** Beside words that were not understood, the municipality is only a suggestion. */
-export function municipalityAnswers({ municipality, words, cost }: Reading): Answer[] {
+/** Beside words that were not understood, or a CEP from elsewhere, it is only a suggestion. */
+export function municipalityAnswers(
+  { municipality, words, cost }: Reading,
+  cepBlocks: StreetBlock[],
+): Answer[] {
   if (!municipality) return [];
-  const certain = words.length === 0;
+  const certain =
+    words.length === 0 &&
+    cepBlocks.every(({ municipalityId }) => municipalityId === municipality.id);
   return [
     {
       ...municipality,

@@ -5,9 +5,9 @@ export const COST = {
   /** A word was read as something beside the name, where another reading takes it as part of one. */
   extraPart: 1,
   omittedWord: 2,
-  addedTitle: 3,
   otherCep: 3,
-  otherType: 4,
+  otherType: 3,
+  addedTitle: 4,
   otherNeighbourhood: 5,
   noSuchNumber: 6,
   outsideHint: 8,

@@ -67,8 +67,11 @@ function decide(answers: Answer[], profile: Profile): Place {
   const sure = answers.filter(({ certain }) => certain);
   const [best, rival] = distinct(cheapest(sure, ({ cost }) => cost));
   if (best && !rival) return toPlace(best, profile);
-  const suggestions = distinct((best ? sure : answers).sort(surestFirst)).slice(0, MAX_SUGGESTIONS);
-  throw addressNotFound({ candidates: suggestions.map((answer) => toPlace(answer, profile)) });
+  const candidates = distinct((best ? sure : answers).sort(surestFirst))
+    .map((answer) => toPlace(answer, profile))
+    .filter(({ label }, index, places) => label !== places[index - 1]?.label)
+    .slice(0, MAX_SUGGESTIONS);
+  throw addressNotFound({ candidates });
 }
 
 export function createGeocoder(
@@ -83,7 +86,7 @@ export function createGeocoder(
     const cepBlocks = cep ? await blocksWithCep(db, cep) : [];
     const answers = readings.flatMap((reading) => [
       ...(cep ? cepAnswers(reading, cep, cepBlocks) : []),
-      ...municipalityAnswers(reading),
+      ...municipalityAnswers(reading, cepBlocks),
     ]);
     for (const match of await shortlist(
       db,

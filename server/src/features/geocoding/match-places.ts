@@ -16,6 +16,7 @@ export interface PlaceMatch {
   number?: number;
   /** The spellings, in the street's municipality, of the neighbourhood that was typed beside it. */
   neighbourhoods?: string[];
+  municipalityNamed?: boolean;
 }
 
 function matchNeighbourhoods(words: TypedWord[], neighbourhoods: Candidate[]): PlaceMatch[] {
@@ -85,5 +86,6 @@ export function matchPlaces(reading: Reading, candidates: Candidate[]): PlaceMat
   return [...matchNeighbourhoods(words, neighbourhoods), ...streets].map((match) => ({
     ...match,
     cost: match.cost + cost,
+    municipalityNamed: municipality !== undefined,
   }));
 }

@@ -1,0 +1,1 @@
+export { LightingScreen as default } from '../features/lighting/lighting-screen';
