@@ -1,26 +1,35 @@
 import { addMonths } from '../time/days';
 import type { Bill } from '../utility/records';
 
-/** A year, and so far back that the first is the last one's month a year before. */
+/** So many that the first is the last one's month, a year before. */
 const MONTHS_SHOWN = 13;
+
+type Bills = readonly Pick<Bill, 'refMonth' | 'kwh'>[];
 
 export interface ConsumptionPoint {
   month: string;
-  /** Null for a month with no bill. */
   kwh: number | null;
 }
 
+/** Null for a month with no bill. A month with a supplementary bill has the use of both. */
+export function kwhIn(bills: Bills, month: string): number | null {
+  const billed = bills.filter(({ refMonth }) => refMonth === month);
+  return billed.length === 0 ? null : billed.reduce((total, { kwh }) => total + kwh, 0);
+}
+
 /** The thirteen months that end in `lastMonth`, oldest first. */
-export function consumptionHistory(
-  bills: readonly Pick<Bill, 'refMonth' | 'kwh'>[],
-  lastMonth: string,
-): ConsumptionPoint[] {
-  const kwhIn = new Map<string, number>();
-  for (const { refMonth, kwh } of bills) kwhIn.set(refMonth, (kwhIn.get(refMonth) ?? 0) + kwh);
+export function consumptionHistory(bills: Bills, lastMonth: string): ConsumptionPoint[] {
   return Array.from({ length: MONTHS_SHOWN }, (_, place) => {
     const month = addMonths(lastMonth, place + 1 - MONTHS_SHOWN);
-    return { month, kwh: kwhIn.get(month) ?? null };
+    return { month, kwh: kwhIn(bills, month) };
   });
+}
+
+/** Against the same month a year before. Null if either had no bill, or the earlier had no use. */
+export function percentOverLastYear(bills: Bills, month: string): number | null {
+  const kwh = kwhIn(bills, month);
+  const kwhBefore = kwhIn(bills, addMonths(month, -12));
+  return kwh === null || !kwhBefore ? null : Math.round((100 * kwh) / kwhBefore) - 100;
 }
 
 /** Of the months that were billed. */
@@ -29,7 +38,7 @@ export function averageKwh(history: readonly ConsumptionPoint[]): number {
   return Math.round(billed.reduce((total, kwh) => total + kwh, 0) / Math.max(1, billed.length));
 }
 
-/** What a chart's tallest bar stands for. It is never zero. */
+/** What a chart's longest bar stands for. It is never zero. */
 export function peakKwh(history: readonly ConsumptionPoint[]): number {
   return Math.max(1, ...history.map(({ kwh }) => kwh ?? 0));
 }

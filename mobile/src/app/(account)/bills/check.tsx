@@ -1,0 +1,1 @@
+export { BillCheckScreen as default } from '../../../features/bill-check/bill-check-screen';

@@ -1,0 +1,117 @@
+import { useLingui } from '@lingui/react/macro';
+import type { CodeCheck } from '@minha-luz/core/api/bill-check';
+import type { IssuedBill } from '@minha-luz/core/api/bills';
+import Clock from 'lucide-react-native/icons/clock';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import { useHome } from '../../api/home';
+import { Banner } from '../../ui/banner';
+import { Card, Rows, Section } from '../../ui/card';
+import { IconTile } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import type { Tone } from '../../ui/theme';
+import { useTime } from '../../ui/use-time';
+import { BillRow } from '../bills/bill-row';
+import { DueBadge } from '../bills/due-badge';
+import { useUnitWords } from '../home/current-unit';
+import { CodeFacts } from './code-facts';
+
+function Answer({ tone, title, detail }: { tone: Tone; title: string; detail: string }): ReactNode {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+  return (
+    <Card role="alert">
+      <IconTile glyph={tone === 'danger' ? ShieldAlert : ShieldCheck} tone={tone} size={56} />
+      <Text variant="heading" colour={tone} style={styles.answer}>
+        {title}
+      </Text>
+      <Text>{detail}</Text>
+    </Card>
+  );
+}
+
+function BillLink({ bill }: { bill: IssuedBill }): ReactNode {
+  const wordsOf = useUnitWords();
+  const unit = useHome().data?.units.find(({ id }) => id === bill.unitId);
+  return (
+    <Rows>
+      <BillRow bill={bill} detail={unit && wordsOf(unit).nameAndNumber}>
+        <DueBadge bill={bill} />
+      </BillRow>
+    </Rows>
+  );
+}
+
+function Yours({ bill }: { bill: IssuedBill }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <>
+      {bill.payment ? (
+        <Answer
+          tone="warning"
+          title={t`This bill is yours, and already paid`}
+          detail={t`Do not pay it again.`}
+        />
+      ) : (
+        <Answer
+          tone="brand"
+          title={t`This bill is yours`}
+          detail={t`The code is the one that we issued, and it is not paid yet.`}
+        />
+      )}
+      <BillLink bill={bill} />
+    </>
+  );
+}
+
+function Unknown({ contents, realBill }: Extract<CodeCheck, { verdict: 'unknown' }>): ReactNode {
+  const { t } = useLingui();
+  return (
+    <>
+      <Answer
+        tone="danger"
+        title={t`This is not one of your bills`}
+        detail={t`No bill of your linked units has this code. If it came as one, do not pay: it may be a scam.`}
+      />
+      {realBill ? (
+        <Section title={t`Your real bill`}>
+          <BillLink bill={realBill} />
+        </Section>
+      ) : (
+        <Banner tone="muted" title={t`You have no bills to pay here.`} />
+      )}
+      <CodeFacts contents={contents} />
+    </>
+  );
+}
+
+export function Verdict({
+  check,
+}: {
+  check: Exclude<CodeCheck, { verdict: 'invalid' }>;
+}): ReactNode {
+  const { t } = useLingui();
+  const time = useTime();
+  const age = check.outdatedSince && time.age(check.outdatedSince);
+  return (
+    <>
+      {age !== null && (
+        <Banner
+          tone="muted"
+          icon={Clock}
+          title={t`Updated ${age}`}
+          detail={t`We do not know of bills issued or paid since then.`}
+        />
+      )}
+      {check.verdict === 'yours' ? <Yours bill={check.bill} /> : <Unknown {...check} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { fontSize: 26, lineHeight: 32 },
+});

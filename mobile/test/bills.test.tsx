@@ -1,0 +1,103 @@
+import { barsFromLine } from '@minha-luz/core/formats/payment-code';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { openFolder } from '../src/device/folder';
+import { forgetBillPdfs } from '../src/features/bills/bill-pdfs';
+import { cached, openApp, restartApp, world } from './support/app';
+import { setConnected } from './support/native/network';
+import { clipboard, shared } from './support/native/sharing';
+import { disk } from './support/native/storage';
+
+const mockCameraPermission = jest.fn();
+
+jest.mock('expo-camera', () => ({
+  CameraView: jest.requireActual('react-native').View,
+  useCameraPermissions: () => [null, mockCameraPermission],
+}));
+
+const pathOf = ({ id, unitId }) => `/bills/${id}?unit=${unitId}`;
+const savedPdfs = () => [...disk.files.keys()].filter((uri) => uri.endsWith('.pdf'));
+
+async function share(label = '2ª via em PDF') {
+  const count = shared.length;
+  fireEvent.press(await screen.findByRole('button', { name: label, disabled: false }));
+  await waitFor(() => expect(shared).toHaveLength(count + 1));
+  return shared[count];
+}
+
+function moveDocumentsTo(documents) {
+  const files = [...disk.files];
+  disk.files.clear();
+  for (const [uri, content] of files)
+    disk.files.set(uri.replace(disk.documents, documents), content);
+  disk.documents = documents;
+}
+
+test('a PDF opens in the share sheet, and again offline after an update has moved the files', async () => {
+  const ana = await world('customer');
+  const [bill] = ana.bills;
+  openApp(pathOf(bill), ana);
+  fireEvent.press(await screen.findByText('Copiar código'));
+  expect(await screen.findByText('Código copiado')).toBeOnTheScreen();
+  expect(clipboard.text).toBe(bill.barcode);
+
+  const first = await share();
+  expect(first).toMatchObject({
+    mimeType: 'application/pdf',
+    text: expect.stringMatching(/^%PDF-/),
+  });
+  expect(first.uri.split('/').at(-1)).toBe(`conta-de-luz-${bill.unitId}-${bill.refMonth}.pdf`);
+  await cached('tariffMillicents');
+
+  setConnected(false);
+  moveDocumentsTo('file:///container-2/documents');
+  restartApp(pathOf(bill));
+  expect(await share()).toEqual({ ...first, uri: first.uri.replace('container-1', 'container-2') });
+});
+
+test("a bill's PDF is replaced once it is paid, and leaves the phone with its unit", async () => {
+  const ana = await world('customer');
+  const [bill] = ana.bills;
+  openApp(pathOf(bill), ana);
+  const unpaid = await share();
+
+  await world('utility/office/payBill', bill.id);
+  await world('drain');
+  restartApp(pathOf(bill));
+  expect(await screen.findByText('Esta conta já está paga')).toBeOnTheScreen();
+  const paid = await share();
+  expect(paid.text).not.toBe(unpaid.text);
+  expect(savedPdfs()).toEqual([paid.uri]);
+
+  await forgetBillPdfs(openFolder(ana.token.slice(-12)), ana.unit.id);
+  expect(savedPdfs()).toEqual([]);
+});
+
+test('Debts leads to History, whose chart reads as its values and whose bills export', async () => {
+  openApp('/bills', await world('customer', { billing: { unpaid: 2 } }));
+  expect(await screen.findByText('2 contas a pagar')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Consumo e contas pagas'));
+  expect(await screen.findByLabelText(/^\S+ de \d{4}: 197 kWh; .*: 234 kWh$/)).toBeOnTheScreen();
+  expect(await share('Exportar contas (CSV)')).toMatchObject({
+    mimeType: 'text/csv',
+    text: expect.stringContaining('Unidade;Apelido;'),
+  });
+});
+
+test('once the camera is allowed, a scanned barcode is checked, and a partial read is not', async () => {
+  const ana = await world('customer');
+  const bars = barsFromLine(ana.bills[0].barcode);
+  openApp('/bills/check', ana);
+
+  mockCameraPermission.mockResolvedValue({ granted: false });
+  fireEvent.press(await screen.findByText('Ler com a câmera'));
+  expect(await screen.findByText('A câmera não está liberada')).toBeOnTheScreen();
+
+  mockCameraPermission.mockResolvedValue({ granted: true });
+  fireEvent.press(screen.getByText('Ler com a câmera'));
+  const camera = await screen.findByLabelText('Imagem da câmera');
+  fireEvent(camera, 'barcodeScanned', { type: 'itf14', data: bars.slice(0, 20) });
+  expect(camera).toBeOnTheScreen();
+  fireEvent(camera, 'barcodeScanned', { type: 'itf14', data: bars });
+  expect(await screen.findByText('Esta conta é sua')).toBeOnTheScreen();
+});
