@@ -1,4 +1,20 @@
+import { DevSettings, Platform } from 'react-native';
+
+import { pollWhileClosed } from '../../mobile/src/push/poll-while-closed';
 import { productionServices } from '../../mobile/src/services';
 import { start } from '../../mobile/src/start';
+import { createLocalGateway, sampleOutage } from './local-gateway';
 
-start(require.context('../../mobile/src/app'), productionServices());
+const services = productionServices();
+const local = createLocalGateway();
+
+start(require.context('../../mobile/src/app'), {
+  ...services,
+  pushGateways: [...services.pushGateways, () => local],
+});
+pollWhileClosed(services.serverUrl);
+
+// In a browser's console, `raiseNotice()`. On a phone, an item of the developer menu.
+const raiseNotice = (message = sampleOutage()): void => void local.raise(message);
+if (Platform.OS === 'web') Object.assign(globalThis, { raiseNotice });
+else DevSettings.addMenuItem('Raise a notice', () => raiseNotice());

@@ -3,11 +3,15 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import * as v from 'valibot';
 
+import type { OpenPushGateway } from './push/push-gateway';
+import { openServerGateway } from './push/server-gateway';
+
 /** What an entry point hands to the app. */
 export interface Services {
   profile: Profile;
   /** The server's address, without `/api`. */
   serverUrl: string;
+  pushGateways: OpenPushGateway[];
 }
 
 function readServerUrl(): string {
@@ -22,5 +26,6 @@ export function productionServices(): Services {
   return {
     profile: v.parse(Profile, Constants.expoConfig?.extra?.profile),
     serverUrl: readServerUrl(),
+    pushGateways: [openServerGateway],
   };
 }

@@ -36,6 +36,9 @@ export const NoticeData = v.object({
 });
 export type NoticeData = v.InferOutput<typeof NoticeData>;
 
+/** All notices about other streets share this tag. */
+export const ELSEWHERE_TAG = 'elsewhere';
+
 export const PushMessage = v.object({
   notification: v.object({ title: v.string(), body: v.string() }),
   data: NoticeData,

@@ -9,7 +9,7 @@ export function screenOfNotice(notice: NoticeData): string {
     case 'overdue':
       return `/bills/${billId}?unit=${unitId ?? ''}`;
     case 'cutNotice':
-      return `/bills?unit=${unitId ?? ''}`;
+      return '/bills';
     case 'protocol':
       return `/protocols/${protocolNumber}`;
     default:

@@ -22,12 +22,12 @@ export async function world(path: string, ...args: unknown[]) {
 }
 
 /** Starts the whole app, in Portuguese, against the real server, and signed in if given a token. */
-export function openApp(location = '/', { token } = {}) {
+export function openApp(location = '/', { token } = {}, services = {}) {
   if (token) keychain.set('session-token', token);
   process.env.EXPO_PUBLIC_API_URL = process.env.TEST_SERVER_URL;
   Constants.expoConfig.extra = { profile };
   render(
-    <RuntimeProvider services={productionServices()}>
+    <RuntimeProvider services={{ ...productionServices(), ...services }}>
       <ExpoRoot context={getMockContext('src/app')} location={location} />
     </RuntimeProvider>,
   );

@@ -2,6 +2,7 @@ import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
 import { act } from '@testing-library/react-native';
+import NodeWebSocket from 'ws';
 
 const mockNetwork = { isConnected: true, listeners: new Set() };
 
@@ -33,8 +34,17 @@ export async function httpFetch(url, { body, ...options } = {}) {
   };
 }
 
+/** A real socket. On a phone, an error that nobody listens for is not thrown. */
+class PhoneWebSocket extends NodeWebSocket {
+  constructor(url) {
+    super(url);
+    this.on('error', () => undefined);
+  }
+}
+
 beforeEach(() => {
   mockNetwork.isConnected = true;
+  globalThis.WebSocket = PhoneWebSocket;
   globalThis.fetch = (...call) =>
     mockNetwork.isConnected
       ? httpFetch(...call)

@@ -51,9 +51,11 @@ export function wants(subscription: Subscription, facts: Facts): boolean {
   if (facts.kind === 'overdue' || facts.kind === 'cutNotice') return subscription.overdueReminder;
 
   const { regionalOutage, topics, followed } = subscription;
-  const concerned = topics.has(topicOf.shutdown(facts.shutdownId));
-  if (facts.kind === 'nearby') return regionalOutage && !concerned;
-  return (regionalOutage && concerned) || followed.includes(facts.shutdownId);
+  const affected = Boolean(topics.get(topicOf.shutdown(facts.shutdownId)));
+  const following = followed.includes(facts.shutdownId);
+  // Whoever follows an outage knows already that it began.
+  if (facts.kind === 'nearby') return regionalOutage && !affected && !following;
+  return (regionalOutage && affected) || (following && facts.kind !== 'outage');
 }
 
 /** A notice that is on two of the subscription's topics is given once. */

@@ -25,7 +25,7 @@ export const english: Phrasebook = {
       body: `Area: ${areas}. So far, your unit is not among those affected.`,
     }),
     outage: (terms) => ({
-      title: terms.unitId ? 'Outage at your unit' : `Outage in ${terms.city}`,
+      title: 'Outage at your unit',
       body: sentences(where(terms), terms.cause && `Cause: ${terms.cause}.`, forecast(terms)),
     }),
     estimate: (terms) => ({

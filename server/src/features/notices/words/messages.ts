@@ -1,4 +1,9 @@
-import type { NoticeData, NoticeLanguage, PushMessage } from '@minha-luz/core/api/notices';
+import {
+  ELSEWHERE_TAG,
+  type NoticeData,
+  type NoticeLanguage,
+  type PushMessage,
+} from '@minha-luz/core/api/notices';
 import { municipalityName, type Profile } from '@minha-luz/core/profile';
 import { formatInstant } from '@minha-luz/core/time/wall-clock';
 
@@ -48,7 +53,7 @@ function subjectOf(facts: Facts): Subject {
       return { type: facts.kind, tag: `protocol/${protocolNumber}`, protocolNumber };
     }
     case 'nearby':
-      return { type: 'outage', tag: `near/${facts.municipalityId}`, shutdownId: facts.shutdownId };
+      return { type: 'outage', tag: ELSEWHERE_TAG, shutdownId: facts.shutdownId };
     default:
       return {
         type: facts.kind,

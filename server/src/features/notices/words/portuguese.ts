@@ -25,7 +25,7 @@ export const portuguese: Phrasebook = {
       body: `Região: ${areas}. Até agora, sua unidade não está entre as afetadas.`,
     }),
     outage: (terms) => ({
-      title: terms.unitId ? 'Falta de energia na sua unidade' : `Falta de energia em ${terms.city}`,
+      title: 'Falta de energia na sua unidade',
       body: sentences(where(terms), terms.cause && `Causa: ${terms.cause}.`, forecast(terms)),
     }),
     estimate: (terms) => ({

@@ -1,0 +1,65 @@
+import {
+  type AlertSettings,
+  type AlertSwitches,
+  changeAlertSettings,
+  type Followed,
+  followShutdown,
+  getAlertSettings,
+  listFollowed,
+  listNotices,
+  type NoticeLanguage,
+  type PushMessage,
+  unfollowShutdown,
+} from '@minha-luz/core/api/notices';
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useSession } from '../runtime/runtime';
+import { useApiQuery, useReadOptions } from './use-api-query';
+
+export function useNotices(language: NoticeLanguage): UseInfiniteQueryResult<PushMessage[]> {
+  const { call } = useSession();
+  return useInfiniteQuery({
+    ...useReadOptions({ offline: true }),
+    queryKey: [listNotices.path, language],
+    queryFn: ({ pageParam: cursor }) => call(listNotices, { query: { language, cursor } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ cursor }) => cursor,
+    select({ pages }) {
+      // A notice that is on two of the customer's topics may be on two pages.
+      const messages = pages.flatMap((page) => page.messages);
+      return [...new Map(messages.map((message) => [message.data.id, message])).values()];
+    },
+  });
+}
+
+export function useAlertSettings(): UseQueryResult<AlertSettings> {
+  return useApiQuery(getAlertSettings, {}, { offline: true });
+}
+
+export function useChangeAlerts(): UseMutationResult<AlertSettings, Error, Partial<AlertSwitches>> {
+  const { call, queryClient } = useSession();
+  return useMutation({
+    scope: { id: changeAlertSettings.path },
+    mutationFn: (body) => call(changeAlertSettings, { body }),
+    onSuccess: (settings) => queryClient.setQueryData([getAlertSettings.path, {}], settings),
+  });
+}
+
+export function useFollowed(): UseQueryResult<Followed> {
+  return useApiQuery(listFollowed, {}, { offline: true, enabled: useSession().token !== null });
+}
+
+export function useFollow(shutdownId: string): UseMutationResult<Followed, Error, boolean> {
+  const { call, queryClient } = useSession();
+  const input = { params: { shutdownId } };
+  return useMutation({
+    mutationFn: (on) => (on ? call(followShutdown, input) : call(unfollowShutdown, input)),
+    onSuccess: (followed) => queryClient.setQueryData([listFollowed.path, {}], followed),
+  });
+}

@@ -1,0 +1,50 @@
+import type { NoticeType, PushMessage } from '@minha-luz/core/api/notices';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Clock from 'lucide-react-native/icons/clock';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Zap from 'lucide-react-native/icons/zap';
+import ZapOff from 'lucide-react-native/icons/zap-off';
+import type { ReactNode } from 'react';
+
+import { Rows } from '../../ui/card';
+import type { Glyph } from '../../ui/icon';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+import type { Tone } from '../../ui/theme';
+import { useTime } from '../../ui/use-time';
+import { useOpenNotice } from './use-open-notice';
+
+const LOOKS: Record<NoticeType, { icon: Glyph; tone: Tone }> = {
+  outage: { icon: ZapOff, tone: 'warning' },
+  estimate: { icon: Clock, tone: 'warning' },
+  restored: { icon: Zap, tone: 'brand' },
+  scheduled: { icon: CalendarClock, tone: 'warning' },
+  cancelled: { icon: CalendarX, tone: 'muted' },
+  overdue: { icon: ReceiptText, tone: 'danger' },
+  cutNotice: { icon: TriangleAlert, tone: 'danger' },
+  protocol: { icon: ClipboardList, tone: 'brand' },
+};
+
+export function NoticeRow({ notification, data }: PushMessage): ReactNode {
+  const time = useTime();
+  const openNotice = useOpenNotice();
+  const { icon, tone } = LOOKS[data.type];
+  return (
+    <Rows>
+      <Row
+        icon={icon}
+        tone={data.elsewhere ? 'muted' : tone}
+        title={notification.title}
+        detail={notification.body}
+        onPress={() => openNotice(data)}
+      >
+        <Text variant="label" colour="muted">
+          {time.moment(data.createdAt)}
+        </Text>
+      </Row>
+    </Rows>
+  );
+}
