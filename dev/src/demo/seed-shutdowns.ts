@@ -18,19 +18,20 @@ function place(municipalityId: string, areas: string, unitsOut: number, cause?: 
 /** One at each stage of a repair. */
 function seedEmergencies({ utility: { grid }, server: { ctx } }: Stack): void {
   const at = (minutes: number): string => addMs(ctx.now(), minutes * MINUTE_MS).toISOString();
+  const about = (minutes: number): string => at(minutes - (ctx.now().getUTCMinutes() % 15));
   const open = (where: Place, progress: Partial<NewShutdown>, unitIds?: string[]): void => {
     grid.open({ kind: 'emergency', ...where, ...progress }, unitIds);
   };
   const onTheWay = {
     start: at(-50),
     crewDispatchedAt: at(-20),
-    estimate: { restoreAt: at(240), updatedAt: at(-20), previousRestoreAt: null },
+    estimate: { restoreAt: about(240), updatedAt: at(-20), previousRestoreAt: null },
   };
   const onSite = {
     start: at(-95),
     crewDispatchedAt: at(-77),
     crewArrivedAt: at(-49),
-    estimate: { restoreAt: at(180), updatedAt: at(-4), previousRestoreAt: at(135) },
+    estimate: { restoreAt: about(180), updatedAt: at(-4), previousRestoreAt: about(135) },
   };
   const restored = { ...onSite, status: 'restored', end: at(-15), estimate: null } as const;
 

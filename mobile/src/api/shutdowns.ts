@@ -19,6 +19,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useSession } from '../runtime/runtime';
+import { useHome } from './home';
 import { useApiQuery, useReadOptions } from './use-api-query';
 
 // A visitor gets no notices, so the public reads are repeated. Unchanged, each is an empty 304.
@@ -47,8 +48,10 @@ export function useShutdowns(
     kind,
     municipalityId: filtered ? [...municipalityIds].sort().join() : undefined,
   };
+  // Until Home has answered, nobody knows where the account's units are.
+  const awaitingUnits = useHome().isLoading;
   return useInfiniteQuery({
-    ...useReadOptions(LIVE),
+    ...useReadOptions({ ...LIVE, enabled: filtered || !awaitingUnits }),
     queryKey: [listShutdowns.path, filter],
     queryFn: ({ pageParam: cursor }) => call(listShutdowns, { query: { ...filter, cursor } }),
     initialPageParam: undefined as string | undefined,

@@ -28,6 +28,7 @@ import type { Area } from './use-area';
 
 const SHARE_OF_WINDOW = 0.3;
 const ZOOM_STEP = 2;
+const BORDER_WIDTH = 0.35;
 
 // From iOS 26 a drag anywhere goes back a screen. Over a map, only the edge should.
 const EDGE_GOES_BACK = { fullScreenGestureEnabled: false };
@@ -73,7 +74,11 @@ function Viewport({
     <>
       <GestureSurface label={label} onMove={move} onTap={tap}>
         <Svg width={width} height={height}>
-          <G transform={[camera.scale, 0, 0, camera.scale, camera.x, camera.y]}>
+          <G
+            stroke={colours.outline}
+            strokeWidth={BORDER_WIDTH / camera.scale}
+            transform={[camera.scale, 0, 0, camera.scale, camera.x, camera.y]}
+          >
             <Land towns={area.towns} shades={shades} />
           </G>
           <TownNames

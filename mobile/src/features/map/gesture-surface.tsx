@@ -90,6 +90,7 @@ export function GestureSurface({ label, onMove, onTap, children }: GestureSurfac
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={begin}
+      onResponderStart={follow}
       onResponderMove={follow}
       onResponderRelease={end}
     >

@@ -39,10 +39,6 @@ export const Land = memo(function Land({ towns, shades }: LandProps): ReactNode 
         .join('')}
       fill={shade ?? colours.mutedTint}
       fillRule={outlined ? 'evenodd' : 'nonzero'}
-      stroke={colours.outline}
-      strokeWidth={shade ? 0.7 : 0.3}
-      strokeLinejoin="round"
-      vectorEffect="non-scaling-stroke"
     />
   ));
 });

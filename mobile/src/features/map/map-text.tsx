@@ -8,7 +8,7 @@ export function MapText({ at, ...props }: TextProps & { at: Point }): ReactNode 
   return (
     <SvgText
       transform={[1, 0, 0, 1, at.x, at.y]}
-      fontFamily={Platform.select({ web: 'system-ui, sans-serif' })}
+      fontFamily={Platform.select({ web: '-apple-system, "Segoe UI", Roboto, sans-serif' })}
       fontSize={12}
       fontWeight="600"
       textAnchor="middle"

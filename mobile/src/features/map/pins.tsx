@@ -22,7 +22,9 @@ export function Pins({ pins, camera }: { pins: readonly Pin[]; camera: Camera })
     return (
       <Fragment key={id}>
         <Circle cx={x} cy={y} stroke={colours.card} strokeWidth={2} {...look} />
-        {number !== undefined && (
+        {number === undefined ? (
+          <Circle cx={x} cy={y} r={18} fill={colours.danger} fillOpacity={0.2} />
+        ) : (
           <MapText at={{ x, y: y + 4 }} fill={colours.onBrand}>
             {String(number)}
           </MapText>

@@ -6,13 +6,18 @@ import { useColours } from '../../ui/theme';
 import { MapText } from './map-text';
 import type { Town } from './use-area';
 
-const MAX_NAMES = 10;
+const MAX_NAMES = { far: 4, near: 12 };
 const LETTER_WIDTH = 7;
 const CLEARANCE = 11;
 const LINE_HEIGHT = 16;
 
+// Where a name's top may be, measured down from its town.
+const ON = -LINE_HEIGHT / 2;
+const UNDER = CLEARANCE + 2;
+const OVER = -UNDER - LINE_HEIGHT;
+
 /** From this many pixels to a kilometre there is room to name any municipality. */
-const NAME_ALL_FROM_SCALE = 2.5;
+const NEAR_FROM_SCALE = 2.5;
 
 interface TownNamesProps {
   towns: readonly Town[];
@@ -26,7 +31,8 @@ interface TownNamesProps {
 
 function placeNames({ towns, namedIds, marks, camera, frame }: TownNamesProps): (Town & Point)[] {
   const byId = new Map(towns.map((town) => [town.id, town]));
-  const others = camera.scale >= NAME_ALL_FROM_SCALE ? towns : [];
+  const near = camera.scale >= NEAR_FROM_SCALE;
+  const others = near ? towns : [];
   const taken = marks.map((mark) => {
     const { x, y } = toScreen(camera, mark);
     return { left: x - CLEARANCE, right: x + CLEARANCE, top: y - CLEARANCE, bottom: y + CLEARANCE };
@@ -42,17 +48,19 @@ function placeNames({ towns, namedIds, marks, camera, frame }: TownNamesProps): 
   for (const town of new Set([...namedIds.flatMap((id) => byId.get(id) ?? []), ...others])) {
     const { x, y } = toScreen(camera, town.point);
     const half = (town.name.length * LETTER_WIDTH) / 2;
-    const box = [y + CLEARANCE + 2, y - CLEARANCE - 2 - LINE_HEIGHT]
+    const box = (near ? [ON, UNDER, OVER] : [UNDER, OVER])
+      .map((offset) => y + offset)
       .map((top) => ({ left: x - half, right: x + half, top, bottom: top + LINE_HEIGHT }))
       .find(isFree);
     if (!box) continue;
     taken.push(box);
-    if (placed.push({ ...town, x, y: box.top + CLEARANCE }) === MAX_NAMES) break;
+    placed.push({ ...town, x, y: box.top + CLEARANCE });
+    if (placed.length === (near ? MAX_NAMES.near : MAX_NAMES.far)) break;
   }
   return placed;
 }
 
-/** As many names as fit without touching, each under its town or else over it. */
+/** Names that touch neither each other nor a pin. From afar they are few, and hide no town. */
 export function TownNames(props: TownNamesProps): ReactNode {
   const colours = useColours();
   return placeNames(props).map(({ id, name, x, y }) => (

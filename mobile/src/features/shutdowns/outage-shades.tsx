@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     maxWidth: 360,
     paddingHorizontal: 16,
-    paddingBottom: 8,
+    paddingVertical: 8,
   },
   title: { width: '100%' },
   band: { flexDirection: 'row', alignItems: 'center', gap: 4 },

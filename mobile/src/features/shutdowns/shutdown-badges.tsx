@@ -16,7 +16,7 @@ interface ShutdownBadgesProps {
   affected?: number;
 }
 
-function StatusBadge({ status }: ShutdownBadgesProps): ReactNode {
+export function StatusBadge({ status }: ShutdownBadgesProps): ReactNode {
   const { t } = useLingui();
   const badges: Record<Shutdown['status'], BadgeProps> = {
     active: { tone: 'danger', icon: ZapOff, label: t({ message: 'Active', context: 'shutdown' }) },
@@ -31,10 +31,11 @@ function StatusBadge({ status }: ShutdownBadgesProps): ReactNode {
   return <Badge {...badges[status]} />;
 }
 
-function AffectedBadge({ status, affected }: Required<ShutdownBadgesProps>): ReactNode {
+export function AffectedBadge({ status, affected }: Required<ShutdownBadgesProps>): ReactNode {
   const { t } = useLingui();
   if (affected === 0)
     return <Badge tone="muted" icon={House} label={t`Does not affect your units`} />;
+  if (status === 'cancelled') return null;
   const [one, several] =
     status === 'planned'
       ? [t`Your unit will be affected`, t`${affected} of your units will be affected`]
@@ -45,9 +46,7 @@ function AffectedBadge({ status, affected }: Required<ShutdownBadgesProps>): Rea
 export function ShutdownBadges({ status, affected }: ShutdownBadgesProps): ReactNode {
   return (
     <View style={styles.badges}>
-      {affected !== undefined && status !== 'cancelled' && (
-        <AffectedBadge status={status} affected={affected} />
-      )}
+      {affected !== undefined && <AffectedBadge status={status} affected={affected} />}
       <StatusBadge status={status} />
     </View>
   );

@@ -18,7 +18,7 @@ import { useCurrentUnit, useUnitWords } from '../home/current-unit';
 import { FollowButton } from '../notices/follow-button';
 import { Preparation } from './preparation';
 import { RepairTimeline } from './repair-timeline';
-import { ShutdownBadges } from './shutdown-badges';
+import { AffectedBadge, StatusBadge } from './shutdown-badges';
 import { ShutdownFacts } from './shutdown-facts';
 import { ShutdownHeadline } from './shutdown-headline';
 import { StillWithoutPower } from './still-without-power';
@@ -47,15 +47,20 @@ function useStake(id: string): Stake {
   };
 }
 
+function LeadingBadge({ status, affected }: Pick<Shutdown, 'status'> & Stake): ReactNode {
+  // The utility soon stops naming a restored shutdown, so its silence then proves nothing.
+  const unknown = affected === undefined || (affected === 0 && status === 'restored');
+  if (unknown || status === 'cancelled') return <StatusBadge status={status} />;
+  return <AffectedBadge status={status} affected={affected} />;
+}
+
 function Details({ shutdown, stake }: { shutdown: Shutdown; stake: Stake }): ReactNode {
   const { t } = useLingui();
   const { id, kind, status } = shutdown;
-  // The utility soon stops naming a shutdown that is over, so its silence then proves nothing.
-  const affected = isOver(shutdown) && !stake.unit ? undefined : stake.affected;
   return (
     <>
       <Card>
-        <ShutdownBadges status={status} affected={affected} />
+        <LeadingBadge status={status} affected={stake.affected} />
         <ShutdownHeadline shutdown={shutdown} />
       </Card>
       {status === 'restored' && <StillWithoutPower shutdownId={id} unit={stake.unit} />}

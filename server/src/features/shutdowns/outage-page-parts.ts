@@ -75,6 +75,7 @@ function renderShutdown({ timeZone }: Profile, shutdown: Shutdown): SafeHtml {
   const { kind, status, start, cause, unitsOut } = shutdown;
   const when = (instant: string): string => formatInstant(new Date(instant), timeZone);
   const { named, others } = briefAreas(shutdown);
+  const answer = headline(shutdown, when);
   const facts = [
     kind === 'scheduled' ? 'Programado' : 'Emergência',
     status !== 'planned' && `Início: ${when(start)}`,
@@ -82,7 +83,7 @@ function renderShutdown({ timeZone }: Profile, shutdown: Shutdown): SafeHtml {
     unitsOut > 0 && countUnits(unitsOut),
   ];
   return section(others > 0 ? `${named} e mais ${others}` : named || 'Área em apuração', [
-    headline(shutdown, when),
+    status === 'active' ? html`<b class="danger">${answer}</b>` : answer,
     html`<small>${facts.filter(Boolean).join(' · ')}</small>`,
   ]);
 }
