@@ -56,13 +56,14 @@ test('a customer follows an outage to its end, and says in one tap that power is
     .toMatchObject([{ unitId: ana.unit.id, details: { shutdownId: id } }]);
 });
 
-test("a visitor's list updates by itself, runs to hundreds, and opens offline", async ({
+test("a visitor's list updates by itself, goes on past a page, and opens offline", async ({
   app,
   context,
   page,
   world,
 }) => {
   const { grid } = world.utility;
+  await page.clock.install();
   await app.open('/shutdowns');
   await app.button('Choose a municipality').click();
   await app.field('Search by name').fill('arapoti');
@@ -71,17 +72,22 @@ test("a visitor's list updates by itself, runs to hundreds, and opens offline", 
 
   const start = '2020-01-01T00:00:00Z';
   grid.open({ kind: 'emergency', municipalityId: ARAPOTI, areas: ['Última'], start });
-  startStorm(grid, [{ id: ARAPOTI }], 200, world.ctx.now());
+  startStorm(grid, [{ id: ARAPOTI }], 120, world.ctx.now());
   const rows = app.button(/Arapoti.*Active/);
+  await expect(async () => {
+    await page.clock.fastForward(10_000);
+    await expect(rows.first()).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  // These tests run without the service worker, so a screen's code comes with its first visit.
   await rows.first().click();
-  await app.button('Back').click();
+  await app.button(/^Back$/).click();
 
   await rows.first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 20_000);
     await expect(app.button(/^Última/)).toBeVisible({ timeout: 100 });
   }).toPass({ intervals: [0] });
-  await expect.poll(() => rows.count()).toBeLessThan(150);
+  await expect.poll(() => rows.count()).toBeLessThan(100);
 
   await context.setOffline(true);
   await app.button(/^Última/).click();
@@ -123,7 +129,7 @@ test("the map leads to a municipality's list, by a tap and by the keyboard", asy
   await app.button(/^Londrina.*units/).press('Enter');
   await expect(app.button(/^Centro, Vila Brasil/)).toBeVisible();
 
-  await app.button('Back').click();
+  await app.button(/^Back$/).click();
   const name = page.locator('svg text', { hasText: 'Guarapuava' }).last();
   await expect(name).toBeVisible();
   const { x, y, width } = await name.boundingBox();

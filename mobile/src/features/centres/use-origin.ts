@@ -26,7 +26,10 @@ export function useOrigin(): Origin {
   const { t } = useLingui();
   const [municipality] = useChosenMunicipality();
   const [source, setSource] = useState<Source>('device');
-  const { data: fix = 'locating', mutate: locate } = useMutation({ mutationFn: locateDevice });
+  const { data: fix = 'locating', mutate: locate } = useMutation({
+    mutationFn: locateDevice,
+    gcTime: 0,
+  });
   useEffect(() => locate(), [locate]);
 
   const choose = (chosen: Source): void => {
