@@ -61,6 +61,7 @@ test.each([
   ['10.720', 10_720],
   ['5.500', 5500],
   ['5 500', 5500],
+  ['5\u00a0500', 5500],
 ])('"%s" has a thousands mark', (typed, value) => {
   expect(v.parse(TypedInteger, typed)).toBe(value);
 });

@@ -42,7 +42,7 @@ export function formatPrice(millicents: number): string {
   return `R$\u00a0${formatScaled(millicents, 5).replace(/0{1,3}$/, '')}`;
 }
 
-const WITH_THOUSANDS_MARKS = /^[1-9]\d{0,2}([. ]\d{3})+$/;
+const WITH_THOUSANDS_MARKS = /^[1-9]\d{0,2}([.\s]\d{3})+$/;
 
 /** A whole number as people type it: "10720", "10.720" or "00120". */
 export const TypedInteger = v.pipe(

@@ -1,8 +1,8 @@
-import type { Readable, Transform } from 'node:stream';
+import type { Readable } from 'node:stream';
 
-import AutoDetectDecoderStream from 'autodetect-decoder-stream';
 import { sql } from 'kysely';
 
+import { decode } from './decode';
 import type { Importer, ImportSettings } from './importer';
 import { importBoundaries } from './kinds/boundaries';
 import { importCentres } from './kinds/centres';
@@ -10,9 +10,6 @@ import { importFlags } from './kinds/flags';
 import { importLighting } from './kinds/lighting';
 import { importStreets } from './kinds/streets';
 import { importTariffs } from './kinds/tariffs';
-
-// The package ships without types.
-const Decoder = AutoDetectDecoderStream as new (options: object) => Transform;
 
 export const IMPORTERS = {
   centres: importCentres,
@@ -34,8 +31,6 @@ export async function runImport(
   return settings.db.transaction().execute(async (db) => {
     // Two at once would each miss the other's rows when clearing away the old ones.
     await sql`select pg_advisory_xact_lock(hashtext(${`import ${kind}`}))`.execute(db);
-    const text = new Decoder({ defaultEncoding: 'windows-1252', consumeSize: 65_536 });
-    bytes.on('error', (error) => text.destroy(error)).pipe(text);
-    return IMPORTERS[kind](text, { ...settings, db });
+    return IMPORTERS[kind](decode(bytes), { ...settings, db });
   });
 }

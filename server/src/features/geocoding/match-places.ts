@@ -68,6 +68,14 @@ function matchStreet(
   return [{ place, number: leading, certain, cost: match.cost + COST.unknownWords }];
 }
 
+/** Where a street's name may begin: at once, or after a house number or a neighbourhood. */
+function startsIn(words: TypedWord[], neighbourhoods: Candidate[]): number[] {
+  return [...words.keys()].filter((start) => {
+    const ahead = words.slice(0, start).filter((word) => houseNumberOf(word) === undefined);
+    return ahead.length === 0 || explain(words.slice(0, start), neighbourhoods);
+  });
+}
+
 /** Every street and neighbourhood that the words may mean. */
 export function matchPlaces(reading: Reading, candidates: Candidate[]): PlaceMatch[] {
   const { words, municipality, cost } = reading;
@@ -75,13 +83,14 @@ export function matchPlaces(reading: Reading, candidates: Candidate[]): PlaceMat
     ({ municipalityId }) => municipalityId === (municipality?.id ?? municipalityId),
   );
   const neighbourhoods = inScope.filter(({ kind }) => kind === 'neighbourhood');
+  const starts = startsIn(words, neighbourhoods);
   const streets = inScope
     .filter(({ kind }) => kind === 'street')
     .flatMap((street) => {
       const nearby = neighbourhoods.filter(
         ({ municipalityId }) => municipalityId === street.municipalityId,
       );
-      return words.flatMap((_, start) => matchStreet(reading, start, street, nearby));
+      return starts.flatMap((start) => matchStreet(reading, start, street, nearby));
     });
   return [...matchNeighbourhoods(words, neighbourhoods), ...streets].map((match) => ({
     ...match,

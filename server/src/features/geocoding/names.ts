@@ -1,6 +1,6 @@
 import { COST } from './costs';
 import { OTHER_TYPES, ROAD_TYPES, TITLES } from './vocabulary';
-import { keysOf, splitWords, type TypedWord, wordKey } from './words';
+import { fits, keysOf, splitWords, type TypedWord, wordKey } from './words';
 
 const ROAD_KEYS = keysOf(ROAD_TYPES);
 const TYPE_KEYS = keysOf([...ROAD_TYPES, ...OTHER_TYPES]);
@@ -37,10 +37,6 @@ export interface NameMatch {
   cost: number;
   /** False where the place may be offered as a suggestion, but taking it would be a guess. */
   certain: boolean;
-}
-
-function fits(typed: TypedWord | undefined, word: string | undefined): boolean {
-  return !!typed && !!word && (typed.key === word || typed.slips.has(word));
 }
 
 function matchType([first]: TypedWord[], { type, words }: Name): NameMatch {

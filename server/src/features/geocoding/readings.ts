@@ -3,7 +3,7 @@ import type { Municipality } from '@minha-luz/core/profile';
 
 import { COST } from './costs';
 import { matchWholeName, type Name } from './names';
-import { splitWords, type TypedWord, wordKey } from './words';
+import { fits, splitWords, type TypedWord, wordKey } from './words';
 
 /** One way to take the typed words: "Rua Ponta Grossa" may name a municipality, or only a street. */
 export interface Reading {
@@ -44,6 +44,7 @@ export function createReader(municipalities: Municipality[]): (words: TypedWord[
   function naming({ words, cost }: Reading, side: 'start' | 'end'): Reading[] {
     const readings = names.flatMap(({ municipality, name }) => {
       const { length } = name.words;
+      if (!fits(words.at(side === 'end' ? -length : 0), name.words[0]?.word)) return [];
       const match = matchWholeName(
         side === 'end' ? words.slice(-length) : words.slice(0, length),
         name,

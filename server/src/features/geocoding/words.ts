@@ -74,8 +74,13 @@ export interface TypedWord {
 }
 
 export function typedWord(word: string): TypedWord {
-  const mayBeTypo = /^[a-z]/.test(word) && word.length <= MAX_LETTERS_FOR_TYPO;
-  const meant = mayBeTypo ? oneSlipAway(word) : [];
-  const slips = meant.filter(({ length }) => length >= MIN_LETTERS_FOR_TYPO).map(wordKey);
+  const mayBeTypo = /^[a-z]{3}/.test(word) && word.length <= MAX_LETTERS_FOR_TYPO;
+  const slips = (mayBeTypo ? oneSlipAway(bySound(word)) : [])
+    .filter(({ length }) => length >= MIN_LETTERS_FOR_TYPO)
+    .map((meant) => KNOWN_KEYS.get(meant) ?? meant);
   return { key: wordKey(word), slips: new Set(slips) };
+}
+
+export function fits(typed: TypedWord | undefined, key: string | undefined): boolean {
+  return !!typed && !!key && (typed.key === key || typed.slips.has(key));
 }

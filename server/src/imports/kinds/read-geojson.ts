@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 
+import { blankOr } from '@minha-luz/core/formats/text';
 import * as v from 'valibot';
 
 import { ImportError } from '../import-error';
@@ -46,9 +47,12 @@ export type Feature = v.InferOutput<typeof Feature>;
 
 const FeatureCollection = v.pipe(
   v.string(),
-  v.parseJson(undefined, ({ received }) => `is not JSON: ${received}`),
+  v.parseJson(undefined, ({ received }) => `is not JSON: ${received.replace(/\s+/g, ' ')}`),
   v.object(
-    { attribution: v.nullish(textCell(200), null), features: v.array(Feature, 'is not a list') },
+    {
+      attribution: v.optional(blankOr(textCell(200)), null),
+      features: v.array(Feature, 'is not a list'),
+    },
     'is missing; expected a GeoJSON FeatureCollection',
   ),
 );

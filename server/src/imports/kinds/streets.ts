@@ -1,29 +1,30 @@
+import { Readable } from 'node:stream';
+
 import { TypedInteger } from '@minha-luz/core/formats/numbers';
 import { sql } from 'kysely';
 import * as v from 'valibot';
 
 import type { StreetBlock } from '../../features/geocoding/tables';
-import { counted, type Importer } from '../importer';
+import { counted, type Importer, type ImportSettings } from '../importer';
 import { insertRows } from '../store-rows';
-import { LatitudeCell, LongitudeCell, parsed, textCell } from '../table/cells';
+import { LatitudeCell, LongitudeCell, parsed, textCell, withoutZeroDecimals } from '../table/cells';
 import { type Column, optional } from '../table/header';
 import { municipalityColumn } from '../table/municipality-column';
 import { readRows } from '../table/read-rows';
 import type { Row } from '../table/row';
 import { indexPlaces } from './index-places';
 
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 1000;
 const MAX_HOUSE_NUMBER = 999_999;
-const ZERO_DECIMALS = /[.,]00?$/;
 
 const HouseNumberCell = parsed((text) => {
-  const { success, output } = v.safeParse(TypedInteger, text.replace(ZERO_DECIMALS, ''));
+  const { success, output } = v.safeParse(TypedInteger, withoutZeroDecimals(text));
   return success && output <= MAX_HOUSE_NUMBER ? output : undefined;
 }, 'is not a house number');
 
 // A spreadsheet drops the zero that São Paulo's CEPs begin with.
 const CepCell = parsed((text) => {
-  const digits = text.replace(ZERO_DECIMALS, '').replace(/[\s.-]/g, '');
+  const digits = withoutZeroDecimals(text).replace(/[\s.-]/g, '');
   return /^\d{7,8}$/.test(digits) ? digits.padStart(8, '0') : undefined;
 }, 'is not a CEP such as 80020-310');
 
@@ -73,27 +74,37 @@ function readBlock(row: Row<typeof COLUMNS & { municipality: Column<string> }>):
   };
 }
 
+async function* readBatches(
+  text: Readable,
+  settings: ImportSettings,
+): AsyncGenerator<StreetBlock[]> {
+  const batch: StreetBlock[] = [];
+  for await (const row of readRows(text, {
+    ...COLUMNS,
+    municipality: municipalityColumn(settings),
+  })) {
+    if (batch.push(readBlock(row)) === BATCH_SIZE) yield batch.splice(0);
+  }
+  yield batch;
+}
+
 /** Replaces the streets of each municipality in the file. */
 export const importStreets: Importer = async (text, settings) => {
   const { db } = settings;
-  const columns = { ...COLUMNS, municipality: municipalityColumn(settings) };
   const municipalityIds = new Set<string>();
-  const batch: StreetBlock[] = [];
   let count = 0;
 
-  for await (const row of readRows(text, columns)) {
-    const block = readBlock(row);
-    if (!municipalityIds.has(block.municipalityId)) {
-      municipalityIds.add(block.municipalityId);
-      await db
-        .deleteFrom('streetBlocks')
-        .where('municipalityId', '=', block.municipalityId)
-        .execute();
+  // As a stream, the next batch is read while PostgreSQL stores this one.
+  const batches: AsyncIterable<StreetBlock[]> = Readable.from(readBatches(text, settings));
+  for await (const blocks of batches) {
+    for (const { municipalityId } of blocks) {
+      if (municipalityIds.has(municipalityId)) continue;
+      municipalityIds.add(municipalityId);
+      await db.deleteFrom('streetBlocks').where('municipalityId', '=', municipalityId).execute();
     }
-    count++;
-    if (batch.push(block) === BATCH_SIZE) await insertRows(db, 'streetBlocks', batch.splice(0));
+    await insertRows(db, 'streetBlocks', blocks);
+    count += blocks.length;
   }
-  await insertRows(db, 'streetBlocks', batch);
 
   for (const municipalityId of municipalityIds) await indexPlaces(db, municipalityId);
   // Without fresh statistics, the first searches would be planned for empty tables.

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { ImportError } from '../import-error';
 import { counted, type Importer } from '../importer';
 import { replaceRows } from '../store-rows';
-import { choiceCell, DayCell, PricePerMwhCell } from '../table/cells';
+import { choiceCell, DayCell, PricePerMwhCell, withoutZeroDecimals } from '../table/cells';
 import { DistinctRecords } from '../table/distinct-records';
 import { type Columns, compact } from '../table/header';
 import { readRows } from '../table/read-rows';
@@ -12,7 +12,7 @@ import type { Row } from '../table/row';
 
 /** A distributor's name or CNPJ, with or without the leading zeros that spreadsheets drop. */
 function identity(text: string): string {
-  return compact(text).replace(/^0+/, '');
+  return compact(withoutZeroDecimals(text)).replace(/^0+/, '');
 }
 
 /** The 3472 of "RESOLUÇÃO HOMOLOGATÓRIA Nº 3.472, DE 17 DE JUNHO DE 2025". */
@@ -90,7 +90,7 @@ export const importTariffs: Importer = async (
   const last = tariffs.at(-1);
   if (!last) {
     throw new ImportError(
-      `no row has the B1 conventional residential tariff of "${distributor}". If ANEEL lists the distributor otherwise, pass its SigAgente or CNPJ with --distributor`,
+      `no row has the B1 conventional residential tariff of "${distributor}". If column "NumCNPJDistribuidora" has another number, or a spreadsheet rounded it, pass the SigAgente with --distributor`,
     );
   }
   await replaceRows(db, 'tariffs', 'validFrom', tariffs);

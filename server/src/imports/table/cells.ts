@@ -22,6 +22,11 @@ export function parsed<Value>(
   );
 }
 
+/** A code or a whole number, from a column that a spreadsheet formatted with decimals. */
+export function withoutZeroDecimals(text: string): string {
+  return text.replace(/[.,]00?$/, '');
+}
+
 export function textCell(maxLength: number): Cell<string> {
   return v.pipe(
     v.string(),
@@ -44,7 +49,7 @@ export function choiceCell<Value extends string>(spellings: Record<Value, string
 function degreesCell(name: string, min: number, max: number): Cell<number> {
   return parsed((text) => {
     const plain = text.replace(',', '.').replace('\u2212', '-');
-    const degrees = /^[-+]?\d+(\.\d+)?$/.test(plain) ? Number(plain) : NaN;
+    const degrees = /^[-+]?\d+(\.\d+)?(e[-+]?\d+)?$/i.test(plain) ? Number(plain) : NaN;
     return degrees >= min && degrees <= max ? degrees : undefined;
   }, `is not a ${name} in Brazil, in decimal degrees from ${min} to ${max}`);
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import type { ImportSettings } from '../importer';
-import { parsed } from './cells';
+import { parsed, withoutZeroDecimals } from './cells';
 import { type Column, compact } from './header';
 
 export const MUNICIPALITY_CODE_NAMES = [
@@ -26,7 +26,7 @@ export function municipalityColumn({ profile, municipalityId }: ImportSettings):
     advice: 'or pass --municipality CODE',
     cell: v.pipe(
       parsed(
-        (text) => ids.get(text) ?? ids.get(compact(text.replace(/[.,]00?$/, ''))),
+        (text) => ids.get(text) ?? ids.get(compact(withoutZeroDecimals(text))),
         'is not the IBGE code or the name of one municipality in the profile',
       ),
       v.check((id) => id === (municipalityId ?? id), 'is not the one given with --municipality'),
