@@ -1,13 +1,5 @@
-import { formatProtocolNumber } from '@minha-luz/core/formats/ids';
-
 import { expect, test } from '../support/browser';
-
-async function shownProtocol(page, app) {
-  await page.waitForURL(/\/protocols\/\d+/);
-  const number = new URL(page.url()).pathname.split('/').at(-1);
-  await expect(app.text(formatProtocolNumber(number))).toBeVisible();
-  return number;
-}
+import { shownProtocol } from '../support/shown-protocol';
 
 test('acceptance 9: reporting an outage twice within an hour gives the same protocol', async ({
   app,

@@ -48,7 +48,14 @@ export const getReconnectionTerms = defineRoute({
   summary: 'What stands between this unit and its reconnection',
   params: UnitParams,
   response: v.object({
-    unit: v.pick(Unit, ['supplyStatus', 'cut', 'cutNoticeDate', 'zone', 'reconnectionFeeCents']),
+    unit: v.pick(Unit, [
+      'id',
+      'supplyStatus',
+      'cut',
+      'cutNoticeDate',
+      'zone',
+      'reconnectionFeeCents',
+    ]),
     /** Oldest first. */
     overdueBills: v.array(UnpaidBill),
     reconnection: OpenProtocol,

@@ -32,7 +32,8 @@ export type Transport = (
   read: (response: HttpResponse) => Promise<unknown>,
 ) => Promise<unknown>;
 
-type Values = Record<string, string | number | undefined>;
+/** Null is absent too: it is what a missing cursor becomes in a cache stored as JSON. */
+type Values = Record<string, string | number | null | undefined>;
 
 interface AnyInput {
   params?: Values;
@@ -45,7 +46,7 @@ export function targetOf(route: Route, { params = {}, query = {} }: AnyInput): s
     encodeURIComponent(params[name] ?? ''),
   );
   const pairs = Object.entries(query).flatMap(([name, value]) =>
-    value === undefined ? [] : `${name}=${encodeURIComponent(value)}`,
+    value === undefined || value === null ? [] : `${name}=${encodeURIComponent(value)}`,
   );
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
 }

@@ -11,8 +11,6 @@ import {
 const MAX_PIXELS = 2_000_000;
 const JPEG_QUALITY = 0.7;
 
-export class CameraDenied extends Error {}
-
 /** Only the pixels are encoded again, so the location and all other metadata stay behind. */
 async function shrink({ assets }: ImagePickerResult): Promise<Attachment | null> {
   const photo = assets?.[0];
@@ -32,9 +30,12 @@ async function shrink({ assets }: ImagePickerResult): Promise<Attachment | null>
   return { mediaType: 'image/jpeg', base64 };
 }
 
+export async function askForCamera(): Promise<boolean> {
+  return (await requestCameraPermissionsAsync()).granted;
+}
+
 /** Null if the customer backs out. */
 export async function takePhoto(): Promise<Attachment | null> {
-  if (!(await requestCameraPermissionsAsync()).granted) throw new CameraDenied();
   return shrink(await launchCameraAsync());
 }
 

@@ -6,10 +6,9 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Gallery from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Image, Linking, StyleSheet, View } from 'react-native';
 
-import { CameraDenied, choosePhoto, takePhoto } from '../../device/photos';
 import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import type { WordFailure } from '../../ui/failure';
@@ -17,6 +16,7 @@ import { FieldError } from '../../ui/form/field-error';
 import { IconTile } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { RADIUS } from '../../ui/theme';
+import { CameraDenied, fromCamera, fromGallery, preparePhotoPickers } from './photo-pickers';
 import type { Attaching, Picker } from './use-attachment';
 
 const THUMBNAIL_SIZE = 72;
@@ -45,7 +45,7 @@ function AttachedFile({ attaching }: { attaching: Attaching }): ReactNode {
     <Card style={styles.file}>
       {isPhoto ? (
         <Image
-          alt={t`Your photo`}
+          aria-label={t`Your photo`}
           source={{ uri: `data:${file.mediaType};base64,${file.base64}` }}
           style={styles.thumbnail}
         />
@@ -73,6 +73,7 @@ interface AttachmentFieldProps {
 function Sources({ attaching, choosePdf, missing }: AttachmentFieldProps): ReactNode {
   const { t } = useLingui();
   const wordFailure = useFileFailure();
+  useEffect(preparePhotoPickers, []);
   const { mutate: attach, error } = attaching;
   const failure = wordFailure(error) ?? t`We could not open this. Try another photo or file.`;
   return (
@@ -82,13 +83,13 @@ function Sources({ attaching, choosePdf, missing }: AttachmentFieldProps): React
           variant="tinted"
           icon={Camera}
           label={t`Take photo`}
-          onPress={() => attach(takePhoto)}
+          onPress={() => attach(fromCamera)}
         />
         <Button
           variant="tinted"
           icon={Gallery}
           label={t`Gallery`}
-          onPress={() => attach(choosePhoto)}
+          onPress={() => attach(fromGallery)}
         />
         {choosePdf && (
           <Button

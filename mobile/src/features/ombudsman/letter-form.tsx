@@ -15,10 +15,10 @@ import { Banner } from '../../ui/banner';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
-import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { useTime } from '../../ui/use-time';
 import { LETTER_KIND_NAMES } from '../protocols/protocol-words';
 import { ProtocolPicker } from './protocol-picker';
+import { useLetterDraft } from './use-letter-draft';
 
 function AnswerDeadline(): ReactNode {
   const { t } = useLingui();
@@ -28,7 +28,7 @@ function AnswerDeadline(): ReactNode {
     <Banner
       tone="brand"
       icon={CalendarClock}
-      title={t`A written answer within ${OMBUDSMAN_BUSINESS_DAYS} business days`}
+      title={t`An answer within ${OMBUDSMAN_BUSINESS_DAYS} business days`}
       detail={t`Sent today, it is due by ${moment}.`}
     />
   );
@@ -36,14 +36,10 @@ function AnswerDeadline(): ReactNode {
 
 export function LetterForm(): ReactNode {
   const { t } = useLingui();
-  const { protocol = '' } = useLocalSearchParams<{ protocol?: string }>();
-  const letter = useWriteToOmbudsman();
-  const { control, watch, setValue, handleSubmit } = useSchemaForm(OmbudsmanRequest, {
-    kind: 'complaint',
-    subject: '',
-    text: '',
-    priorProtocol: protocol,
-  });
+  const { protocol } = useLocalSearchParams<{ protocol?: string }>();
+  const { form, forget } = useLetterDraft(protocol);
+  const { control, watch, setValue, handleSubmit } = form;
+  const letter = useWriteToOmbudsman(forget);
   const kinds = OmbudsmanRequest.entries.kind.options.map((value) => ({
     value,
     label: t(LETTER_KIND_NAMES[value]),

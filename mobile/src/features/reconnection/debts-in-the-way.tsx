@@ -14,7 +14,14 @@ import { useCopy } from '../../ui/toast';
 import { useTime } from '../../ui/use-time';
 import { DueBadge } from '../bills/due-badge';
 
-function Debt({ bill, alone }: { bill: UnpaidBill; alone: boolean }): ReactNode {
+interface DebtProps {
+  unitId: string;
+  bill: UnpaidBill;
+  /** Its amount is then the total, which is shown already. */
+  alone: boolean;
+}
+
+function Debt({ unitId, bill, alone }: DebtProps): ReactNode {
   const { t } = useLingui();
   const copy = useCopy();
   const month = useTime().month(bill.refMonth);
@@ -24,7 +31,7 @@ function Debt({ bill, alone }: { bill: UnpaidBill; alone: boolean }): ReactNode 
       <Row
         title={t`Bill for ${month}`}
         value={alone ? undefined : formatMoney(bill.amountCents)}
-        onPress={() => router.push(`/bills/${bill.id}`)}
+        onPress={() => router.push(`/bills/${bill.id}?unit=${unitId}`)}
       >
         <DueBadge bill={bill} />
       </Row>
@@ -49,14 +56,20 @@ function Debt({ bill, alone }: { bill: UnpaidBill; alone: boolean }): ReactNode 
   );
 }
 
-export function DebtsInTheWay({ bills }: { bills: UnpaidBill[] }): ReactNode {
+export function DebtsInTheWay({
+  unitId,
+  bills,
+}: {
+  unitId: string;
+  bills: UnpaidBill[];
+}): ReactNode {
   const { t } = useLingui();
   return (
     <Card>
       <Text colour="muted">{t`To get the power back, pay`}</Text>
       <Text variant="figure">{formatMoney(sumCents(bills))}</Text>
       {bills.map((bill) => (
-        <Debt key={bill.id} bill={bill} alone={bills.length === 1} />
+        <Debt key={bill.id} unitId={unitId} bill={bill} alone={bills.length === 1} />
       ))}
       <Text variant="caption">{t`A payment made today may take up to 1 business day to appear.`}</Text>
     </Card>

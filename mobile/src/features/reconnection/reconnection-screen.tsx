@@ -56,7 +56,11 @@ function Standing({ terms }: { terms: ReconnectionTerms }): ReactNode {
   return (
     <>
       {paymentNotice && <UnderWay type="paymentNotice" protocol={paymentNotice} />}
-      {owing ? <DebtsInTheWay bills={overdueBills} /> : <NothingInTheWay unit={unit} />}
+      {owing ? (
+        <DebtsInTheWay unitId={unit.id} bills={overdueBills} />
+      ) : (
+        <NothingInTheWay unit={unit} />
+      )}
       {!paymentNotice && <PaymentNoticeOffer owing={owing} />}
     </>
   );

@@ -25,9 +25,9 @@ function claimName(type: 'reconnection' | 'paymentNotice', { cut }: Unit): strin
 export function registerReconnection(api: Api, ctx: Context): void {
   api.handle(getReconnectionTerms, async ({ caller, params }) => {
     const { unit } = await requireUnit(ctx.db, caller, params.id, 'holder');
-    const { supplyStatus, cut, cutNoticeDate, zone, reconnectionFeeCents } = unit;
+    const { id, supplyStatus, cut, cutNoticeDate, zone, reconnectionFeeCents } = unit;
     return {
-      unit: { supplyStatus, cut, cutNoticeDate, zone, reconnectionFeeCents },
+      unit: { id, supplyStatus, cut, cutNoticeDate, zone, reconnectionFeeCents },
       overdueBills: await findOverdueBills(ctx, unit),
       reconnection: await findOpenProtocol(ctx, unit, claimName('reconnection', unit)),
       paymentNotice: await findOpenProtocol(ctx, unit, claimName('paymentNotice', unit)),

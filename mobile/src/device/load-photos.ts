@@ -1,0 +1,5 @@
+import * as photos from './photos';
+
+export function loadPhotos(): Promise<typeof photos> {
+  return Promise.resolve(photos);
+}
