@@ -20,8 +20,10 @@ const savedPdfs = () => [...disk.files.keys()].filter((uri) => uri.endsWith('.pd
 
 async function share(label = '2ª via em PDF') {
   const count = shared.length;
-  fireEvent.press(await screen.findByRole('button', { name: label, disabled: false }));
+  const readyButton = () => screen.findByRole('button', { name: label, disabled: false });
+  fireEvent.press(await readyButton());
   await waitFor(() => expect(shared).toHaveLength(count + 1));
+  await readyButton();
   return shared[count];
 }
 

@@ -1,6 +1,7 @@
 import { getBillPdf } from '@minha-luz/core/api/bills';
 import { barsFromLine } from '@minha-luz/core/formats/payment-code';
 import { OFFICIAL_NOTE } from '@minha-luz/dev/utility/official-pdf';
+import { isWholePdf } from '@minha-luz/server/features/bills/pdf/is-whole-pdf';
 import { describe, expect, test } from 'vitest';
 
 import { readPdf } from '../support/read-pdf';
@@ -107,6 +108,18 @@ describe("the utility's official PDF", () => {
       await expectOurs(ana);
     },
   );
+
+  test('does not pass for one when it is cut short', async () => {
+    const ana = await world.customer({ billing: { hasOfficialPdf: true } });
+    const pdf = await ana.call(getBillPdf, {
+      params: { id: ana.unit.id, billId: ana.bills[0].id },
+    });
+    expect([pdf, pdf.subarray(0, -100), pdf.subarray(0, 0)].map(isWholePdf)).toEqual([
+      true,
+      false,
+      false,
+    ]);
+  });
 
   test('gives way to ours when it is no longer offered', async () => {
     const ana = await world.customer({ billing: { hasOfficialPdf: true } });

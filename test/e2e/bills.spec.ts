@@ -75,6 +75,9 @@ test.describe('with the service worker', () => {
       .poll(() => shared)
       .toEqual([{ type: 'application/pdf', text: expect.stringMatching(/^%PDF-/) }]);
     await page.waitForFunction(() => navigator.serviceWorker.controller);
+    const stored = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
+    await expect.poll(stored).toContain('pdfUrl');
+    await expect.poll(stored).toContain('unpaidBills');
 
     await context.setOffline(true);
     await page.reload();

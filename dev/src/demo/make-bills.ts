@@ -74,6 +74,7 @@ export function makeBills(
   );
 
   let { lastReadingDate: endDate, lastReading: endReading } = unit.meter;
+  if (billing.withoutOpenBill) endDate = addDays(endDate, -30);
   return history.map((kwh, age) => {
     const startDate = addDays(endDate, -(DAYS_BILLED[age] ?? 30));
     const startReading = Math.max(0, endReading - Math.round(kwh / unit.meter.constant));

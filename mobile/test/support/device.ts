@@ -4,6 +4,7 @@ import './native/sharing';
 import './native/pickers';
 import './native/notifications';
 import './native/location';
+import './query-timers';
 
 // Stand-ins for the native side of Expo's modules. None of the app's own modules is replaced.
 

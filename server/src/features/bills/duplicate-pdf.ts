@@ -3,19 +3,13 @@ import { utilityContract } from '@minha-luz/core/utility/contract';
 
 import type { UnitAccess } from '../../access/units';
 import type { Basics } from '../../context';
+import { isWholePdf } from './pdf/is-whole-pdf';
 import { renderBill } from './pdf/render-bill';
 import { findBills } from './queries';
 
 const OFFICIAL_PDF_WAIT_MS = 2500;
 
 const COPY_NOTE = 'Esta segunda via não substitui a nota fiscal de energia elétrica.';
-
-/** Not an error page under a PDF's media type, nor a file that was cut short. */
-function isWholePdf(bytes: Uint8Array): boolean {
-  const start = Buffer.from(bytes.subarray(0, 5));
-  const end = Buffer.from(bytes.subarray(-1024));
-  return start.includes('%PDF-') && end.includes('%%EOF');
-}
 
 async function fetchOfficialPdf({ utility, log }: Basics, id: string): Promise<Uint8Array | null> {
   const call = utility.until(AbortSignal.timeout(OFFICIAL_PDF_WAIT_MS));

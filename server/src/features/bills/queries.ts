@@ -1,6 +1,6 @@
 import { addMonths, monthOf } from '@minha-luz/core/time/days';
 import type { Bill, Unit } from '@minha-luz/core/utility/records';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { UnitAccess } from '../../access/units';
 import type { Basics } from '../../context';
@@ -8,9 +8,10 @@ import type { Basics } from '../../context';
 const MONTHS_LISTED = 24;
 const MAX_BILLS_A_UNIT = 120;
 
-/** A paid bill is listed if it fell due on this day or later. */
-function firstListedDay(today: string): string {
-  return `${addMonths(monthOf(today), -MONTHS_LISTED)}-01`;
+/** A debt is listed however old it is. */
+function isListed(today: string): RawBuilder<boolean> {
+  const firstDay = `${addMonths(monthOf(today), -MONTHS_LISTED)}-01`;
+  return sql`(not paid or due_date >= ${firstDay})`;
 }
 
 function newestFirst(a: Bill, b: Bill): number {
@@ -24,7 +25,7 @@ export async function findBills({ db, today }: Basics, access: UnitAccess): Prom
     .select('record')
     .where('unitId', '=', access.unitId)
     .where('contractId', '=', access.contractId)
-    .where((is) => is('paid', '=', false).or('dueDate', '>=', firstListedDay(today())))
+    .where(isListed(today()))
     .orderBy('paid')
     .orderBy('dueDate', 'desc')
     .limit(MAX_BILLS_A_UNIT)
@@ -87,7 +88,7 @@ export function findBillsOfAllUnits(basics: Basics, userId: string): Promise<Bil
   return billsOfUser(basics, userId)
     .select(['nickname', 'municipalityId', 'record as bill'])
     .select(sql<string>`unit->>'address'`.as('address'))
-    .where((is) => is('paid', '=', false).or('dueDate', '>=', firstListedDay(basics.today())))
+    .where(isListed(basics.today()))
     .orderBy('bills.unitId')
     .orderBy('dueDate', 'desc')
     .execute();
