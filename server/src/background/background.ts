@@ -3,7 +3,6 @@ import {
   Logger as WorkerLogger,
   parseCronItems,
   run,
-  type Runner,
   type RunnerOptions,
   runOnce,
   type TaskList,
@@ -13,10 +12,17 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 
 import type { Db } from '../db/database';
+import { keepRunning } from './keep-running';
 import { type Loop, runLoop, takeStep } from './loops';
 
 /** Adds a job. Given a transaction, the job exists only if that commits. */
 export type Enqueue<Payload> = (db: Db, payload: Payload) => Promise<void>;
+
+/**
+ * Only when it batches does the job library catch a failure to record a job's end. Otherwise a
+ * database that is away at that moment raises an unhandled rejection, which ends the process.
+ */
+const BATCHING = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
 
 /** All work that no request waits for. Features declare theirs while the server is built. */
 export class Background {
@@ -26,7 +32,6 @@ export class Background {
   private readonly detached = new Set<Promise<unknown>>();
   private readonly stopping = new AbortController();
   private running: Promise<void>[] = [];
-  private runner?: Runner;
 
   constructor(
     private readonly pool: pg.Pool,
@@ -63,11 +68,13 @@ export class Background {
   }
 
   async start(): Promise<void> {
+    const { signal } = this.stopping;
     const parsedCronItems = parseCronItems(this.schedules);
-    this.runner = await run({ ...this.workerOptions(), parsedCronItems, concurrency: 4 });
-    this.running = this.loops.map((loop) =>
-      runLoop(this.pool, loop, this.stopping.signal, this.log),
-    );
+    const options = { ...this.workerOptions(), parsedCronItems, concurrency: 4, preset: BATCHING };
+    this.running = [
+      keepRunning(await run(options), options, signal, this.log),
+      ...this.loops.map((loop) => runLoop(this.pool, loop, signal, this.log)),
+    ];
   }
 
   /** Instead of `start`: does all that is waiting, and returns. A loop that fails is left. */
@@ -90,7 +97,7 @@ export class Background {
 
   async stop(): Promise<void> {
     this.stopping.abort();
-    await Promise.all([this.runner?.stop(), ...this.running, ...this.detached]);
+    await Promise.all([...this.running, ...this.detached]);
   }
 
   private workerOptions(): RunnerOptions {
