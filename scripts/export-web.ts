@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 
+import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
 
 import { writeWebManifest } from './web-manifest';
@@ -24,10 +25,18 @@ execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', outp
 
 await writeWebManifest(mobile, output);
 
+await build({
+  entryPoints: [`${mobile}/src/push/notification-clicks.worker.ts`],
+  outfile: `${output}/notification-clicks.js`,
+  bundle: true,
+  minify: true,
+});
+
 await generateSW({
   globDirectory: output,
   globPatterns: ['**/*.{html,js,css,png,webmanifest}'],
   swDest: `${output}/sw.js`,
+  importScripts: ['/notification-clicks.js'],
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/api\//, /^\/p\//],
   maximumFileSizeToCacheInBytes: 5_000_000,

@@ -34,11 +34,12 @@ test('an app that is too old offers the emergency phone, and works once updated'
 }) => {
   const tooOld = { json: { minimumVersion: '99.0.0' } };
   await page.route('**/api/app-version', (route) => route.fulfill(tooOld));
-  await app.open('/welcome');
+  await app.open('/safety');
   await expect(app.heading('Update the app to continue')).toBeVisible();
   await expect(app.button('Emergency: call 0800 000 0196')).toBeVisible();
+  await expect(app.tab('Home')).toBeHidden();
 
   await page.unrouteAll();
   await app.button('Update now').click();
-  await expect(app.button('Sign in')).toBeVisible();
+  await expect(app.heading('Fallen wire')).toBeVisible();
 });

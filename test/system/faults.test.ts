@@ -29,6 +29,13 @@ const crowdOf = (length: number) => Promise.all(Array.from({ length }, () => wor
 const statusOf = async (copy, path: string) => (await fetch(copy.url + path)).status;
 const homeAt = async (copy, { token }) => (await clientOf(copy.url, token)(getHome)).units[0];
 
+function nextFailureOf(loop: string) {
+  const countFailures = () =>
+    copies.flatMap(({ logLines }) => logLines).filter((line) => line.includes(loop)).length;
+  const before = countFailures();
+  return eventually(() => expect(countFailures()).toBeGreaterThan(before));
+}
+
 /** The note is the request's id, by which it is found again at the utility. */
 function report(copy, { token, unit }, requestId = randomUUID()) {
   const body = { requestId, kind: 'house', note: requestId };
@@ -118,9 +125,7 @@ test.each(['slow', 'garbled'])(
   'with a %s utility, customers are served and each report takes effect once',
   async (availability) => {
     const crowd = await crowdOf(4);
-    const failedForwards = () =>
-      copies.flatMap(({ logLines }) => logLines).filter((line) => line.includes('forward-outages'));
-    const failedBefore = failedForwards().length;
+    const forwardingFailed = nextFailureOf('forward-outages');
     world.utility.availability = availability;
 
     const acknowledged = new Map<string, string>();
@@ -130,7 +135,7 @@ test.each(['slow', 'garbled'])(
       expect(await homeAt(copy, customer)).toMatchObject({ id: customer.unit.id });
       expect(await statusOf(copy, '/ready')).toBe(200);
     }
-    await eventually(() => expect(failedForwards().length).toBeGreaterThan(failedBefore));
+    await forwardingFailed;
 
     world.utility.availability = 'up';
     await expectToArriveOnce(acknowledged);
@@ -162,10 +167,12 @@ test('a feed that is replayed and reordered ends in the same place', async () =>
 
 test('a mail server that refuses holds up no report, and the receipt follows once', async () => {
   const ana = await world.customer();
+  const mailingFailed = nextFailureOf('mail-receipts');
   world.inbox.refusing = true;
   const requestId = randomUUID();
   const { protocol } = await report(copies[0], ana, requestId);
   await expectToArriveOnce(new Map([[requestId, protocol.number]]));
+  await mailingFailed;
   expect(world.inbox.to(ana.email)).toEqual([]);
 
   world.inbox.refusing = false;

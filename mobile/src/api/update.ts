@@ -3,16 +3,17 @@ import { HOUR_MS } from '@minha-luz/core/time/days';
 import { useQuery } from '@tanstack/react-query';
 
 import { useSession } from '../runtime/runtime';
-import { useReadOptions } from './use-api-query';
 
 /** Undefined until the server has been heard. Every screen asks, so the answer is kept for long. */
 export function useMinimumVersion(): string | undefined {
-  const { call } = useSession();
-  return useQuery({
-    ...useReadOptions({ offline: true }),
+  const { call, queryClient } = useSession();
+  const query = {
     queryKey: [getMinimumVersion.path],
     queryFn: () => call(getMinimumVersion),
     staleTime: HOUR_MS,
     retry: false,
-  }).data?.minimumVersion;
+    meta: { offline: true },
+  };
+  // The navigation asks too, from outside every screen's cache.
+  return useQuery(query, queryClient).data?.minimumVersion;
 }

@@ -17,6 +17,7 @@ import { Logo } from '../../ui/logo';
 import { Tappable } from '../../ui/tappable';
 import { Text } from '../../ui/text';
 import { RADIUS, useColours, useWide } from '../../ui/theme';
+import { useNeedsUpdate } from '../update/update-gate';
 
 interface Destination {
   /** The first segment of the addresses that belong to it. */
@@ -75,7 +76,8 @@ export function Navigation(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const { app } = useProfile();
   const segments: string[] = useSegments();
-  if (segments.includes(ENTRANCE_GROUP)) return <View style={{ height: bottom }} />;
+  const needsUpdate = useNeedsUpdate();
+  if (needsUpdate || segments.includes(ENTRANCE_GROUP)) return <View style={{ height: bottom }} />;
 
   const first = segments.find((segment) => !segment.startsWith('('));
   const current = DESTINATIONS.find(({ segment }) => segment === first) ?? HOME;

@@ -16,7 +16,7 @@ import { Text } from '../../ui/text';
 import { EmergencyCallButton } from '../outages/emergency-call-button';
 
 /** It never waits for the network: until the server says otherwise, this version will do. */
-function useNeedsUpdate(): boolean {
+export function useNeedsUpdate(): boolean {
   const minimum = useMinimumVersion();
   const version = Constants.expoConfig?.version;
   return minimum !== undefined && version !== undefined && isOlderThan(version, minimum);
