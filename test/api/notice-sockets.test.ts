@@ -102,6 +102,26 @@ test('sockets that connect while notices are being stored get each once, in orde
   }
 });
 
+test('sockets that a restart drops together all recover, with what they missed', async () => {
+  const ana = await world.customer();
+  const sessions = await Promise.all(Array.from({ length: 60 }, () => world.signIn(ana)));
+  await Promise.all(sessions.map((session) => deviceOf(session)));
+  const tabs = sessions.flatMap((session) => Array(5).fill(session));
+  const old = await world.addServer();
+  const dropped = await Promise.all(tabs.map((tab) => listen(old.url, tab)));
+  await old.close();
+  await Promise.all(dropped.map(({ closed }) => closed));
+
+  const shutdownId = await outage();
+  const restarted = await world.addServer();
+  onTestFinished(restarted.close);
+  const back = await Promise.all(
+    tabs.map((tab, index) => listen(restarted.url, tab, dropped[index].missed.cursor)),
+  );
+  const heard = back.flatMap(({ missed }) => missed.messages.map(({ data }) => data.shutdownId));
+  expect(heard).toEqual(Array(300).fill(shutdownId));
+});
+
 describe('delivery on an open socket', () => {
   test.for([
     ['a toggle is turned off', (_, phone) => phone.change({ regionalOutage: false })],

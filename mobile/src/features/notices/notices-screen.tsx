@@ -11,7 +11,7 @@ import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
 import { ListScreen } from '../../ui/screen';
-import { NoticeRow } from './notice-row';
+import { NoticeCard } from './notice-card';
 import { NotificationOffer } from './notification-offer';
 
 export function NoticesScreen(): ReactNode {
@@ -33,7 +33,7 @@ export function NoticesScreen(): ReactNode {
       }
       items={notices.data ?? []}
       keyOf={({ data }) => data.id}
-      renderItem={(message) => <NoticeRow {...message} />}
+      renderItem={(message) => <NoticeCard {...message} />}
       onEndReached={() => {
         if (notices.hasNextPage && !notices.isFetchingNextPage) void notices.fetchNextPage();
       }}

@@ -22,7 +22,10 @@ export function setConnected(isConnected: boolean) {
 /** Real HTTP. A phone's fetch is native code, so the presets have none that works. */
 export async function httpFetch(url, { body, ...options } = {}) {
   const response = await new Promise((resolve, reject) =>
-    request(url, options, resolve).on('error', reject).end(body),
+    // A connection of its own: one kept alive may be closed while Jest is busy transforming.
+    request(url, { ...options, agent: false }, resolve)
+      .on('error', reject)
+      .end(body),
   );
   const bytes = await buffer(response);
   return {

@@ -18,7 +18,8 @@ export function stillMatters(now: string): string {
       select case facts->>'kind'
         when 'estimate' then
           status = 'active' and record->'estimate'->>'restoreAt' is not distinct from facts->>'restoreAt'
-        when 'restored' then status = 'restored' and notices.created_at > ${now} - interval '6 hours'
+        when 'restored' then status = 'restored'
+          and least(notices.created_at, (facts->>'end')::timestamptz) > ${now} - interval '6 hours'
         when 'scheduled' then status = 'planned' and record->'start' = facts->'start'
           and (facts->>'start')::timestamptz > ${now}
         when 'cancelled' then status = 'cancelled' and (facts->>'start')::timestamptz > ${now}

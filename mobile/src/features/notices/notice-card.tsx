@@ -1,6 +1,7 @@
 import type { NoticeType, PushMessage } from '@minha-luz/core/api/notices';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -8,10 +9,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Rows } from '../../ui/card';
-import type { Glyph } from '../../ui/icon';
-import { Row } from '../../ui/row';
+import { Card } from '../../ui/card';
+import { type Glyph, Icon, IconTile } from '../../ui/icon';
+import { Tappable } from '../../ui/tappable';
 import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
 import { useTime } from '../../ui/use-time';
@@ -28,23 +30,28 @@ const LOOKS: Record<NoticeType, { icon: Glyph; tone: Tone }> = {
   protocol: { icon: ClipboardList, tone: 'brand' },
 };
 
-export function NoticeRow({ notification, data }: PushMessage): ReactNode {
+export function NoticeCard({ notification, data }: PushMessage): ReactNode {
   const time = useTime();
   const openNotice = useOpenNotice();
   const { icon, tone } = LOOKS[data.type];
   return (
-    <Rows>
-      <Row
-        icon={icon}
-        tone={data.elsewhere ? 'muted' : tone}
-        title={notification.title}
-        detail={notification.body}
-        onPress={() => openNotice(data)}
-      >
-        <Text variant="label" colour="muted">
-          {time.moment(data.createdAt)}
-        </Text>
-      </Row>
-    </Rows>
+    <Tappable onPress={() => openNotice(data)}>
+      <Card>
+        <View style={styles.heading}>
+          <IconTile glyph={icon} tone={data.elsewhere ? 'muted' : tone} />
+          <View style={styles.title}>
+            <Text variant="strong">{notification.title}</Text>
+            <Text variant="caption">{time.moment(data.createdAt)}</Text>
+          </View>
+          <Icon glyph={ChevronRight} colour="muted" />
+        </View>
+        <Text>{notification.body}</Text>
+      </Card>
+    </Tappable>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  title: { flex: 1 },
+});
