@@ -25,12 +25,12 @@ function Debt({ unitId, bill, alone }: DebtProps): ReactNode {
   const { t } = useLingui();
   const copy = useCopy();
   const month = useTime().month(bill.refMonth);
+  const name = t`Bill for ${month}`;
   const { pixCode, barcode } = bill;
   return (
     <View>
       <Row
-        title={t`Bill for ${month}`}
-        value={alone ? undefined : formatMoney(bill.amountCents)}
+        title={alone ? name : `${name} · ${formatMoney(bill.amountCents)}`}
         onPress={() => router.push(`/bills/${bill.id}?unit=${unitId}`)}
       >
         <DueBadge bill={bill} />
