@@ -29,6 +29,8 @@ test('a customer follows an outage to its end, and says in one tap that power is
 
   await app.open('/report-outage', ana);
   await expect(app.heading('We already know about this outage')).toBeVisible();
+  await app.button(/^Follow$/).click();
+  await expect(app.button('Following')).toBeVisible();
   await app.button('Send report').click();
   await page.waitForURL(/\/protocols\/\d+/);
   const first = page.url().match(/protocols\/(\d+)/)[1];
