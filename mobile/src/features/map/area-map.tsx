@@ -86,7 +86,7 @@ function Viewport({
             namedIds={namedIds}
             marks={pins.map(({ point }) => point)}
             camera={camera}
-            frame={frame}
+            frame={{ left: 0, top: 0, right: width - TOUCH_TARGET, bottom: height }}
           />
           <Pins pins={pins} camera={camera} />
         </Svg>

@@ -38,10 +38,10 @@ function placeNames({ towns, namedIds, marks, camera, frame }: TownNamesProps): 
     return { left: x - CLEARANCE, right: x + CLEARANCE, top: y - CLEARANCE, bottom: y + CLEARANCE };
   });
   const isFree = (box: Box): boolean =>
-    box.left > 0 &&
+    box.left > frame.left &&
     box.right < frame.right &&
-    box.top > 0 &&
-    box.top < frame.bottom &&
+    box.top > frame.top &&
+    box.bottom < frame.bottom &&
     !taken.some((other) => overlap(box, other));
 
   const placed = [];
