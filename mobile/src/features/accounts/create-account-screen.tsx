@@ -12,7 +12,7 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { useToast } from '../../ui/toast';
 import { CodeSheet } from './code-sheet';
 import { EntranceScreen, useEntranceFailure, useNext } from './entrance-screen';
-import { NewPasswordField } from './new-password-field';
+import { AccountEmailField, NewPasswordField } from './credential-fields';
 
 function Confirmation({
   signUp,
@@ -53,12 +53,9 @@ export function CreateAccountScreen(): ReactNode {
       title={t`Create account`}
       otherwise={{ question: t`Already have an account?`, label: t`Sign in`, pathname: '/sign-in' }}
     >
-      <TextField
+      <AccountEmailField
         control={form.control}
         name="email"
-        kind="email"
-        autoComplete="username"
-        label={t`E-mail`}
         hint={t`We will send a code to confirm it.`}
         onSubmitEditing={() => form.setFocus('taxId')}
       />

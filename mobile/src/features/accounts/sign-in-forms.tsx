@@ -16,7 +16,7 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 import { useEntranceFailure } from './entrance-screen';
-import { NewPasswordField } from './new-password-field';
+import { AccountEmailField, NewPasswordField } from './credential-fields';
 import { SendSignInCode } from './send-sign-in-code';
 
 const Address = v.object({ address: TypedRecipient });
@@ -43,12 +43,9 @@ export function PasswordSignIn({ address, onAddress }: FormProps): ReactNode {
 
   return (
     <>
-      <TextField
+      <AccountEmailField
         control={form.control}
         name="email"
-        kind="email"
-        autoComplete="username"
-        label={t`E-mail`}
         onChange={onAddress}
         onSubmitEditing={() => form.setFocus('password')}
       />
@@ -113,12 +110,9 @@ export function PasswordReset({ address, onAddress }: FormProps): ReactNode {
   return (
     <>
       <Text colour="muted">{t`Choose a new password, and confirm it with a code that we will e-mail you.`}</Text>
-      <TextField
+      <AccountEmailField
         control={form.control}
         name="email"
-        kind="email"
-        autoComplete="username"
-        label={t`E-mail`}
         onChange={onAddress}
         onSubmitEditing={() => form.setFocus('password')}
       />

@@ -8,7 +8,7 @@ import { Screen } from '../../ui/screen';
 import { goBack } from '../../ui/screen-frame';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
-import { NewPasswordField } from '../accounts/new-password-field';
+import { NewPasswordField } from '../accounts/credential-fields';
 import { ProvenSubmitButton } from '../accounts/proven-submit-button';
 
 export function PasswordScreen(): ReactNode {

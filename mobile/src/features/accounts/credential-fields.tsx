@@ -19,3 +19,11 @@ export function NewPasswordField<Typed extends FieldValues, Parsed>(
     />
   );
 }
+
+/** As a user name, so that a password manager keeps it together with the password. */
+export function AccountEmailField<Typed extends FieldValues, Parsed>(
+  props: FieldProps<Typed, Parsed> & Omit<TextBoxProps, 'label'>,
+): ReactNode {
+  const { t } = useLingui();
+  return <TextField kind="email" autoComplete="username" label={t`E-mail`} {...props} />;
+}
