@@ -98,6 +98,27 @@ describe('outages', () => {
     expect(typesOf(await ana.poll())).toEqual(['outage']);
   });
 
+  test('the affected hear the cause once it is known', async () => {
+    const ana = await withPhone();
+    const { id } = await outage([ana.unit.id]);
+    await ana.poll();
+    await seen(office.ledger.update('shutdown', id, { cause: 'Raio' }));
+    expect(await ana.poll()).toMatchObject([
+      { notification: { body: expect.stringContaining('Causa: Raio.') }, data: { type: 'cause' } },
+    ]);
+  });
+
+  test('an announced shutdown that is put off is announced again at once', async () => {
+    const ana = await withPhone();
+    const { id } = await outage([ana.unit.id], {
+      kind: 'scheduled',
+      start: inHours(24).toISOString(),
+    });
+    await ana.poll();
+    await seen(office.ledger.update('shutdown', id, { start: inHours(240).toISOString() }));
+    expect((await ana.poll())[0].notification.body).toContain('Início: 17/01/2027, 12h.');
+  });
+
   test('a device that was away gets what still matters, once and in order', async () => {
     const ana = await withPhone();
     const ended = await outage([ana.unit.id]);

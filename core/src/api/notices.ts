@@ -9,6 +9,7 @@ import { notFound } from './refusals';
 
 const NoticeType = v.picklist([
   'outage',
+  'cause',
   'estimate',
   'restored',
   'scheduled',

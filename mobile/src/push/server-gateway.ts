@@ -33,7 +33,7 @@ function stayConnected(session: PushSession, handle: MessageHandler): () => void
       signal,
       onBatch(batch) {
         failures = 0;
-        receive(batch);
+        if (batch.messages.length > 0) receive(batch);
       },
     });
   }

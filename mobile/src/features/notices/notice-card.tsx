@@ -21,6 +21,7 @@ import { useOpenNotice } from './use-open-notice';
 
 const LOOKS: Record<NoticeType, { icon: Glyph; tone: Tone }> = {
   outage: { icon: ZapOff, tone: 'warning' },
+  cause: { icon: ZapOff, tone: 'warning' },
   estimate: { icon: Clock, tone: 'warning' },
   restored: { icon: Zap, tone: 'brand' },
   scheduled: { icon: CalendarClock, tone: 'warning' },

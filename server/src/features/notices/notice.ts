@@ -2,7 +2,7 @@ import type { ProtocolStatus } from '@minha-luz/core/utility/records';
 
 export interface ShutdownFacts {
   /** `outage` is for the units that it affects, and `nearby` for the rest of the municipality. */
-  kind: 'nearby' | 'outage' | 'estimate' | 'restored' | 'scheduled' | 'cancelled';
+  kind: 'nearby' | 'outage' | 'cause' | 'estimate' | 'restored' | 'scheduled' | 'cancelled';
   shutdownId: string;
   municipalityId: string;
   /** The first few. */

@@ -7,7 +7,14 @@ import type { Sms } from '../../../gateways/sms';
 import { messageOf } from '../words/messages';
 import type { Lane, Recipient } from './recipients';
 
-const OUTAGE_KINDS: Lane['kinds'] = ['outage', 'estimate', 'restored', 'scheduled', 'cancelled'];
+const OUTAGE_KINDS: Lane['kinds'] = [
+  'outage',
+  'cause',
+  'estimate',
+  'restored',
+  'scheduled',
+  'cancelled',
+];
 const OVERDUE_KINDS: Lane['kinds'] = ['overdue', 'cutNotice'];
 
 export interface Channel {

@@ -35,6 +35,18 @@ function isOutage(shutdown: Shutdown | null): boolean {
   return shutdown?.kind === 'emergency' && shutdown.status === 'active';
 }
 
+/** What those who already know of a shutdown should hear of this change to it. */
+function sequelOf(before: Shutdown, after: Shutdown, now: Date): Kind | null {
+  if (isImminent(before, now) && after.status === 'cancelled') return 'cancelled';
+  if (isImminent(before, now) && after.status === 'planned') return 'scheduled';
+  if (before.status !== 'active') return null;
+  if (after.status === 'restored') return 'restored';
+  if (after.status !== 'active') return null;
+  // REN 1.137/2025 gives 15 minutes to tell the affected the cause, once it is known.
+  if (after.cause && !before.cause) return 'cause';
+  return after.estimate?.restoreAt === before.estimate?.restoreAt ? null : 'estimate';
+}
+
 function newsOf({ before, after }: Transition<Shutdown>, now: Date): Draft[] {
   if (!after) return [];
   if (isOutage(after) && !isOutage(before)) {
@@ -42,12 +54,8 @@ function newsOf({ before, after }: Transition<Shutdown>, now: Date): Draft[] {
     return [draftOf('outage', after), draftOf('nearby', after, region)];
   }
   if (isImminent(after, now)) return [draftOf('scheduled', after)];
-  if (!before) return [];
-  if (after.status === 'cancelled' && isImminent(before, now)) return [draftOf('cancelled', after)];
-  if (before.status !== 'active') return [];
-  if (after.status === 'restored') return [draftOf('restored', after)];
-  const moved = after.estimate?.restoreAt !== before.estimate?.restoreAt;
-  return after.status === 'active' && moved ? [draftOf('estimate', after)] : [];
+  const kind = before && sequelOf(before, after, now);
+  return kind ? [draftOf(kind, after)] : [];
 }
 
 interface Membership {

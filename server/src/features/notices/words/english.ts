@@ -17,6 +17,9 @@ const where = ({ unitId, areas, city }: ShutdownTerms): string =>
 const forecast = ({ restoreAt }: ShutdownTerms): string =>
   restoreAt ? `Expected back: ${restoreAt}.` : 'There is no estimate yet.';
 
+const fullStory = (terms: ShutdownTerms): string =>
+  sentences(where(terms), terms.cause && `Cause: ${terms.cause}.`, forecast(terms));
+
 export const english: Phrasebook = {
   andOthers: (count) => `and ${count} more`,
   shutdown: {
@@ -26,7 +29,11 @@ export const english: Phrasebook = {
     }),
     outage: (terms) => ({
       title: 'Outage at your unit',
-      body: sentences(where(terms), terms.cause && `Cause: ${terms.cause}.`, forecast(terms)),
+      body: fullStory(terms),
+    }),
+    cause: (terms) => ({
+      title: 'We know why the power went out',
+      body: fullStory(terms),
     }),
     estimate: (terms) => ({
       title: 'The estimate has changed',

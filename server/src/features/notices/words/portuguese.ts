@@ -17,6 +17,9 @@ const where = ({ unitId, areas, city }: ShutdownTerms): string =>
 const forecast = ({ restoreAt }: ShutdownTerms): string =>
   restoreAt ? `Previsão de retorno: ${restoreAt}.` : 'Ainda sem previsão de retorno.';
 
+const fullStory = (terms: ShutdownTerms): string =>
+  sentences(where(terms), terms.cause && `Causa: ${terms.cause}.`, forecast(terms));
+
 export const portuguese: Phrasebook = {
   andOthers: (count) => `e mais ${count}`,
   shutdown: {
@@ -26,7 +29,11 @@ export const portuguese: Phrasebook = {
     }),
     outage: (terms) => ({
       title: 'Falta de energia na sua unidade',
-      body: sentences(where(terms), terms.cause && `Causa: ${terms.cause}.`, forecast(terms)),
+      body: fullStory(terms),
+    }),
+    cause: (terms) => ({
+      title: 'Já sabemos por que faltou luz',
+      body: fullStory(terms),
     }),
     estimate: (terms) => ({
       title: 'A previsão mudou',
