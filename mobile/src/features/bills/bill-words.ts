@@ -12,7 +12,7 @@ export const FLAG_NAMES: Record<TariffFlag, MessageDescriptor> = {
   scarcity: msg({ message: 'water scarcity', context: 'flag' }),
 };
 
-const CHANNEL_NAMES: Record<PayChannel, MessageDescriptor> = {
+export const CHANNEL_NAMES: Record<PayChannel, MessageDescriptor> = {
   pix: msg`Pix`,
   bank: msg`Bank`,
   lottery: msg`Lottery outlet`,

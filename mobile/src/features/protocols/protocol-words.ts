@@ -28,13 +28,6 @@ export const LETTER_KIND_NAMES: Record<DetailsOf<'ombudsman'>['kind'], MessageDe
   report: msg({ message: 'Report', context: 'of wrongdoing' }),
 };
 
-export const CHANNEL_NAMES: Record<DetailsOf<'paymentNotice'>['channel'], MessageDescriptor> = {
-  pix: msg`Pix`,
-  bank: msg`Bank`,
-  lottery: msg`Lottery outlet`,
-  other: msg`Another way`,
-};
-
 /** What happens next while a protocol is open, and what holds once it is done. */
 export const PROSPECTS: Record<RequestType, Record<'open' | 'done', MessageDescriptor>> = {
   outage: {

@@ -8,8 +8,9 @@ import type { ReactNode } from 'react';
 
 import { Rows } from '../../ui/card';
 import { Row } from '../../ui/row';
+import { CHANNEL_NAMES } from '../bills/bill-words';
 import { useOutageKinds } from '../outages/outage-kinds';
-import { CHANNEL_NAMES, LETTER_KIND_NAMES } from './protocol-words';
+import { LETTER_KIND_NAMES } from './protocol-words';
 
 /** A short answer is a `value`, and the customer's own prose a `detail`. */
 interface Fact {

@@ -33,7 +33,7 @@ import { Text } from '../../ui/text';
 import { useTime } from '../../ui/use-time';
 import { AttachmentField, useFileFailure } from '../attachments/attachment-field';
 import { useAttachment } from '../attachments/use-attachment';
-import { CHANNEL_NAMES } from '../protocols/protocol-words';
+import { CHANNEL_NAMES } from '../bills/bill-words';
 
 const TypedPayment = v.object({ ...Payment.entries, paidDate: TypedDay });
 const Fields = v.object({ ...TypedPayment.entries, ...Reconnection.entries });
