@@ -37,7 +37,7 @@ test.each([
   const worst = play({ forMs: 5000, ...strain });
   expect(worst).toEqual({ first: 1, last: expect.closeTo(0.9, 1), never: 0 });
 
-  play({ forMs: 5000 });
+  play({ forMs: 6000 });
   expect(play({ forMs: 5000 })).toEqual(NOTHING);
 });
 

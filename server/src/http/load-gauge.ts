@@ -9,12 +9,16 @@ const LATE_ANSWER_MS = 500;
 const PATIENCE_MS = 1500;
 /** How much more of it takes one rank from none shed to all shed. */
 const RAMP_MS = 2000;
-/** Stops short of shedding the whole last rank, whose answers tell when things improve. */
-const MAX_STRAIN_MS = PATIENCE_MS + 1.9 * RAMP_MS;
 
-/** No request of a rank is shed until all those of the rank before are. */
-export const SHED = { first: 0, last: 1, never: 2 } as const;
+/**
+ * After how many ramps each rank starts to be shed. The last waits half a ramp longer than it
+ * takes to shed the first, because the relief shows only after a while.
+ */
+export const SHED = { first: 0, last: 1.5, never: 3 } as const;
 export type Rank = (typeof SHED)[keyof typeof SHED];
+
+/** Stops short of shedding the whole last rank, whose answers tell when things improve. */
+const MAX_STRAIN_MS = PATIENCE_MS + (SHED.last + 0.9) * RAMP_MS;
 
 /**
  * Tells when the server is past its capacity, from two signs: its own checks come late, when the
@@ -36,8 +40,8 @@ export class LoadGauge<Request> {
 
   admits(request: Request, rankOf: (request: Request) => Rank): boolean {
     this.arrivals++;
-    const ranksToShed = (this.strainMs - PATIENCE_MS) / RAMP_MS;
-    if (ranksToShed > 0 && rankOf(request) + Math.random() < ranksToShed) return false;
+    const ramps = (this.strainMs - PATIENCE_MS) / RAMP_MS;
+    if (ramps > 0 && rankOf(request) + Math.random() < ramps) return false;
     this.lastAdmitted = request;
     return true;
   }
