@@ -75,6 +75,7 @@ test('metrics show the feed and the backlog fall behind, and catch up', async ()
   await world.drain();
   expect(await readMetrics()).toMatchObject({
     database_up: 1,
+    sockets: 0,
     feed_lag_seconds: 180,
     forwarding_backlog: 1,
     forwarding_oldest_seconds: 120,

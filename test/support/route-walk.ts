@@ -38,16 +38,7 @@ export function valuesOf({ unit, bills, email, taxId, sessionId }) {
 
 /** Valid inputs for a schema: enough of them for each of its choices to come up once. */
 function examplesOf(schema, values: object, name = ''): unknown[] {
-  if (schema.entries) {
-    const fields = Object.entries(schema.entries).map(([key, entry]) => [
-      key,
-      examplesOf(entry, values, key),
-    ]);
-    const length = Math.max(1, ...fields.map(([, examples]) => examples.length));
-    return Array.from({ length }, (_, index) =>
-      Object.fromEntries(fields.map(([key, examples]) => [key, examples[index % examples.length]])),
-    );
-  }
+  if (schema.entries) return objectsOf(schema.entries, values);
   if (name in values && v.is(schema, values[name])) return [values[name]];
   if (schema.type === 'picklist') return schema.options;
   if (schema.options) return schema.options.flatMap((option) => examplesOf(option, values, name));
@@ -59,6 +50,21 @@ function examplesOf(schema, values: object, name = ''): unknown[] {
   const fitting = [...PLAIN_VALUES, schema.literal].filter((value) => v.is(schema, value));
   if (fitting.length === 0) throw new Error(`Give the field "${name}" a value in valuesOf`);
   return fitting.slice(0, 1);
+}
+
+/** With every field, and then with only the required ones, since a filter may hide what is sought. */
+function objectsOf(entries, values: object): object[] {
+  const fields = Object.entries(entries).map(([name, entry]) => [
+    name,
+    examplesOf(entry, values, name),
+  ]);
+  const required = fields.filter(([name]) => !v.is(entries[name], undefined));
+  const nth = (some, index: number) =>
+    Object.fromEntries(some.map(([name, examples]) => [name, examples[index % examples.length]]));
+
+  const length = Math.max(1, ...fields.map(([, examples]) => examples.length));
+  const whole = Array.from({ length }, (_, index) => nth(fields, index));
+  return required.length < fields.length ? [...whole, nth(required, 0)] : whole;
 }
 
 export function inputSchemaOf({ params, query, body }: Route) {

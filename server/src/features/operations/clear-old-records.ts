@@ -22,14 +22,11 @@ async function clearExpiredClaims({ db, now }: Context): Promise<void> {
 
 /** Each leaves its version behind, so that a replay of the feed cannot bring it back as active. */
 async function clearEndedShutdowns({ copy, now }: Context): Promise<void> {
-  const endedBefore = addMs(now(), -KEEP_ENDED_SHUTDOWNS_MS);
+  const endedBefore = addMs(now(), -KEEP_ENDED_SHUTDOWNS_MS).toISOString();
   await copy.write((trx) =>
     sql`
       with cleared as (
-        delete from shutdowns
-        where status in ('restored', 'cancelled')
-          and coalesce(record->>'end', record->>'start')::timestamptz < ${endedBefore}
-        returning id, version
+        delete from shutdowns where over_at < ${endedBefore} returning id, version
       )
       insert into removals select 'shutdown', id, version from cleared
       on conflict ("of", id) do update set version = excluded.version`.execute(trx),

@@ -49,5 +49,5 @@ export function registerOperations(api: Api, ctx: Context): void {
     return { minimumVersion: app.minimumVersion };
   });
 
-  ctx.background.schedule('clear-old-records', '40 6 * * *', () => clearOldRecords(ctx));
+  ctx.background.schedule('clear-old-records', '35 6 * * *', () => clearOldRecords(ctx));
 }

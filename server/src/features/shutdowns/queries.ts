@@ -7,7 +7,6 @@ import type { Basics } from '../../context';
 import { anyOf, type Db } from '../../db/database';
 
 const LISTED_AFTER_END_MS = DAY_MS;
-const KEPT_AFTER_END_MS = 90 * DAY_MS;
 const MAX_UNIT_SHUTDOWNS = 100;
 
 const RANK = sql<number>`case status when 'active' then 0 when 'planned' then 1 else 2 end`;
@@ -110,12 +109,4 @@ export async function findUnitShutdowns(ctx: Basics, userId: string): Promise<Un
     unitIds: named.filter(({ id }) => id === shutdown.id).map(({ unitId }) => unitId),
     protocolNumber: reports.get(shutdown.id) ?? null,
   }));
-}
-
-/** The utility need never remove a shutdown, and the copy would grow without end. */
-export async function forgetOldShutdowns({ db, now }: Basics): Promise<void> {
-  await db
-    .deleteFrom('shutdowns')
-    .where('overAt', '<', addMs(now(), -KEPT_AFTER_END_MS).toISOString())
-    .execute();
 }

@@ -10,26 +10,19 @@ import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { createPublicCache } from '../../http/public-cache';
 import { serveOutagePages } from './outage-pages';
-import {
-  findShutdown,
-  findShutdowns,
-  findTotals,
-  findUnitShutdowns,
-  forgetOldShutdowns,
-} from './queries';
+import { findShutdown, findShutdowns, findTotals, findUnitShutdowns } from './queries';
 
 const PAGE_SIZE = 100;
 const FRESH_SECONDS = 1;
 
 export function registerShutdowns(api: Api, ctx: Context): void {
-  const { db, copy, background } = ctx;
+  const { db, copy } = ctx;
   const cache = createPublicCache(api, ctx, FRESH_SECONDS);
 
   copy.onChanges((_trx, { shutdowns }) => {
     if (shutdowns.length > 0) cache.clear();
     return Promise.resolve();
   });
-  background.schedule('forget-old-shutdowns', '40 6 * * *', () => forgetOldShutdowns(ctx));
 
   cache.handle(listShutdowns, async ({ query: { municipalityId, ...filter } }) => {
     const found = await findShutdowns(ctx, {
