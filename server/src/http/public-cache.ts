@@ -8,6 +8,7 @@ import { LRUCache } from 'lru-cache';
 
 import type { Basics } from '../context';
 import type { Api } from './api';
+import type { ReadyAnswer } from './serve-route';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 const MAX_ANSWERS = 1000;
@@ -36,7 +37,7 @@ export interface PublicCache {
     key: string,
     mediaType: string,
     build: () => Promise<string>,
-  ) => Promise<FastifyReply>;
+  ) => Promise<ReadyAnswer>;
   /** Forgets what this copy of the server holds. The others catch up within the period. */
   clear: () => void;
 }
@@ -53,13 +54,14 @@ async function prepare(text: string, freshSeconds: number): Promise<Prepared> {
   return { digest, headers, plain, gzipped: await compress(plain) };
 }
 
-function deliver(reply: FastifyReply, mediaType: string, answer: Prepared): FastifyReply {
+function deliver(reply: FastifyReply, mediaType: string, answer: Prepared): ReadyAnswer {
   const { 'if-none-match': held, 'accept-encoding': accepted = '' } = reply.request.headers;
   reply.headers(answer.headers);
   if (held?.includes(answer.digest)) return reply.code(304).send();
   reply.type(mediaType);
-  if (!ACCEPTS_GZIP.test(accepted)) return reply.send(answer.plain);
-  return reply.header('content-encoding', 'gzip').send(answer.gzipped);
+  if (!ACCEPTS_GZIP.test(accepted)) return answer.plain;
+  reply.header('content-encoding', 'gzip');
+  return answer.gzipped;
 }
 
 /**

@@ -15,9 +15,10 @@ export type Exchange<R extends Route> = ParsedInput<R> & {
   reply: FastifyReply;
 };
 
-/** A handler that has sent its own bytes, from a cache for instance, returns the reply. */
-export type Answer<R extends Route> =
-  RouteOutput<R> | FastifyReply | Promise<RouteOutput<R> | FastifyReply>;
+/** Bytes from a cache, or the reply itself once it has been sent with none. */
+export type ReadyAnswer = Buffer | FastifyReply;
+
+export type Answer<R extends Route> = RouteOutput<R> | Promise<RouteOutput<R> | ReadyAnswer>;
 
 function parsePart(schema: v.GenericSchema | undefined, value: unknown): unknown {
   if (!schema) return undefined;
