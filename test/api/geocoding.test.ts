@@ -62,6 +62,8 @@ test.each([
   ['travessa da ternura', 'street', 'Trav Ternura Da - Parque São Paulo, Pinhais'],
   ['rua vinte e quatro de maio', 'street', 'R. 24 de Maio - Centro, Pinhais'],
   ['rua doutor luis matos', 'street', 'R. Dr. Luiz Mattos (Lula) - Centro, Pinhais'],
+  ['rua luiz matatos', 'street', 'R. Dr. Luiz Mattos (Lula) - Centro, Pinhais'],
+  ['rua marechal deooro', 'street', 'Rua Marechal Deodoro - Centro, Curitiba'],
   ['rua d, 40', 'street', 'Rua D - Centro, Pinhais'],
   ['rua um, atuba', 'street', 'Rua 1 - Atuba, Pinhais'],
   ['rua ponta grossa', 'street', 'Rua Ponta Grossa - Centro, Pinhais'],

@@ -11,7 +11,16 @@ import { Card, Rows } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
-import { useTime } from '../../ui/use-time';
+import { capitalise, useTime } from '../../ui/use-time';
+import { FLAG_NAMES } from '../bills/bill-words';
+
+const FLAG_TONES: Record<TariffFlag, Tone> = {
+  green: 'brand',
+  yellow: 'warning',
+  red1: 'danger',
+  red2: 'danger',
+  scarcity: 'danger',
+};
 
 export function TotalCard({ uses, tariff }: { uses: Use[]; tariff: Tariff }): ReactNode {
   const { t } = useLingui();
@@ -39,20 +48,15 @@ export function FlagLine({ uses, flag }: { uses: Use[]; flag: MonthlyFlag | null
   const time = useTime();
   if (flag?.month !== monthOf(time.today)) return null;
 
-  const looks: Record<TariffFlag, { title: string; tone: Tone }> = {
-    green: { title: t`Green flag`, tone: 'brand' },
-    yellow: { title: t`Yellow flag`, tone: 'warning' },
-    red1: { title: t`Red flag 1`, tone: 'danger' },
-    red2: { title: t`Red flag 2`, tone: 'danger' },
-    scarcity: { title: t`Water scarcity flag`, tone: 'danger' },
-  };
+  const colour = t(FLAG_NAMES[flag.colour]);
   const month = time.month(flag.month);
   const charged = flag.surchargeMillicents > 0;
   const { amountCents } = estimateSurcharge(uses, flag.surchargeMillicents);
   return (
     <Rows>
       <Row
-        {...looks[flag.colour]}
+        title={capitalise(t`${colour} flag`)}
+        tone={FLAG_TONES[flag.colour]}
         icon={Flag}
         detail={charged ? t`In ${month}, on top of the total` : t`No extra charge in ${month}`}
         value={charged ? `+ ${formatMoney(amountCents)}` : undefined}

@@ -4,7 +4,7 @@ import type { Db } from '../../db/database';
 import type { NamedPlace, Neighbourhood, StreetBlock } from './tables';
 import type { TypedWord } from './words';
 
-const MAX_CANDIDATES = 150;
+const MAX_CANDIDATES = 80;
 const MAX_BLOCKS = 2000;
 
 /** The places whose names share the most with the typed words, in the likely municipalities first. */

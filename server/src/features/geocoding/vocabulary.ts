@@ -13,7 +13,7 @@ export const OTHER_TYPES = entries(`praca pc pca, largo lgo lg, acesso ac, viadu
 
 /** People leave these out, or add them. */
 export const TITLES = entries(`
-  doutor dr doutora dra, professor prof professora profa, engenheiro eng engo engenheira enga,
+  doutor dr doutora dra, professor prof professora profa, engenheiro eng engo engenheira enga
   engenheiros engs, arquiteto arq arquiteta arqa, advogado adv, jornalista jorn, radialista rad,
   maestro msto, escritor escr escritora escra, desembargador des desemb, delegado del delegada,
   comendador com comend, conselheiro cons, embaixador emb, chanceler chanc, madame mme,

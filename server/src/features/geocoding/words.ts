@@ -9,7 +9,8 @@ import {
   TITLES,
 } from './vocabulary';
 
-const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
+// Without k, w and y, which sound like letters that are here.
+const ALPHABET = 'abcdefghijlmnopqrstuvxz';
 const MIN_LETTERS_FOR_TYPO = 4;
 const MAX_LETTERS_FOR_TYPO = 16;
 
@@ -74,10 +75,11 @@ export interface TypedWord {
 }
 
 export function typedWord(word: string): TypedWord {
-  const mayBeTypo = /^[a-z]{3}/.test(word) && word.length <= MAX_LETTERS_FOR_TYPO;
-  const slips = (mayBeTypo ? oneSlipAway(bySound(word)) : [])
+  const mayBeTypo =
+    /^[a-z]{3}/.test(word) && word.length <= MAX_LETTERS_FOR_TYPO && !KNOWN_KEYS.has(word);
+  const slips = (mayBeTypo ? oneSlipAway(word) : [])
     .filter(({ length }) => length >= MIN_LETTERS_FOR_TYPO)
-    .map((meant) => KNOWN_KEYS.get(meant) ?? meant);
+    .map(wordKey);
   return { key: wordKey(word), slips: new Set(slips) };
 }
 
