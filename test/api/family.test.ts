@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { changeBillDelivery } from '@minha-luz/core/api/digital-bill';
+import { changeDueDay } from '@minha-luz/core/api/due-day';
 import {
   acceptInvitation,
   cancelInvitation,
@@ -9,12 +10,16 @@ import {
   listPeople,
 } from '@minha-luz/core/api/family';
 import { getHome } from '@minha-luz/core/api/home';
+import { followShutdown } from '@minha-luz/core/api/notices';
 import { reportOutage } from '@minha-luz/core/api/outages';
+import { requestReconnection } from '@minha-luz/core/api/reconnection';
+import { submitReading } from '@minha-luz/core/api/self-reading';
 import { unlinkUnit } from '@minha-luz/core/api/units';
 import { DAY_MS } from '@minha-luz/core/time/days';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { refusalOf } from '../support/client';
+import { deviceOf, listen } from '../support/devices';
 import { invitationsOf, invite, link, relativeOf, strangerAt, unitsOf } from '../support/units';
 import { useWorld } from '../support/use-world';
 
@@ -122,7 +127,12 @@ describe('a relative', () => {
     expect((await unitsOf(bia))[0].unpaidBills).toMatchObject([{ barcode: ana.bills[0].barcode }]);
     expect(await submit(bia, reportOutage, { kind: 'house' })).toHaveProperty('protocol.number');
 
-    const changes = [[changeBillDelivery, { email: bia.email }]];
+    const changes = [
+      [changeBillDelivery, { email: bia.email }],
+      [changeDueDay, { dueDay: 15 }],
+      [submitReading, { value: 10_720 }],
+      [requestReconnection, { phone: '41999990000' }],
+    ];
     for (const [route, body] of changes) {
       expect(await codeOf(submit(bia, route, body)), route.path).toBe('holder_only');
     }
@@ -142,6 +152,32 @@ describe('a relative', () => {
     expect(await unitsOf(bia)).toEqual([]);
     expect(await codeOf(submit(bia, reportOutage, { kind: 'house' }))).toBe('not_found');
     expect((await onUnit(ana, listPeople)).people).toEqual([]);
+  });
+
+  test('gets alerts on an open socket only until the holder ends the access', async () => {
+    const { grid } = world.utility;
+    const ana = await world.customer();
+    const bia = await relativeOf(world, ana);
+    const outage = async (municipalityId, unitIds = []) => {
+      const { id } = grid.open({ kind: 'emergency', municipalityId, areas: ['Centro'] }, unitIds);
+      await world.drain();
+      return id;
+    };
+    await deviceOf(bia);
+    const phone = await listen(world.url, bia);
+    onTestFinished(() => phone.socket.terminate());
+    await outage(ana.unit.municipalityId, [ana.unit.id]);
+    expect((await phone.next()).data).toMatchObject({ type: 'outage', unitId: ana.unit.id });
+
+    await onUnit(ana, endAccess, { personId: bia.id });
+    await outage(ana.unit.municipalityId, [ana.unit.id]);
+
+    // Notices keep their order, so none was sent if a later one is the next to arrive.
+    const shutdownId = await outage('4100103');
+    await bia.call(followShutdown, { params: { shutdownId } });
+    grid.move(shutdownId, 'restored');
+    await world.drain();
+    expect((await phone.next()).data).toMatchObject({ type: 'restored', shutdownId });
   });
 
   test("with the holder's tax number becomes a holder by linking", async () => {

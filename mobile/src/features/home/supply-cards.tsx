@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { HomeUnit } from '@minha-luz/core/api/home';
+import { expectedBackAt } from '@minha-luz/core/rules/shutdowns';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Unplug from 'lucide-react-native/icons/unplug';
@@ -17,7 +18,7 @@ function OutageCard({ unit }: { unit: HomeUnit }): ReactNode {
   const { t } = useLingui();
   const time = useTime();
   const shutdown = unit.shutdowns.find(({ status }) => status === 'active');
-  const restoreAt = shutdown?.estimate?.restoreAt ?? shutdown?.end;
+  const restoreAt = shutdown && expectedBackAt(shutdown);
   return (
     <Card>
       <Badge tone="warning" icon={ZapOff} label={t`Your unit has no power`} />

@@ -1,3 +1,4 @@
+import { listNotices } from '@minha-luz/core/api/notices';
 import type { Query } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import * as v from 'valibot';
@@ -32,6 +33,7 @@ export function UnitForgetter(): null {
       queryClient.removeQueries({ predicate: (query) => isAboutUnit(query, id) });
       void forgetBillPdfs(folder, id);
     }
+    if (gone.length > 0) void queryClient.resetQueries({ queryKey: [listNotices.path] });
   }, [units, queryClient, folder]);
 
   return null;

@@ -30,7 +30,9 @@ function useMatchingUnits(units: HomeUnit[] | undefined, typed: string, today: s
   const search = useMemo(
     () =>
       createNameSearch(units ?? [], ({ id, nickname, address, municipalityId }) =>
-        [nickname, address, municipalityName(profile, municipalityId), id].join(' '),
+        [nickname, address, municipalityName(profile, municipalityId), id.padStart(15, '0')].join(
+          ' ',
+        ),
       ),
     [units, profile],
   );
@@ -74,7 +76,8 @@ export function UnitsScreen(): ReactNode {
     if (count === 0) return <LinkPrompt />;
     return (
       <>
-        <TotalCard units={units} today={today} />
+        {/* It gives way while searching, so that the results show above the keyboard. */}
+        {typed === '' && <TotalCard units={units} today={today} />}
         {(count >= SEARCH_FROM || typed !== '') && (
           <TextBox
             kind="search"
