@@ -11,7 +11,6 @@ export function useMinimumVersion(): string | undefined {
     queryKey: [getMinimumVersion.path],
     queryFn: () => call(getMinimumVersion),
     staleTime: HOUR_MS,
-    retry: false,
     meta: { offline: true },
   };
   // The navigation asks too, from outside every screen's cache.
