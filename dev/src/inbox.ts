@@ -19,6 +19,8 @@ export class Inbox extends EventEmitter<{ message: [Message] }> {
   readonly messages: Message[] = [];
   /** While set, the mail server and the SMS gateway turn everything away. */
   refusing = false;
+  /** Addresses that the mail server turns away, each with its SMTP code. */
+  readonly bouncing = new Map<string, number>();
 
   to(recipient: string): Message[] {
     return this.messages.filter(({ to }) => to === recipient);
@@ -57,6 +59,12 @@ export async function startMailbox(inbox: Inbox): Promise<Sink> {
     closeTimeout: 1,
     onMailFrom(_address, _session, done) {
       done(inbox.refusing ? Object.assign(new Error('Try later'), { responseCode: 451 }) : null);
+    },
+    onRcptTo({ address }, _session, done) {
+      const responseCode = inbox.bouncing.get(address);
+      done(
+        responseCode ? Object.assign(new Error(`<${address}>: refused`), { responseCode }) : null,
+      );
     },
     onData(source, { envelope }, done) {
       receive(source, envelope.rcptTo).then(() => {

@@ -8,7 +8,7 @@ import { createSessions, type Sessions } from './access/sessions';
 import { Background, type Enqueue } from './background/background';
 import { Copy } from './copy/copy';
 import { createDb, type Db } from './db/database';
-import type { Mail, Mailer } from './gateways/mailer';
+import { type Mail, type Mailer, sendOrDrop } from './gateways/mailer';
 import type { Sms, TextMessage } from './gateways/sms';
 import type { Utility } from './gateways/utility';
 import { type CommitRequest, createCommitRequest } from './requests/commit-request';
@@ -93,7 +93,7 @@ export function createContext(dependencies: Dependencies): Context {
     sessions,
     copy: new Copy(basics),
     commitRequest: createCommitRequest(basics, sessions),
-    queueMail: background.job('send-mail', bulkMailer.send),
+    queueMail: background.job('send-mail', (mail: Mail) => sendOrDrop(bulkMailer, mail)),
     queueSms: sms && background.job('send-sms', sms.send),
   };
 }

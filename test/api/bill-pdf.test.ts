@@ -100,6 +100,14 @@ describe("the utility's official PDF", () => {
     expect((await pdfOf(ana, ana.bills[0])).text).toContain(OFFICIAL_NOTE);
   });
 
+  test('is never served for a paid bill, which could be paid again with it', async () => {
+    const ana = await world.customer({ billing: { hasOfficialPdf: true } });
+    const { text, codes } = await pdfOf(ana, ana.bills[1]);
+    expect(text).not.toContain(OFFICIAL_NOTE);
+    expect(text).toContain('CONTA PAGA');
+    expect(codes).toEqual([]);
+  });
+
   test.each(['down', 'slow', 'garbled'])(
     'gives way to ours when it is %s',
     async (availability) => {

@@ -1,6 +1,6 @@
 import { getHome } from '@minha-luz/core/api/home';
 import { MINUTE_MS } from '@minha-luz/core/time/days';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { TEST_START } from '../support/clock';
 import { useWorld } from '../support/use-world';
@@ -110,4 +110,41 @@ test('Home answers while the utility is down, and says since when it is outdated
     units: [{ id: ana.unit.id }],
     outdatedSince: TEST_START,
   });
+});
+
+test('the invalid record of someone who never linked a unit is not kept', async () => {
+  const { unit } = world.unitOf({ taxId: '01234567890', email: 'não tem' });
+  await world.drain();
+  const setAside = await world.ctx.db.selectFrom('setAsideChanges').select('change').execute();
+  expect(JSON.stringify(setAside)).not.toContain(unit.holder.email);
+});
+
+test('a reaction that fails on one record is skipped for it alone, and the feed goes on', async () => {
+  const [ana, bia] = [await world.customer(), await world.customer()];
+  const reactedTo = [];
+  vi.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  world.ctx.copy.onChanges(async (trx, { bills }) => {
+    const ids = bills.map(({ after }) => after?.id);
+    if (ids.includes(ana.bills[0].id)) await trx.selectFrom('noSuchTable').selectAll().execute();
+    reactedTo.push(...ids);
+  });
+  office.payBill(ana.bills[0].id);
+  office.makeOverdue(bia.bills[0].id, 3);
+
+  expect(await unpaidIds(ana)).toEqual([]);
+  expect(reactedTo).toEqual([bia.bills[0].id]);
+  expect(world.inbox.to(bia.email)).toMatchObject([{ subject: 'Lembrete de conta em atraso' }]);
+  expect(world.logLines.filter((line) => line.includes('Skipped a reaction'))).toHaveLength(1);
+});
+
+test('Home answers while a crowd that is linking units waits for a long page of the feed', async () => {
+  const ana = await world.customer();
+  const { copy } = world.ctx;
+  let crowd = [];
+  const home = await copy.write(() => {
+    crowd = Array.from({ length: 20 }, () => copy.watchUnit(ana.unit.id));
+    return ana.call(getHome);
+  });
+  await Promise.all(crowd);
+  expect(home.units).toMatchObject([{ id: ana.unit.id }]);
 });

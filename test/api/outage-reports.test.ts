@@ -5,6 +5,7 @@ import { getProtocol } from '@minha-luz/core/api/protocols';
 import { hasUndeliveredHazard } from '@minha-luz/core/rules/protocol-status';
 import { HOUR_MS } from '@minha-luz/core/time/days';
 import { describe, expect, test } from 'vitest';
+import { readOutgoing } from '@minha-luz/server/requests/outbox';
 
 import { refusalOf } from '../support/client';
 import { useWorld } from '../support/use-world';
@@ -80,6 +81,22 @@ describe('repeats', () => {
     office.moveProtocol(second, 'done');
     await world.drain();
     expect(new Set([first, second, await report(ana)]).size).toBe(3);
+  });
+
+  test('a repeat that the utility refuses leaves the first report standing', async () => {
+    const ana = await world.customer();
+    const number = await report(ana);
+    await world.drain();
+    const requestId = randomUUID();
+    await report(ana, { requestId });
+    const [repeat] = await readOutgoing(world.ctx.db, (all) =>
+      all.where('requestId', '=', requestId),
+    );
+    const { key } = repeat.message;
+    ledger.state.outcomes.set(key, { key, verdict: 'refused', reason: 'Duplicado', changes: [] });
+
+    await world.drain();
+    expect(await protocolOf(ana, number)).toMatchObject({ status: 'open', events: [] });
   });
 
   test('two accounts share the protocol, and each sees only its own note', async () => {

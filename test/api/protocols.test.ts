@@ -8,6 +8,7 @@ import { MINUTE_MS } from '@minha-luz/core/time/days';
 import { DEMO_PROFILE_FILE } from '@minha-luz/dev/demo/profile';
 import { readProfile } from '@minha-luz/server/read-profile';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { changeBillDelivery, getBillDelivery } from '@minha-luz/core/api/digital-bill';
 
 import { refusalOf } from '../support/client';
 import { useWorld } from '../support/use-world';
@@ -26,12 +27,24 @@ const list = ({ call }, query = {}) => call(listProtocols, { query });
 const numbersIn = ({ protocols }) => protocols.map(({ number }) => number);
 const protocolOf = ({ call }, number) => call(getProtocol, { params: { number } });
 
-test('protocols come twenty at a time, newest first, also where their numbers gain a digit', async () => {
+async function worldNumberingFrom(first: number) {
   const profile = await readProfile(DEMO_PROFILE_FILE);
-  const small = await startWorld({
-    profile: { ...profile, protocolRange: { first: 90, last: 999 } },
-  });
+  const small = await startWorld({ profile: { ...profile, protocolRange: { first, last: 999 } } });
   onTestFinished(small.stop);
+  return small;
+}
+
+test('the consent on record is the latest one, also where the numbers gain a digit', async () => {
+  const ana = await (await worldNumberingFrom(99)).customer();
+  const params = { id: ana.unit.id };
+  for (const email of [ana.email, 'contas@example.com']) {
+    await ana.call(changeBillDelivery, { params, body: { requestId: randomUUID(), email } });
+  }
+  expect((await ana.call(getBillDelivery, { params })).consent.protocolNumber).toBe('100');
+});
+
+test('protocols come twenty at a time, newest first, also where their numbers gain a digit', async () => {
+  const small = await worldNumberingFrom(90);
   const ana = await small.account();
   const numbers = [];
   while (numbers.length < 21) numbers.unshift((await write(ana)).number);

@@ -29,7 +29,8 @@ export type BillList = v.InferOutput<typeof listBills.response>;
 export const getBillPdf = defineRoute({
   method: 'GET',
   path: '/units/:id/bills/:billId/pdf',
-  summary: "A bill's duplicate: the utility's own, or else one made from our copy",
+  summary:
+    "A bill's duplicate: the utility's own while it is unpaid, or else one made from our copy",
   params: v.object({ ...UnitParams.entries, billId: RecordId }),
   file: 'application/pdf',
   refusals: [notFound, rateLimited],

@@ -49,7 +49,7 @@ export const getReadingTerms = defineRoute({
   params: UnitParams,
   response: v.object({
     ...v.pick(Unit, ['meter', 'connection']).entries,
-    /** Of the last twelve bills. A new contract has none. */
+    /** Of the last twelve months billed. A new contract has none. */
     averageKwh: v.nullable(v.number()),
     /** The newest bill's, since the price depends on the unit's class. */
     tariffMillicents: Millicents,

@@ -35,7 +35,7 @@ export function percentOverLastYear(bills: Bills, month: string): number | null 
 /** Of the months that were billed. */
 export function averageKwh(history: readonly ConsumptionPoint[]): number {
   const billed = history.flatMap(({ kwh }) => kwh ?? []);
-  return Math.round(billed.reduce((total, kwh) => total + kwh, 0) / Math.max(1, billed.length));
+  return billed.reduce((total, kwh) => total + kwh, 0) / Math.max(1, billed.length);
 }
 
 /** What a chart's longest bar stands for. It is never zero. */

@@ -4,7 +4,8 @@ import { expect, test } from 'vitest';
 
 import { TypedInteger } from '../formats/numbers';
 import { Refusal } from '../http/refusal';
-import { averageKwh, estimateBill, judgeReading } from './self-reading';
+import { estimateBill, judgeReading, recentAverageKwh } from './self-reading';
+import { addMonths } from '../time/days';
 
 const SEEDED = { seed: 291, numRuns: 1000 };
 
@@ -45,11 +46,21 @@ test('no reading gives a negative consumption, and no lower one passes unquestio
   );
 });
 
+const monthly = (history: number[]) =>
+  history.map((kwh, age) => ({ kwh, refMonth: addMonths('2026-12', -age) }));
+
+test('the average is of twelve months, however many bills they had', () => {
+  const bills = monthly([...Array<number>(12).fill(200), 9000]);
+  expect(recentAverageKwh(bills)).toBe(200);
+  expect(recentAverageKwh([{ refMonth: '2026-11', kwh: 12 }, ...bills])).toBe(201);
+  expect(recentAverageKwh([])).toBeNull();
+});
+
 test('the question starts exactly above three times the average, whatever its decimals', () => {
   const meter = { digits: 9, constant: 1, lastReading: 0 };
   fc.assert(
     fc.property(fc.array(fc.nat(100_000), { minLength: 1, maxLength: 12 }), (history) => {
-      const terms = { meter, averageKwh: averageKwh(history.map((kwh) => ({ kwh }))) };
+      const terms = { meter, averageKwh: recentAverageKwh(monthly(history)) };
       const limit = Math.floor((3 * history.reduce((a, b) => a + b)) / history.length);
       expect(judgeReading(terms, limit).doubts).toEqual([]);
       expect(judgeReading(terms, limit + 1).doubts).toEqual(['high']);

@@ -6,11 +6,12 @@ import {
 } from '../api/self-reading';
 import { energyCostCents } from '../formats/numbers';
 import type { Refusal } from '../http/refusal';
-import type { Unit } from '../utility/records';
+import type { Bill, Unit } from '../utility/records';
+import { averageKwh, consumptionHistory } from './consumption-history';
 
 type Meter = Unit['meter'];
 
-export const AVERAGED_MONTHS = 12;
+const AVERAGED_MONTHS = 12;
 
 const HIGH_TIMES_AVERAGE = 3;
 
@@ -37,9 +38,14 @@ export function readingWindows(
   };
 }
 
-export function averageKwh(bills: readonly { kwh: number }[]): number | null {
-  if (bills.length === 0) return null;
-  return bills.reduce((total, { kwh }) => total + kwh, 0) / bills.length;
+/** Of the twelve months up to the newest bill's. A month with two bills counts once. */
+export function recentAverageKwh(bills: readonly Pick<Bill, 'refMonth' | 'kwh'>[]): number | null {
+  const lastMonth = bills
+    .map(({ refMonth }) => refMonth)
+    .sort()
+    .at(-1);
+  if (!lastMonth) return null;
+  return averageKwh(consumptionHistory(bills, lastMonth).slice(-AVERAGED_MONTHS));
 }
 
 export interface Reading {

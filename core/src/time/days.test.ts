@@ -52,3 +52,8 @@ test('an instant reads the same whichever offset it was written in', () => {
     SEEDED,
   );
 });
+
+test('an instant that would not be valid once in UTC is not valid with its offset', () => {
+  expect(v.is(Instant, '2999-12-31T20:59:59-03:00')).toBe(true);
+  expect(v.is(Instant, '2999-12-31T23:59:59-03:00')).toBe(false);
+});

@@ -25,6 +25,8 @@ export const Instant = v.pipe(
   v.isoTimestamp(),
   v.check((instant) => isRealDay(instant.slice(0, 10)) && !Number.isNaN(Date.parse(instant))),
   v.transform((instant) => new Date(instant).toISOString()),
+  // The app checks what the server stored, and an offset can carry a year out of range.
+  v.check((instant) => isRealDay(instant.slice(0, 10))),
 );
 
 export function addMs(instant: Date, ms: number): Date {

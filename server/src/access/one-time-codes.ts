@@ -22,6 +22,7 @@ import {
   retryAfter,
   spendAttempt,
 } from './rate-limit';
+import { signedText } from '../gateways/mailer';
 
 const TRIES = 5;
 
@@ -125,7 +126,7 @@ export async function transmitCode(
   return mailer.send({
     to: to.email,
     subject: `Seu código para ${action}`,
-    text: [...paragraphs.filter(Boolean), profile.name].join('\n\n'),
+    text: signedText(profile, paragraphs),
   });
 }
 

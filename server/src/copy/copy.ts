@@ -1,22 +1,23 @@
 import { MINUTE_MS } from '@minha-luz/core/time/days';
 import { utilityContract } from '@minha-luz/core/utility/contract';
-import { Change } from '@minha-luz/core/utility/records';
 import { sql } from 'kysely';
-import * as v from 'valibot';
+import pLimit from 'p-limit';
 
 import type { Basics } from '../context';
 import type { Db } from '../db/database';
-import { faultsOf } from '../http/faults';
-import { storeChanges, type Transitions } from './store-changes';
+import { admitChanges } from './admit-changes';
+import { type Reaction, runReactions } from './reactions';
+import { storeChanges } from './store-changes';
 
 const OUTDATED_AFTER_MS = 2 * MINUTE_MS;
 
-/** Runs in the transaction that stores the changes, so it happens exactly when they do. */
-export type Reaction = (trx: Db, transitions: Transitions) => Promise<void>;
+/** One with the lock and one next in line. The rest wait without taking a connection from reads. */
+const CONNECTED_WRITERS = 2;
 
 /** Our copy of the utility's records, from which every read is served. */
 export class Copy {
   private readonly reactions: Reaction[] = [];
+  private readonly inTurn = pLimit(CONNECTED_WRITERS);
   private freshness?: { second: number; caughtUpAt: Promise<Date | null> };
 
   constructor(private readonly basics: Basics) {}
@@ -26,20 +27,20 @@ export class Copy {
   }
 
   /** A transaction under the lock that all writers of the copy share. */
-  async write<Result>(work: (trx: Db) => Promise<Result>): Promise<Result> {
-    return this.basics.db.transaction().execute(async (trx) => {
-      await sql`select pg_advisory_xact_lock(hashtext('copy'))`.execute(trx);
-      return work(trx);
-    });
+  write<Result>(work: (trx: Db) => Promise<Result>): Promise<Result> {
+    return this.inTurn(() =>
+      this.basics.db.transaction().execute(async (trx) => {
+        await sql`select pg_advisory_xact_lock(hashtext('copy'))`.execute(trx);
+        return work(trx);
+      }),
+    );
   }
 
-  /** Inside `write`: stores the changes as the utility sent them, and gives back the valid ones. */
-  async apply(trx: Db, unchecked: readonly unknown[]): Promise<Change[]> {
-    const changes = await this.setAsideInvalid(trx, unchecked);
-    if (changes.length === 0) return changes;
-    const transitions = await storeChanges(trx, changes);
-    for (const react of this.reactions) await react(trx, transitions);
-    return changes;
+  /** Inside `write`: takes changes as the utility sent them, stores them, and reacts to them. */
+  async apply(trx: Db, unchecked: readonly unknown[]): Promise<void> {
+    const changes = await admitChanges(this.basics, trx, unchecked);
+    if (changes.length === 0) return;
+    await runReactions(trx, this.reactions, await storeChanges(trx, changes), this.basics.log);
   }
 
   /** Starts following a unit. It is watched before it is fetched, so no payment falls between. */
@@ -67,27 +68,5 @@ export class Copy {
     const caughtUpAt = await this.freshness.caughtUpAt;
     if (!caughtUpAt || nowMs - caughtUpAt.getTime() < OUTDATED_AFTER_MS) return null;
     return caughtUpAt.toISOString();
-  }
-
-  private async setAsideInvalid(trx: Db, unchecked: readonly unknown[]): Promise<Change[]> {
-    const changes: Change[] = [];
-    for (const entry of unchecked) {
-      const result = v.safeParse(Change, entry, { abortPipeEarly: true });
-      if (result.success) {
-        changes.push(result.output);
-        continue;
-      }
-      const faults = faultsOf(result.issues);
-      this.basics.log.warn({ faults }, 'Set aside a change that breaks the contract');
-      await trx
-        .insertInto('setAsideChanges')
-        .values({
-          change: JSON.stringify(entry),
-          fault: JSON.stringify(faults),
-          setAsideAt: this.basics.now(),
-        })
-        .execute();
-    }
-    return changes;
   }
 }

@@ -9,7 +9,7 @@ import type {
 } from '@minha-luz/core/utility/records';
 import { sql } from 'kysely';
 
-import { anyOf, type Db } from '../db/database';
+import type { Db } from '../db/database';
 
 /** `before` is null for a record new to the copy, and `after` for one that was removed. */
 export interface Transition<Record> {
@@ -106,30 +106,12 @@ async function storeProgress(
   return rows;
 }
 
-async function watchedAmong(trx: Db, unitIds: string[]): Promise<Set<string>> {
-  if (unitIds.length === 0) return new Set();
-  const rows = await trx
-    .selectFrom('watchedUnits')
-    .select('id')
-    .where('id', '=', anyOf(unitIds))
-    .execute();
-  return new Set(rows.map(({ id }) => id));
-}
-
-/** Keeps what is newer than the copy. Of units and bills, it keeps only the watched ones. */
+/** Keeps what is newer than the copy. */
 export async function storeChanges(trx: Db, changes: readonly Change[]): Promise<Transitions> {
-  const units = recordsOf(changes, 'unit');
-  const bills = recordsOf(changes, 'bill');
   const removals = recordsOf(changes, 'removal');
-  const watched = await watchedAmong(trx, [
-    ...units.map(({ id }) => id),
-    ...bills.map(({ unitId }) => unitId),
-  ]);
-  const watchedUnits = units.filter(({ id }) => watched.has(id));
-  const watchedBills = bills.filter(({ unitId }) => watched.has(unitId));
   return {
-    units: await storeRecords(trx, 'unit', watchedUnits, removals),
-    bills: await storeRecords(trx, 'bill', watchedBills, removals),
+    units: await storeRecords(trx, 'unit', recordsOf(changes, 'unit'), removals),
+    bills: await storeRecords(trx, 'bill', recordsOf(changes, 'bill'), removals),
     shutdowns: await storeRecords(trx, 'shutdown', recordsOf(changes, 'shutdown'), removals),
     protocols: await storeProgress(trx, recordsOf(changes, 'protocol')),
   };

@@ -44,3 +44,8 @@ export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {
 export function isUniqueViolation(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === '23505';
 }
+
+/** A deadlock, or a wait that was cut short. The same work may well succeed next time. */
+export function isContention(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && /^(40|55P03|57014)/.test(error.code ?? '');
+}

@@ -1,6 +1,6 @@
 import type { Unit } from '@minha-luz/core/utility/records';
 
-import type { Reaction } from '../copy/copy';
+import type { Reaction } from '../copy/reactions';
 import { anyOf, type Db } from '../db/database';
 
 /**

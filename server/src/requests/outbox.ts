@@ -80,7 +80,8 @@ export async function settle(
     if (!outcome) continue;
     verdicts.push({ user_id: userId, request_id: requestId, state: outcome.verdict });
     changes.push(...outcome.changes);
-    if (outcome.verdict !== 'accepted') {
+    // A refused repeat leaves the protocol, which others may share, as its first report left it.
+    if (outcome.verdict !== 'accepted' && message.key === message.protocolNumber) {
       changes.push(rejection(message.protocolNumber, outcome.reason, now()));
     }
   }

@@ -33,7 +33,9 @@ export async function duplicatePdf(
   const bill = bills.find(({ id }) => id === billId);
   if (!bill) throw notFound();
 
-  const official = bill.hasOfficialPdf ? await fetchOfficialPdf(basics, bill.id) : null;
+  // The official one may still carry the codes of a paid bill, where ours has a stamp.
+  const official =
+    bill.hasOfficialPdf && !bill.payment ? await fetchOfficialPdf(basics, bill.id) : null;
   const { profile, today } = basics;
   return (
     official ??

@@ -12,6 +12,7 @@ import type { Db } from '../../db/database';
 import type { Api } from '../../http/api';
 import { askUtility } from '../../requests/ask-utility';
 import { emailHint } from '../units/contact-on-file';
+import { ISSUE_ORDER } from '../../requests/issue-order';
 
 /**
  * One change at a time, so that a delayed one cannot overtake the next. The claim is short,
@@ -29,7 +30,7 @@ async function findConsent(db: Db, access: UnitAccess): Promise<BillDelivery['co
     .where((where) => where.and({ userId, unitId, contractId }))
     .where('type', '=', 'digitalBill')
     .where('state', '=', 'accepted')
-    .orderBy('number', 'desc')
+    .orderBy(ISSUE_ORDER, 'desc')
     .limit(1)
     .executeTakeFirst();
   if (last?.details.type !== 'digitalBill' || last.details.email !== unit.billEmail) return null;

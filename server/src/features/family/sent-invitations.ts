@@ -13,9 +13,10 @@ import { type RateLimit, spendAttempt } from '../../access/rate-limit';
 import type { Caller } from '../../access/sessions';
 import { requireUnit, type UnitAccess } from '../../access/units';
 import type { Basics, Context } from '../../context';
-import type { Mail } from '../../gateways/mailer';
-import { changeAccess, readAccount } from '../units/queries';
+import { type Mail, signedText } from '../../gateways/mailer';
+import { changeAccess } from '../units/queries';
 import { findOtherPeople } from './people';
+import { readUser } from '../accounts/users';
 
 const FROM_ACCOUNT: RateLimit = { name: 'invitation-from', max: 50, windowMs: DAY_MS };
 const TO_SAME_PERSON: RateLimit = { name: 'invitation-again', max: 3, windowMs: DAY_MS };
@@ -41,13 +42,12 @@ function invitationMail(ctx: Context, access: UnitAccess, from: string, to: stri
   return {
     to,
     subject: `Convite para acompanhar uma unidade no ${profile.app.name}`,
-    text: [
+    text: signedText(profile, [
       `${from} convidou você para acompanhar a luz de um imóvel em ${city}.`,
       'Você poderá ver as contas, copiar os códigos de pagamento, avisar da falta de luz e receber os alertas.',
       `Para aceitar ou recusar, entre no ${profile.app.name} com este e-mail, ou crie o seu cadastro com ele e com o seu próprio CPF:\n${settings.publicUrl}`,
       `O convite vale por ${INVITATION_DAYS} dias. Se não conhece quem convidou, ignore esta mensagem.`,
-      profile.name,
-    ].join('\n\n'),
+    ]),
   };
 }
 
@@ -65,7 +65,7 @@ async function requireRoomFor(ctx: Basics, holder: UnitAccess, email: string): P
 export function invite(ctx: Context, caller: Caller, unitId: string, email: string): Promise<void> {
   return changeAccess(ctx.db, unitId, async (db) => {
     const holder = await requireUnit(db, caller, unitId, 'confirmedHolder');
-    const inviter = await readAccount(db, caller.userId);
+    const inviter = await readUser(db, caller);
     if (inviter.email === email) throw alreadyHasAccess();
     await requireRoomFor({ ...ctx, db }, holder, email);
     await spendAttempt({ ...ctx, db }, FROM_ACCOUNT, inviter.id);
@@ -77,7 +77,7 @@ export function invite(ctx: Context, caller: Caller, unitId: string, email: stri
       .values({ unitId, email, ...terms })
       .onConflict((conflict) => conflict.columns(['unitId', 'email']).doUpdateSet(terms))
       .execute();
-    await ctx.queueMail(db, invitationMail(ctx, holder, inviter.email ?? '', email));
+    await ctx.queueMail(db, invitationMail(ctx, holder, inviter.email, email));
   });
 }
 

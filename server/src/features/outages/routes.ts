@@ -3,7 +3,7 @@ import { addMs, HOUR_MS } from '@minha-luz/core/time/days';
 
 import { type RateLimit, spendAttempt } from '../../access/rate-limit';
 import type { Context } from '../../context';
-import type { Reaction } from '../../copy/copy';
+import type { Reaction } from '../../copy/reactions';
 import { anyOf } from '../../db/database';
 import type { Api } from '../../http/api';
 import { claimKey } from '../../requests/claims';

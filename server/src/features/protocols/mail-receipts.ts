@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import type { Loop } from '../../background/loops';
 import type { Context } from '../../context';
 import type { RequestState } from '../../db/tables';
-import { isUndeliverable, type Mail } from '../../gateways/mailer';
+import { type Mail, MailRefused, signedText } from '../../gateways/mailer';
 
 const BATCH_SIZE = 25;
 
@@ -59,12 +59,11 @@ function receiptMail({ profile, settings }: Context, to: string, receipt: DueRec
   return {
     to,
     subject: `Protocolo ${number}: ${SUBJECT_OF[type]}`,
-    text: [
+    text: signedText(profile, [
       setback ?? 'Registramos a sua solicitação.',
       facts.filter(Boolean).join('\n'),
       `Acompanhe em ${settings.publicUrl}/protocols/${number}`,
-      profile.name,
-    ].join('\n\n'),
+    ]),
   };
 }
 
@@ -72,13 +71,18 @@ function receiptMail({ profile, settings }: Context, to: string, receipt: DueRec
 export function receiptMailer(ctx: Context): Loop {
   const { db, bulkMailer } = ctx;
 
-  async function send(receipt: DueReceipt): Promise<void> {
+  /** A refused mail moves to the job queue, or a few full mailboxes would hold back all the rest. */
+  async function mail(message: Mail): Promise<void> {
     try {
-      if (receipt.email && receipt.news)
-        await bulkMailer.send(receiptMail(ctx, receipt.email, receipt));
+      await bulkMailer.send(message);
     } catch (error) {
-      if (!isUndeliverable(error)) throw error;
+      if (!(error instanceof MailRefused)) throw error;
+      if (!error.forGood) await ctx.queueMail(db, message);
     }
+  }
+
+  async function send(receipt: DueReceipt): Promise<void> {
+    if (receipt.email && receipt.news) await mail(receiptMail(ctx, receipt.email, receipt));
     await db
       .updateTable('requests')
       .set({ receiptDue: false })

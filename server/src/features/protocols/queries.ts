@@ -1,10 +1,10 @@
 import type { Delivery, Protocol } from '@minha-luz/core/api/protocols';
 import { OPEN_STATUSES } from '@minha-luz/core/rules/protocol-status';
 import type { RequestType } from '@minha-luz/core/utility/requests';
-import { sql } from 'kysely';
 
 import { anyOf, type Db } from '../../db/database';
 import type { RequestState } from '../../db/tables';
+import { ISSUE_ORDER } from '../../requests/issue-order';
 
 const DELIVERY_OF: Record<RequestState, Delivery> = {
   pending: 'waiting',
@@ -13,9 +13,6 @@ const DELIVERY_OF: Record<RequestState, Delivery> = {
   refused: 'delivered',
   withdrawn: 'lost',
 };
-
-// As text, 99 would come after 100.
-const ISSUE_ORDER = sql<string>`number::bigint`;
 
 interface ProtocolFilter {
   number?: string;

@@ -6,20 +6,15 @@ import * as v from 'valibot';
 
 import type { Context } from '../../context';
 import { claimHolder } from '../../requests/claims';
+import type { UnitAccess } from '../../access/units';
+import { findBills } from '../bills/queries';
 
 /** Only this holder's debts at this unit stand in the way (art. 346). */
-export async function findOverdueBills({ db, today }: Context, unit: Unit): Promise<UnpaidBill[]> {
-  const rows = await db
-    .selectFrom('bills')
-    .select('record')
-    .where('unitId', '=', unit.id)
-    .where('contractId', '=', unit.contractId)
-    .where('paid', '=', false)
-    .orderBy('dueDate')
-    .execute();
-  return rows
-    .map(({ record }) => v.parse(UnpaidBill, { ...record, status: billStatus(record, today()) }))
-    .filter(({ status }) => status === 'overdue');
+export async function findOverdueBills(ctx: Context, access: UnitAccess): Promise<UnpaidBill[]> {
+  return (await findBills(ctx, access))
+    .filter((bill) => billStatus(bill, ctx.today()) === 'overdue')
+    .sort((a, b) => a.dueDate.localeCompare(b.dueDate))
+    .map((bill) => v.parse(UnpaidBill, { ...bill, status: 'overdue' }));
 }
 
 export async function findOpenProtocol(
@@ -35,13 +30,4 @@ export async function findOpenProtocol(
     .where('number', '=', number)
     .executeTakeFirstOrThrow();
   return { number, deadline: deadline?.toISOString() ?? null };
-}
-
-export async function findOwnPhone({ db }: Context, userId: string): Promise<string | null> {
-  const { mobile, landline } = await db
-    .selectFrom('users')
-    .select(['mobile', 'landline'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  return mobile ?? landline;
 }

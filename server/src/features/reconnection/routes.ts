@@ -13,7 +13,8 @@ import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { askUtility, tellUtility } from '../../requests/ask-utility';
 import { admitUpload, PHOTO_TYPES } from '../../requests/attachments';
-import { findOpenProtocol, findOverdueBills, findOwnPhone } from './queries';
+import { findOpenProtocol, findOverdueBills } from './queries';
+import { readUser } from '../accounts/users';
 
 const PROOF_TYPES = [...PHOTO_TYPES, 'application/pdf'] as const;
 
@@ -24,22 +25,25 @@ function claimName(type: 'reconnection' | 'paymentNotice', { cut }: Unit): strin
 
 export function registerReconnection(api: Api, ctx: Context): void {
   api.handle(getReconnectionTerms, async ({ caller, params }) => {
-    const { unit } = await requireUnit(ctx.db, caller, params.id, 'holder');
+    const access = await requireUnit(ctx.db, caller, params.id, 'holder');
+    const { unit } = access;
     const { id, supplyStatus, cut, cutNoticeDate, zone, reconnectionFeeCents } = unit;
+    const { mobile, landline } = await readUser(ctx.db, caller);
     return {
       unit: { id, supplyStatus, cut, cutNoticeDate, zone, reconnectionFeeCents },
-      overdueBills: await findOverdueBills(ctx, unit),
+      overdueBills: await findOverdueBills(ctx, access),
       reconnection: await findOpenProtocol(ctx, unit, claimName('reconnection', unit)),
       paymentNotice: await findOpenProtocol(ctx, unit, claimName('paymentNotice', unit)),
-      phone: await findOwnPhone(ctx, caller.userId),
+      phone: mobile ?? landline,
       outdatedSince: await ctx.copy.outdatedSince(),
     };
   });
 
   api.handle(requestReconnection, async ({ caller, params, body }) => {
-    const { unit } = await requireUnit(ctx.db, caller, params.id, 'holder');
+    const access = await requireUnit(ctx.db, caller, params.id, 'holder');
+    const { unit } = access;
     return askUtility(ctx, caller, { type: 'reconnection', unitId: unit.id, body }, async () => {
-      const overdueBills = await findOverdueBills(ctx, unit);
+      const overdueBills = await findOverdueBills(ctx, access);
       const refusal = reconnectionRefusal({ unit, overdueBills });
       if (refusal) throw refusal;
       return {
@@ -51,10 +55,11 @@ export function registerReconnection(api: Api, ctx: Context): void {
   });
 
   api.handle(sendPaymentNotice, async ({ caller, params, body }) => {
-    const { unit } = await requireUnit(ctx.db, caller, params.id, 'holder');
+    const access = await requireUnit(ctx.db, caller, params.id, 'holder');
+    const { unit } = access;
     const { phone, paidDate, channel, proof } = body;
     return tellUtility(ctx, caller, { type: 'paymentNotice', unitId: unit.id, body }, async () => {
-      const overdueBills = await findOverdueBills(ctx, unit);
+      const overdueBills = await findOverdueBills(ctx, access);
       const verdict = judgePaymentNotice({ unit, overdueBills }, body, ctx.now(), ctx.profile);
       if (verdict instanceof Refusal) throw verdict;
       const { wrongfulCut, deadline } = verdict;

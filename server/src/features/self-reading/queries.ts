@@ -1,21 +1,6 @@
 import type { ReadingTerms } from '@minha-luz/core/api/self-reading';
-import { AVERAGED_MONTHS } from '@minha-luz/core/rules/self-reading';
-import type { Bill, Unit } from '@minha-luz/core/utility/records';
 
 import type { Db } from '../../db/database';
-
-/** This holder's bills that make the average, newest first. */
-export async function findAveragedBills(db: Db, { id, contractId }: Unit): Promise<Bill[]> {
-  const rows = await db
-    .selectFrom('bills')
-    .select('record')
-    .where('unitId', '=', id)
-    .where('contractId', '=', contractId)
-    .orderBy('dueDate', 'desc')
-    .limit(AVERAGED_MONTHS)
-    .execute();
-  return rows.map(({ record }) => record);
-}
 
 export async function findSentReading(
   db: Db,

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 
 import type { Basics } from '../../context';
 import { anyOf, type Db } from '../../db/database';
+import { ISSUE_ORDER } from '../../requests/issue-order';
 
 const LISTED_AFTER_END_MS = DAY_MS;
 const MAX_UNIT_SHUTDOWNS = 100;
@@ -85,10 +86,11 @@ async function findReports(db: Db, userId: string, ids: string[]): Promise<Map<s
   const reportedId = sql<string>`details->>'shutdownId'`;
   const reports = await db
     .selectFrom('requests')
+    .innerJoin('protocols', 'number', 'protocolNumber')
     .select([reportedId.as('id'), 'protocolNumber'])
     .where('userId', '=', userId)
     .where(reportedId, '=', anyOf(ids))
-    .orderBy('protocolNumber')
+    .orderBy(ISSUE_ORDER)
     .execute();
   return new Map(reports.map(({ id, protocolNumber }) => [id, protocolNumber]));
 }

@@ -5,7 +5,7 @@ import { type CodeScope, redeemCode, sendCode } from '../../access/one-time-code
 import { type RateLimit, spendAttempt } from '../../access/rate-limit';
 import type { UnitAccess } from '../../access/units';
 import type { Context } from '../../context';
-import type { Reaction } from '../../copy/copy';
+import type { Reaction } from '../../copy/reactions';
 import { anyOf, type Db } from '../../db/database';
 import { contactsOnFile, isContactOnFile } from './contact-on-file';
 import { updateLink } from './queries';

@@ -12,9 +12,10 @@ import {
 import { findAccess } from '../../access/units';
 import type { Context } from '../../context';
 import { startsConfirmed } from './contact-on-file';
-import { type Account, changeAccess, deleteLink, requireRoomForUnit } from './queries';
+import { changeAccess, deleteLink, requireRoomForUnit } from './queries';
 import { tellHolder } from './tell-holder';
 import { isUndone } from './undo-link';
+import type { User } from '../accounts/users';
 
 const MISSES_OF_ACCOUNT: RateLimit = { name: 'link-miss-account', max: 10, windowMs: HOUR_MS };
 // Anyone can open many accounts under someone else's tax number, and guess from each of them.
@@ -25,7 +26,7 @@ const NEW_LINKS: RateLimit = { name: 'new-link', max: 5, windowMs: DAY_MS };
 /** The unit's id, or null unless the typed, the account's and the holder's tax numbers agree. */
 async function matchUnit(
   { utility }: Context,
-  account: Account,
+  account: User,
   { unitId: unitNumber, taxId }: UnitNumbers,
 ): Promise<string | null> {
   if (taxId !== account.taxId) return null;
@@ -38,11 +39,7 @@ async function matchUnit(
 }
 
 /** Only a miss stays counted: a landlord links hundreds, and a storm calls for many retries. */
-async function matchWithinLimits(
-  ctx: Context,
-  account: Account,
-  typed: UnitNumbers,
-): Promise<string> {
+async function matchWithinLimits(ctx: Context, account: User, typed: UnitNumbers): Promise<string> {
   const misses: Counter[] = [
     [MISSES_OF_ACCOUNT, account.id],
     [MISSES_OF_TAX_ID, account.taxId],
@@ -58,7 +55,7 @@ async function matchWithinLimits(
   return unitId;
 }
 
-function storeLink(ctx: Context, account: Account, unitId: string): Promise<void> {
+function storeLink(ctx: Context, account: User, unitId: string): Promise<void> {
   return changeAccess(ctx.db, unitId, async (trx, unit) => {
     // The utility knows the unit, and then sent no valid record of it.
     if (!unit) throw utilityUnavailable();
@@ -91,7 +88,7 @@ function storeLink(ctx: Context, account: Account, unitId: string): Promise<void
 /** Links the unit as its holder's, and gives its id, which may differ from the number typed. */
 export async function linkAsHolder(
   ctx: Context,
-  account: Account,
+  account: User,
   typed: UnitNumbers,
 ): Promise<string> {
   const unitId = await matchWithinLimits(ctx, account, typed);

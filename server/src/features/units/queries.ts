@@ -3,21 +3,6 @@ import type { Unit } from '@minha-luz/core/utility/records';
 
 import type { Db } from '../../db/database';
 
-export interface Account {
-  id: string;
-  taxId: string;
-  email: string | null;
-  mobile: string | null;
-}
-
-export function readAccount(db: Db, userId: string): Promise<Account> {
-  return db
-    .selectFrom('users')
-    .select(['id', 'taxId', 'email', 'mobile'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-}
-
 /**
  * A transaction in which no one else changes who has access to the unit. A change of holder waits
  * for it too, since the feed needs the same row.

@@ -13,16 +13,17 @@ import type { Api } from '../../http/api';
 import { confirmByCode, confirmLinksOfNewContacts, sendCodeToHolder } from './confirm-link';
 import { contactsOnFile, hintOf } from './contact-on-file';
 import { linkAsHolder } from './link-unit';
-import { changeAccess, deleteLink, readAccount, updateLink } from './queries';
+import { changeAccess, deleteLink, updateLink } from './queries';
 import { forgetExpiredUndoTokens } from './undo-link';
 import { serveUndoPage } from './undo-page';
 import { dropUnlinkedUnits, endLinksOfFormerHolders } from './unlinked-units';
+import { readUser } from '../accounts/users';
 
 function serveLinks(api: Api, ctx: Context): void {
   const { db } = ctx;
 
   api.handle(linkUnit, async ({ caller, body }) => {
-    const id = await linkAsHolder(ctx, await readAccount(db, caller.userId), body);
+    const id = await linkAsHolder(ctx, await readUser(db, caller), body);
     const { unit, nickname, role, confirmed } = await requireUnit(db, caller, id, 'holder');
     const { address, municipalityId, supplyStatus } = unit;
     return { id, address, municipalityId, supplyStatus, nickname, role, confirmed };

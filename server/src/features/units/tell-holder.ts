@@ -4,32 +4,27 @@ import type { Unit } from '@minha-luz/core/utility/records';
 
 import type { Context } from '../../context';
 import { contactsOnFile, emailHint } from './contact-on-file';
-import type { Account } from './queries';
+import type { User } from '../accounts/users';
+import { signedText } from '../../gateways/mailer';
 import { issueUndoUrl, UNDO_DAYS } from './undo-link';
 
-function mailText(
-  { profile, now }: Context,
-  account: Account,
-  unit: Unit,
-  undoUrl: string,
-): string {
+function mailText({ profile, now }: Context, account: User, unit: Unit, undoUrl: string): string {
   const facts = [
     `Unidade: ${unit.id}`,
     `Endereço: ${unit.address}, ${municipalityName(profile, unit.municipalityId)}`,
-    `Vinculada por: ${emailHint(account.email ?? '')}`,
+    `Vinculada por: ${emailHint(account.email)}`,
     `Quando: ${formatInstant(now(), profile.timeZone)}`,
   ];
-  return [
+  return signedText(profile, [
     `A sua unidade foi vinculada a um cadastro no aplicativo ${profile.app.name}.`,
     facts.join('\n'),
     'Se foi você, ou alguém de sua confiança, não precisa fazer nada.',
     `Se não reconhece este acesso, desfaça o vínculo em até ${UNDO_DAYS} dias:\n${undoUrl}`,
-    profile.name,
-  ].join('\n\n');
+  ]);
 }
 
 /** Two typed numbers are weak proof, so the holder hears of each link and can undo it. */
-export async function tellHolder(ctx: Context, account: Account, unit: Unit): Promise<void> {
+export async function tellHolder(ctx: Context, account: User, unit: Unit): Promise<void> {
   const { db, profile, queueMail, queueSms } = ctx;
   const [contact] = contactsOnFile(ctx, unit.holder);
   if (!contact) return;

@@ -3,8 +3,9 @@ import { hash, randomBytes } from 'node:crypto';
 import { addMs, DAY_MS } from '@minha-luz/core/time/days';
 
 import type { Basics } from '../../context';
-import { changeAccess, readAccount } from './queries';
+import { changeAccess } from './queries';
 import type { LinkKey } from './tables';
+import { readUser } from '../accounts/users';
 
 export const UNDO_PATH = '/p/desfazer';
 export const UNDO_DAYS = 90;
@@ -30,10 +31,8 @@ export function findLinkToUndo(ctx: Basics, token: string): Promise<LinkKey | un
 
 /** Two, so that neither a new e-mail nor a new account on the same e-mail gets back in. */
 async function digestsOf(ctx: Basics, { userId, unitId, contractId }: LinkKey): Promise<string[]> {
-  const { id, email } = await readAccount(ctx.db, userId);
-  return [id, email].flatMap((identity) =>
-    identity ? hash('sha256', `${unitId}/${contractId}/${identity}`) : [],
-  );
+  const { id, email } = await readUser(ctx.db, { userId });
+  return [id, email].map((identity) => hash('sha256', `${unitId}/${contractId}/${identity}`));
 }
 
 export async function isUndone(ctx: Basics, link: LinkKey): Promise<boolean> {

@@ -6,16 +6,18 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../context';
 import { HTML, renderPage } from '../../http/page';
 import { emailHint } from './contact-on-file';
-import { readAccount } from './queries';
+import { readUser } from '../accounts/users';
 import { findLinkToUndo, isUndone, UNDO_PATH, undoLink } from './undo-link';
 
-function questionPage(profile: Profile, unitId: string, email: string | null): string {
-  const who = email ? html`O cadastro <b>${emailHint(email)}</b>` : 'Um cadastro já excluído';
+function questionPage(profile: Profile, unitId: string, email: string): string {
   return renderPage(
     profile,
     'Você reconhece este acesso?',
     html`<section>
-      <p>${who} vinculou a sua unidade <b>${unitId}</b> no aplicativo ${profile.app.name}.</p>
+      <p>
+        O cadastro <b>${emailHint(email)}</b> vinculou a sua unidade <b>${unitId}</b> no aplicativo
+        ${profile.app.name}.
+      </p>
       <p>Se foi você, ou alguém de sua confiança, basta fechar esta página.</p>
       <p>
         Ao desfazer, esse cadastro e quem ele convidou perdem o acesso na hora, e ele não poderá
@@ -66,7 +68,7 @@ export async function serveUndoPage(fastify: FastifyInstance, ctx: Context): Pro
 
       if (method === 'POST') await undoLink(ctx, link);
       if (await isUndone(ctx, link)) return undonePage(profile, link.unitId);
-      return questionPage(profile, link.unitId, (await readAccount(db, link.userId)).email);
+      return questionPage(profile, link.unitId, (await readUser(db, link)).email);
     },
   });
 }

@@ -2,7 +2,7 @@ import { addMs, HOUR_MS } from '@minha-luz/core/time/days';
 import type { SelectQueryBuilder } from 'kysely';
 
 import type { Context } from '../../context';
-import type { Reaction } from '../../copy/copy';
+import type { Reaction } from '../../copy/reactions';
 import { anyOf, type Db } from '../../db/database';
 import type { Tables } from '../../db/tables';
 

@@ -2,7 +2,7 @@ import type { PushMessage } from '@minha-luz/core/api/notices';
 import { screenOfNotice } from '@minha-luz/core/rules/notice-screen';
 
 import type { Context } from '../../../context';
-import { isUndeliverable } from '../../../gateways/mailer';
+import { sendOrDrop, signedText } from '../../../gateways/mailer';
 import type { Sms } from '../../../gateways/sms';
 import { messageOf } from '../words/messages';
 import type { Lane, Recipient } from './recipients';
@@ -54,19 +54,14 @@ function mailChannel(ctx: Context): Channel {
       { name: 'overdueEmail', kinds: OVERDUE_KINDS },
     ],
     addressOf: ({ email }) => email,
-    async send(to, recipient) {
+    send(to, recipient) {
       const { notification, data } = inPortuguese(ctx, recipient);
-      const text = [
+      const text = signedText(profile, [
         notification.body,
         `Veja em ${settings.publicUrl}${screenOfNotice(data)}`,
         `Para não receber estes avisos, desligue-os em ${settings.publicUrl}/settings`,
-        profile.name,
-      ].join('\n\n');
-      try {
-        await bulkMailer.send({ to, subject: notification.title, text });
-      } catch (error) {
-        if (!isUndeliverable(error)) throw error;
-      }
+      ]);
+      return sendOrDrop(bulkMailer, { to, subject: notification.title, text });
     },
   };
 }

@@ -2,6 +2,7 @@ import type { Loop } from '../../../background/loops';
 import type { Context } from '../../../context';
 import type { Channel } from './channels';
 import { type Lane, lookAhead, readRecipients, type Recipient, type Stop } from './recipients';
+import { MailRefused } from '../../../gateways/mailer';
 
 const DEFAULT_ALERTS_PER_SECOND = 50;
 const SECOND_MS = 1000;
@@ -33,7 +34,7 @@ export function alertSender(ctx: Context, channel: Channel): Loop {
     }
   });
 
-  /** Gives the number tried. If none got through, the gateway is down and the lane stays put. */
+  /** Gives the number tried. If the gateway is down, it throws and the lane stays put. */
   async function send(lane: Lane['name'], stops: Stop[]): Promise<number> {
     const alerts = await addressed(lane, stops);
     const failures: { recipient: Recipient; error: unknown }[] = [];
@@ -44,7 +45,8 @@ export function alertSender(ctx: Context, channel: Channel): Loop {
           .catch((error: unknown) => failures.push({ recipient, error })),
       ),
     );
-    if (failures[0] && failures.length === alerts.length) throw failures[0].error;
+    const unanswered = failures.filter(({ error }) => !(error instanceof MailRefused));
+    if (unanswered[0] && unanswered.length === alerts.length) throw unanswered[0].error;
     for (const { recipient } of failures) {
       const { id: noticeId, unitId, userId } = recipient;
       await retryLater(db, { lane, noticeId, unitId, userId });
