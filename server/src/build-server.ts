@@ -26,6 +26,7 @@ import { serveWebApp } from './http/web-app';
 import { releaseClaimsOfClosedProtocols } from './requests/claims';
 import { adoptProtocolRange } from './requests/protocol-range';
 import { requestWorkers } from './requests/workers';
+import { dropSilentConnections } from './db/silence';
 
 const FEATURES: ((api: Api, ctx: Context) => void | Promise<void>)[] = [
   registerOperations,
@@ -59,6 +60,8 @@ export interface Server {
 /** Migrates and builds. Listening and starting the background work are up to the entry point. */
 export async function buildServer(dependencies: Dependencies): Promise<Server> {
   await migrate(dependencies.pool);
+  // Only now, since a migration may take as long as it needs.
+  for (const pool of [dependencies.pool, dependencies.workerPool]) dropSilentConnections(pool);
   const ctx = createContext(dependencies);
   await adoptProtocolRange(ctx.db, ctx.profile.protocolRange);
 

@@ -125,6 +125,7 @@ test("an unconfirmed link waits for an agent, and a relative's unit is left out"
   const { protocol } = await save(ana, { landline });
   expect(await ana.call(getProtocol, { params: protocol })).toMatchObject({
     status: 'open',
+    deadline: '2027-01-15T02:59:00.000Z',
     requests: [{ details: { unitIds: [ana.unit.id], unverifiedUnitIds: [unconfirmed.id] } }],
   });
   expect([ana.unit, unconfirmed, mothers].map((unit) => onFile(unit).landline)).toEqual([
@@ -132,6 +133,19 @@ test("an unconfirmed link waits for an agent, and a relative's unit is left out"
     null,
     null,
   ]);
+});
+
+test("a retry after a change of holder leaves the new holder's contact alone", async () => {
+  const [ana, requestId] = [await world.customer(), randomUUID()];
+  world.utility.availability = 'down';
+  expect((await refusalOf(save(ana, { landline }, requestId))).status).toBe(503);
+
+  const newHolder = { ...ana.unit.holder, taxId: '01234567890', email: newEmail() };
+  world.utility.availability = 'up';
+  world.utility.office.changeHolder(ana.unit.id, newHolder);
+  await world.drain();
+  expect((await refusalOf(save(ana, { landline }, requestId))).code).toBe('not_found');
+  expect(onFile(ana.unit)).toEqual(newHolder);
 });
 
 test('taking the e-mail on file confirms the link', async () => {

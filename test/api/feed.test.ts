@@ -1,6 +1,7 @@
 import { getHome } from '@minha-luz/core/api/home';
 import { MINUTE_MS } from '@minha-luz/core/time/days';
 import { expect, test, vi } from 'vitest';
+import { Ledger } from '@minha-luz/dev/utility/ledger';
 
 import { TEST_START } from '../support/clock';
 import { useWorld } from '../support/use-world';
@@ -87,6 +88,23 @@ test('after its cursor expires, the copy catches up on all that it missed', asyn
     shutdowns: [{ id: outage.id }],
     unpaidBills: [{ id: kept.id }],
   });
+});
+
+test('a utility that comes back with empty books ends no link, and its next change counts', async () => {
+  const ana = await world.customer();
+  const area = { kind: 'emergency', municipalityId: ana.unit.municipalityId, areas: [] };
+  const outage = grid.open(area, [ana.unit.id]);
+  await world.drain();
+
+  const { records } = ledger.state;
+  ledger.state.records = new Ledger().state.records;
+  ledger.expireCursors();
+  const meanwhile = await homeUnit(ana);
+  ledger.state.records = records;
+  expect(meanwhile).toMatchObject({ id: ana.unit.id, shutdowns: [] });
+
+  ledger.state.feed.push({ kind: 'shutdown', record: { ...outage, version: outage.version + 1 } });
+  expect(await homeUnit(ana)).toMatchObject({ shutdowns: [{ id: outage.id }] });
 });
 
 test('units that nobody linked are not copied', async () => {

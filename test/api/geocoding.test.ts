@@ -7,6 +7,7 @@ import { describe, expect, test } from 'vitest';
 import { refusalOf } from '../support/client';
 import { importerOf } from '../support/imports';
 import { useWorld } from '../support/use-world';
+import { unitsOf } from '../support/units';
 
 const world = await useWorld();
 await seedReferenceData(world);
@@ -138,4 +139,18 @@ test('no text makes the search fail, and none is logged or left in a cache', asy
     { seed: 5, numRuns: 100 },
   );
   expect(world.logLines.join()).not.toContain('sergipe');
+});
+
+test('a crowd of searches that the database keeps waiting leaves room for Home', async () => {
+  const ana = await world.customer();
+  const blocker = await world.ctx.workerPool.connect();
+  await blocker.query('begin; lock table place_words');
+  const searches = Array.from({ length: 104 }, () => find('Pinhais').catch((error) => error));
+  try {
+    expect(await Promise.race(searches)).toMatchObject({ status: 503, code: 'overloaded' });
+    expect(await unitsOf(ana)).toHaveLength(1);
+  } finally {
+    blocker.release(true);
+    await Promise.all(searches);
+  }
 });

@@ -6,6 +6,7 @@ import {
 } from '@minha-luz/core/api/units';
 import { DAY_MS } from '@minha-luz/core/time/days';
 import { describe, expect, test } from 'vitest';
+import { isUndone } from '@minha-luz/server/features/units/undo-link';
 
 import { refusalOf } from '../support/client';
 import { link, relativeOf, strangerAt, undoUrlIn, unitsOf } from '../support/units';
@@ -69,6 +70,16 @@ describe("the holder's undo", () => {
     for (const account of [eve, again]) {
       expect((await refusalOf(link(account, eve.unit.id))).code).toBe('link_undone');
     }
+  });
+
+  test("its record cannot be traced to an e-mail without the server's key", async () => {
+    const { id: userId, unit } = await linkedByNumbers();
+    await pressUndo(await undoUrlSentTo(unit.holder.email));
+    const undone = { userId, unitId: unit.id, contractId: unit.contractId };
+    expect(await isUndone(world.ctx, undone)).toBe(true);
+    expect(await isUndone({ ...world.ctx, settings: { signingKey: 'another' } }, undone)).toBe(
+      false,
+    );
   });
 
   test('it ends a link that was confirmed since, with its relatives', async () => {

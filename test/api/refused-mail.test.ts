@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { writeToOmbudsman } from '@minha-luz/core/api/ombudsman';
 import { requestProofCode } from '@minha-luz/core/api/sessions';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { refusalOf } from '../support/client';
 import { useWorld } from '../support/use-world';
@@ -17,9 +17,15 @@ const write = ({ call }) =>
   call(writeToOmbudsman, {
     body: { requestId: randomUUID(), kind: 'praise', subject: 'Equipe', text: 'Obrigada.' },
   });
-const countJobs = async () => (await ctx.pool.query('select from graphile_worker.jobs')).rowCount;
+
+/** The job library records a job's end a moment after `drain` returns. */
+function expectNoJobs(condition = 'true') {
+  const query = `select from graphile_worker.jobs where ${condition}`;
+  return vi.waitFor(async () => expect((await ctx.pool.query(query)).rowCount).toBe(0), 20_000);
+}
 
 async function retryJobsNow() {
+  await expectNoJobs('locked_at is not null');
   await ctx.pool.query(`select graphile_worker.reschedule_jobs(
     array(select id from graphile_worker.jobs), run_at := now())`);
   await world.drain();
@@ -42,13 +48,12 @@ test("a full mailbox holds back no one else's receipts, and gets its own later",
 
 test('mail to an address that does not exist stays in neither the queue nor the log', async () => {
   const { email, call } = await world.account();
-  const jobsBefore = await countJobs();
   inbox.bouncing.set(email, NO_SUCH_USER);
   await ctx.queueMail(ctx.db, { to: email, subject: 'Sua senha foi alterada', text: 'Olá' });
   await refusalOf(call(requestProofCode, { body: { by: 'email' } }));
   await world.drain();
 
-  expect(await countJobs()).toBe(jobsBefore);
+  await expectNoJobs();
   expect(world.logLines.join()).toContain('answered 550');
   expect(world.logLines.join()).not.toContain(email);
 });

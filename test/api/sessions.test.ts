@@ -10,6 +10,8 @@ import {
 } from '@minha-luz/core/api/sessions';
 import { DAY_MS, MINUTE_MS } from '@minha-luz/core/time/days';
 import { describe, expect, test } from 'vitest';
+import { openSession } from '@minha-luz/server/features/accounts/entrance';
+import { readUser } from '@minha-luz/server/features/accounts/users';
 
 import { newMobile, PASSWORD, signInCode, tally, WITH_PASSWORD } from '../support/accounts';
 import { refusalOf } from '../support/client';
@@ -114,4 +116,12 @@ describe('setting a password', () => {
     expect(await refusalOf(prove({ password: PASSWORD }))).toMatchObject({ code: 'rate_limited' });
     expect(await change(ana)).toEqual({ proof_required: 1 });
   });
+});
+
+test('a sign-in that checked the old password just before it changed gets no session', async () => {
+  const ana = await world.account();
+  const user = await readUser(world.ctx.db, { userId: ana.id });
+  await ana.call(setPassword, { body: { password: 'uma senha nova' } });
+  const late = openSession(world.ctx, { user, newAccount: false }, 'Outro celular');
+  expect((await refusalOf(late)).code).toBe('wrong_password');
 });

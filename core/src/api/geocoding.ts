@@ -5,7 +5,7 @@ import { requiredText } from '../formats/text';
 import { defineRefusal } from '../http/refusal';
 import { defineRoute } from '../http/route';
 import { Coordinates } from '../profile';
-import { rateLimited } from './refusals';
+import { overloaded, rateLimited } from './refusals';
 
 export const TypedAddress = requiredText(200);
 
@@ -39,5 +39,5 @@ export const geocode = defineRoute({
     municipalityId: v.optional(MunicipalityId),
   }),
   response: Place,
-  refusals: [addressNotFound, rateLimited],
+  refusals: [addressNotFound, rateLimited, overloaded],
 });

@@ -21,7 +21,7 @@ function modulo11(digits: string): number {
   return sum % 11 < 2 ? 0 : 11 - (sum % 11);
 }
 
-export function lineFromBars(bars: string): string {
+function lineFromBars(bars: string): string {
   if (bars.startsWith('8')) {
     const checkDigit = /^8\d[67]/.test(bars) ? modulo10 : modulo11;
     return bars.replace(/\d{11}/g, (block) => `${block}${checkDigit(block)}`);

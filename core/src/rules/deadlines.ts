@@ -13,6 +13,8 @@ export const RECONNECTION_HOURS: Record<Unit['zone'], number> = { urban: 24, rur
 export const WRONGFUL_CUT_HOURS = 4;
 const BUSINESS_HOURS = { start: '08:00', end: '18:00' };
 
+/** Art. 408 gives this for a complaint, and a wait for an agent is held to the same. */
+const AGENT_BUSINESS_DAYS = 5;
 /** Art. 421. */
 export const OMBUDSMAN_BUSINESS_DAYS = 10;
 
@@ -37,7 +39,15 @@ export function wrongfulCutDeadline(askedAt: Date): Date {
   return addMs(askedAt, WRONGFUL_CUT_HOURS * HOUR_MS);
 }
 
-export function ombudsmanDeadline(today: string, { timeZone, localHolidays }: Calendar): Date {
-  const day = addBusinessDays(today, OMBUDSMAN_BUSINESS_DAYS, localHolidays);
-  return instantOf({ day, time: '23:59' }, timeZone);
+function afterBusinessDays(today: string, count: number, calendar: Calendar): Date {
+  const day = addBusinessDays(today, count, calendar.localHolidays);
+  return instantOf({ day, time: '23:59' }, calendar.timeZone);
+}
+
+export function agentDeadline(today: string, calendar: Calendar): Date {
+  return afterBusinessDays(today, AGENT_BUSINESS_DAYS, calendar);
+}
+
+export function ombudsmanDeadline(today: string, calendar: Calendar): Date {
+  return afterBusinessDays(today, OMBUDSMAN_BUSINESS_DAYS, calendar);
 }

@@ -23,6 +23,8 @@ export interface StandInUtility {
   url: string;
   apiKey: string;
   availability: (typeof AVAILABILITIES)[number];
+  /** Text for which its firewall turns a whole call away. */
+  blockedText?: string;
   ledger: Ledger;
   office: BackOffice;
   grid: Grid;
@@ -99,6 +101,11 @@ export async function startUtility(
     if (utility.availability === 'down') void reply.code(503).send('Service Unavailable');
     else if (request.headers.authorization === `Bearer ${utility.apiKey}`) done();
     else void reply.code(401).send('Unauthorized');
+  });
+  fastify.addHook('preHandler', ({ body = null }, reply, done) => {
+    const blocked = utility.blockedText && JSON.stringify(body).includes(utility.blockedText);
+    if (blocked) void reply.code(403).send('Forbidden');
+    else done();
   });
   fastify.addHook('onSend', async (_request, _reply, payload) => {
     if (utility.availability === 'slow') await sleep(SLOW_MS, undefined, { ref: false });

@@ -4,6 +4,7 @@ import type { Basics } from '../context';
 import { coalesce } from '../db/coalesce';
 import { anyOf } from '../db/database';
 import { createTokens, type TokenClaims } from './tokens';
+import type { Db } from '../db/database';
 
 export const SESSION_DAYS = 90;
 
@@ -42,7 +43,11 @@ interface SessionRow {
 
 export interface Sessions {
   /** Starts a session, and gives its Bearer token. */
-  open: (user: { id: string; authId: string }, deviceName: string | null) => Promise<string>;
+  open: (
+    user: { id: string; authId: string },
+    deviceName: string | null,
+    trx?: Db,
+  ) => Promise<string>;
   /** Checks the signature in an Authorization header, and nothing else. */
   readBearer: (authorization: string | undefined) => TokenClaims;
   identify: (claims: TokenClaims) => Promise<Caller>;
@@ -85,8 +90,8 @@ export function createSessions({ db, pool, now, background, settings }: Basics):
       return { userId, sessionId: claims.sid, signedInAt, claims };
     },
 
-    async open(user, deviceName) {
-      const { id } = await db
+    async open(user, deviceName, trx = db) {
+      const { id } = await trx
         .insertInto('sessions')
         .values({ userId: user.id, deviceName, createdAt: now(), lastUsedAt: now() })
         .returning('id')

@@ -25,13 +25,16 @@ type ReadPage = (ctx: Context, call: Call, after: string) => Promise<Page>;
 /** Enough to tell that a record still exists, even if the rest of it is invalid. */
 const Mention = v.object({ kind: v.string(), record: v.object({ id: v.string() }) });
 
-/** What we held before asking, and the utility no longer lists, was removed while we were away. */
+/**
+ * What we held before asking, and the utility no longer lists, was removed while we were away. The
+ * removal has the version that we held, so that any later word from the utility overrides it.
+ */
 function removalsOf(of: Removal['of'], held: Omit<Removal, 'of'>[], listed: unknown[]): Change[] {
   const mentions = listed.filter((change) => v.is(Mention, change));
   const ids = new Set(mentions.filter(({ kind }) => kind === of).map(({ record }) => record.id));
   return held
     .filter(({ id }) => !ids.has(id))
-    .map(({ id, version }) => ({ kind: 'removal', record: { of, id, version: version + 1 } }));
+    .map(({ id, version }) => ({ kind: 'removal', record: { of, id, version } }));
 }
 
 const readShutdowns: ReadPage = async ({ db }, call) => {
@@ -47,7 +50,7 @@ const readShutdowns: ReadPage = async ({ db }, call) => {
   return { changes: [...changes, ...removalsOf('shutdown', held, changes)] };
 };
 
-const readUnits: ReadPage = async ({ db }, call, after) => {
+const readUnits: ReadPage = async ({ db, log }, call, after) => {
   const units = await db
     .selectFrom('units')
     .select(['id', 'version'])
@@ -65,6 +68,11 @@ const readUnits: ReadPage = async ({ db }, call, after) => {
     .where('paid', '=', false)
     .execute();
   const { changes } = await call(utilityContract.readUnits, { query: { ids: ids.join() } });
+  // Likelier a system that is still being restored, and a removed unit takes its links with it.
+  if (changes.length === 0) {
+    log.warn({ units: ids.length }, 'The utility listed none of these units, and they were kept');
+    return { changes, after: ids.at(-1) };
+  }
   const removals = [...removalsOf('unit', units, changes), ...removalsOf('bill', unpaid, changes)];
   return { changes: [...changes, ...removals], after: ids.at(-1) };
 };

@@ -65,7 +65,10 @@ async function storeRecords<Record extends Unit | Bill | Shutdown>(
     left join ${table} stored on stored.id = wanted.id
     left join removals on removals."of" = ${kind} and removals.id = wanted.id`.execute(trx);
   const known = new Map(rows.map((row) => [row.id, row]));
-  const news = entries.filter(({ id, version }) => version > (known.get(id)?.version ?? -1));
+  const news = entries.filter((entry) => {
+    const held = known.get(entry.id)?.version ?? -1;
+    return 'of' in entry ? entry.version >= held : entry.version > held;
+  });
 
   await sql`
     with news as (

@@ -112,6 +112,8 @@ export interface Tables {
     priority: number;
     receiptDue: boolean;
     createdAt: Date;
+    /** When the utility last answered this request, sent alone, with an HTTP error. */
+    turnedAwayAt: Date | null;
   };
   claims: { key: string; protocolNumber: string; expiresAt: Date | null; heldWhenDone: boolean };
 }

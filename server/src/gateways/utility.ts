@@ -4,6 +4,8 @@ import { Refusal } from '@minha-luz/core/http/refusal';
 import { fetch } from 'undici';
 
 const UTILITY_TIMEOUT_MS = 10_000;
+/** What a firewall or a parser answers to one odd request. */
+const CONTENT_STATUSES: unknown[] = [400, 403, 413, 422, 500];
 
 export interface UtilityAddress {
   url: string;
@@ -35,6 +37,7 @@ export function createUtility({
       // AbortSignal.any would say this, but in Node 20 it lets a time-out be garbage-collected.
       const timer = setTimeout(giveUp, timeoutMs);
       signal?.addEventListener('abort', giveUp);
+      let upstreamStatus: number | undefined;
       try {
         signal?.throwIfAborted();
         const response = await fetch(url.replace(/\/$/, '') + target, {
@@ -44,16 +47,22 @@ export function createUtility({
           redirect: 'error',
           signal: attempt.signal,
         });
+        upstreamStatus = response.status;
         return await read(response);
       } catch (cause) {
         giveUp();
         const code = cause instanceof Refusal ? cause.code : undefined;
         if (route.refusals?.some((refusal) => refusal.code === code)) throw cause;
-        throw Object.assign(utilityUnavailable(), { cause });
+        throw Object.assign(utilityUnavailable(), { cause, upstreamStatus });
       } finally {
         clearTimeout(timer);
         signal?.removeEventListener('abort', giveUp);
       }
     });
   return { call: until(), until };
+}
+
+/** Whether a call may have failed for what it carried, so that one with other content would pass. */
+export function mayBeAboutContent(error: unknown): boolean {
+  return CONTENT_STATUSES.includes((error as { upstreamStatus?: number }).upstreamStatus);
 }

@@ -13,6 +13,7 @@ import { API_PREFIX } from './api';
 import { PAGE_HEADERS } from './page-headers';
 import { answerProblem, TRY_AGAIN_SOON } from './problems';
 import { watchLoad } from './shed-load';
+import { UpgradesToWebSocketOnly } from './websocket-only';
 
 const MAX_BODY_BYTES = 32_000;
 /** Time enough for a photo on one bar of signal. */
@@ -50,6 +51,7 @@ export async function createFastify({ log, settings }: Context): Promise<Fastify
     requestTimeout: MAX_UPLOAD_MS,
     trustProxy: settings.trustedProxies,
     frameworkErrors: answerProblem,
+    http: { IncomingMessage: UpgradesToWebSocketOnly },
   });
   fastify.setErrorHandler(answerProblem);
   closeConnectionsAsTheyFinish(fastify);

@@ -5,6 +5,7 @@ import type { Bill } from '@minha-luz/core/utility/records';
 import { recordsOf } from '../../copy/store-changes';
 import { type Checks, insist, insistOnRefusal, validChanges } from './check';
 import { UNKNOWN_TAX_ID } from './read-checks';
+import { isWholePdf } from '../../features/bills/pdf/is-whole-pdf';
 
 const { matchUnit, readBillPdf, readUnits } = utilityContract;
 
@@ -31,7 +32,7 @@ async function checkOfficialPdf(call: Call, unit: KnownUnit): Promise<void> {
   const bill = (await readBills(call, unit)).find(({ hasOfficialPdf }) => hasOfficialPdf);
   if (!bill) return;
   const bytes = await call(readBillPdf, { params: { id: bill.id } });
-  insist(Buffer.from(bytes).toString('latin1', 0, 5) === '%PDF-', 'The file is not a PDF');
+  insist(isWholePdf(bytes), 'The file is not a PDF, or is cut short');
 }
 
 /** What can be tried with one real unit and its holder, and changes nothing. */

@@ -27,10 +27,13 @@ export const requests = /* sql */ `
     priority smallint not null,
     receipt_due boolean not null,
     created_at timestamptz not null,
+    turned_away_at timestamptz,
     primary key (user_id, request_id)
   );
   create index on requests (protocol_number);
   create index requests_queued on requests (priority, created_at) where state = 'queued';
+  create index requests_turned_away on requests (turned_away_at)
+    where state = 'queued' and turned_away_at is not null;
   create index requests_pending on requests (created_at) where state = 'pending';
   create index requests_receipt_due on requests (created_at) where receipt_due;
 

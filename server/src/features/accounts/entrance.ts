@@ -1,11 +1,11 @@
-import type { SignedIn } from '@minha-luz/core/api/sessions';
+import { type SignedIn, wrongPassword } from '@minha-luz/core/api/sessions';
 
 import { countAttempt } from '../../access/rate-limit';
 import type { Context } from '../../context';
-import { createGate, type Gate } from './gate';
+import { createGate, type Gate } from '../../access/gate';
 import { SHORT_CODES_FOR_NETWORK } from './limits';
 import { createPasswords, type Passwords } from './passwords';
-import type { User } from './users';
+import { lockUser, type User } from './users';
 
 const CODE_WORK = { atOnce: 3, waiting: 200 };
 
@@ -30,10 +30,15 @@ export async function needsLongCode(ctx: Context, network: string): Promise<bool
   return !(await countAttempt(ctx, SHORT_CODES_FOR_NETWORK, network)).allowed;
 }
 
-export async function openSession(
-  { sessions }: Context,
+export function openSession(
+  { db, sessions }: Context,
   { user, newAccount }: Admitted,
   deviceName: string | undefined,
 ): Promise<SignedIn> {
-  return { token: await sessions.open(user, deviceName ?? null), newAccount };
+  return db.transaction().execute(async (trx) => {
+    // A thief who keeps signing in would otherwise slip past the change that was to end it.
+    const { passwordHash } = await lockUser(trx, { userId: user.id });
+    if (passwordHash !== user.passwordHash) throw wrongPassword();
+    return { token: await sessions.open(user, deviceName ?? null, trx), newAccount };
+  });
 }

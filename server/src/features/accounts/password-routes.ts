@@ -4,7 +4,7 @@ import { forgetAttempts, spendAttempt } from '../../access/rate-limit';
 import type { Api } from '../../http/api';
 import { type Entrance, openSession } from './entrance';
 import { ownPasswordCounters, PASSWORD_CHANGES } from './limits';
-import { networkOf } from './network';
+import { networkOf } from '../../access/network';
 import { requireRecentProof } from './recent-proof';
 import { securityMail } from './security-mail';
 import { endSessionsExcept } from './session-routes';
@@ -42,6 +42,6 @@ export function registerPasswords(api: Api, ctx: Entrance): void {
     const user = await redeemSignInCode(ctx, { email }, code);
     await replacePassword(ctx, { userId: user.id, sessionId: null }, passwordHash);
     await forgetAttempts(ctx, ownPasswordCounters(email, networkOf(request)));
-    return openSession(ctx, { user, newAccount: false }, deviceName);
+    return openSession(ctx, { user: { ...user, passwordHash }, newAccount: false }, deviceName);
   });
 }

@@ -5,7 +5,7 @@ import { hash, verify } from '@node-rs/argon2';
 
 import { countAttempt, type Counter, requireAttemptsLeft } from '../../access/rate-limit';
 import type { Basics } from '../../context';
-import { createGate } from './gate';
+import { createGate } from '../../access/gate';
 import type { User } from './users';
 
 /** Half of Node's four worker threads, so that files and DNS never wait behind argon2. */

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { scheduleClearing } from './clear-expired';
 import { createEntrance, openSession } from './entrance';
-import { networkOf } from './network';
+import { networkOf } from '../../access/network';
 import { registerPasswords } from './password-routes';
 import { registerProofs } from './proof-routes';
 import { registerSessions } from './session-routes';

@@ -9,6 +9,8 @@ import {
 } from '@minha-luz/core/api/contact';
 import { nextToConfirm } from '@minha-luz/core/rules/contact-change';
 import { HOUR_MS } from '@minha-luz/core/time/days';
+import { agentDeadline } from '@minha-luz/core/rules/deadlines';
+import { notFound } from '@minha-luz/core/api/refusals';
 
 import { type CodeScope, redeemCode, sendCode } from '../../access/one-time-codes';
 import { type RateLimit, spendAttempt } from '../../access/rate-limit';
@@ -41,7 +43,26 @@ async function judge(ctx: Context, caller: Caller, wanted: ContactData): Promise
     await saveContact(ctx, caller, { landline, mobile: null, unconfirmedMobile: mobile });
   }
   const { unitIds, unverifiedUnitIds } = status;
-  return { details: { type: 'contact', email, mobile, landline, unitIds, unverifiedUnitIds } };
+  return {
+    details: { type: 'contact', email, mobile, landline, unitIds, unverifiedUnitIds },
+    deadline: unverifiedUnitIds.length > 0 ? agentDeadline(ctx.today(), ctx.profile) : undefined,
+  };
+}
+
+/** A retry is not judged again, and must not reach a unit that the caller has lost meanwhile. */
+async function requireUnitsStillHeld(
+  ctx: Context,
+  caller: Caller,
+  requestId: string,
+): Promise<void> {
+  const pending = await ctx.db
+    .selectFrom('requests')
+    .select('details')
+    .where((where) => where.and({ userId: caller.userId, requestId, state: 'pending' }))
+    .executeTakeFirst();
+  if (pending?.details.type !== 'contact') return;
+  const { unitIds } = await readContact(ctx, caller);
+  if (!pending.details.unitIds.every((id) => unitIds.includes(id))) throw notFound();
 }
 
 export function registerContact(api: Api, ctx: Context): void {
@@ -61,9 +82,10 @@ export function registerContact(api: Api, ctx: Context): void {
     return readContact(ctx, caller);
   });
 
-  api.handle(changeContact, ({ caller, body }) =>
-    askUtility(ctx, caller, { type: 'contact', unitId: null, body }, () =>
+  api.handle(changeContact, async ({ caller, body }) => {
+    await requireUnitsStillHeld(ctx, caller, body.requestId);
+    return askUtility(ctx, caller, { type: 'contact', unitId: null, body }, () =>
       judge(ctx, caller, body),
-    ),
-  );
+    );
+  });
 }

@@ -6,6 +6,7 @@ import type { Basics } from '../../context';
 import { changeAccess } from './queries';
 import type { LinkKey } from './tables';
 import { readUser } from '../accounts/users';
+import { keyOf } from '../../access/rate-limit';
 
 export const UNDO_PATH = '/p/desfazer';
 export const UNDO_DAYS = 90;
@@ -32,7 +33,9 @@ export function findLinkToUndo(ctx: Basics, token: string): Promise<LinkKey | un
 /** Two, so that neither a new e-mail nor a new account on the same e-mail gets back in. */
 async function digestsOf(ctx: Basics, { userId, unitId, contractId }: LinkKey): Promise<string[]> {
   const { id, email } = await readUser(ctx.db, { userId });
-  return [id, email].map((identity) => hash('sha256', `${unitId}/${contractId}/${identity}`));
+  return [id, email].map((identity) =>
+    keyOf(ctx, 'undone-link', `${unitId}/${contractId}/${identity}`),
+  );
 }
 
 export async function isUndone(ctx: Basics, link: LinkKey): Promise<boolean> {

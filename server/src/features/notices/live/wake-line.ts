@@ -34,9 +34,11 @@ export async function openWakeLine(
   }
 
   // A connection that only listens would never learn that the network had dropped it.
-  const checking = setInterval(() => void client.query('select').catch(onLost), CHECK_EVERY_MS);
+  const checking = setTimeout(() => {
+    client.query('select').then(() => checking.refresh(), onLost);
+  }, CHECK_EVERY_MS);
   return () => {
-    clearInterval(checking);
+    clearTimeout(checking);
     return client.end();
   };
 }

@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+
+import { createPool } from '@minha-luz/server/db/database';
+import { dropSilentConnections } from '@minha-luz/server/db/silence';
+import { isDatabaseUnreachable } from '@minha-luz/server/db/unreachable';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { useWorld } from '../support/use-world';
+
+const world = await useWorld();
+
+test('a client that offers HTTP/2 is answered in HTTP/1.1', async () => {
+  const sent = request(`${world.url}/api/sign-in-codes`, {
+    method: 'POST',
+    headers: { connection: 'Upgrade', upgrade: 'h2c', 'content-type': 'application/json' },
+  }).end(JSON.stringify({ email: 'ninguem@example.com' }));
+  const [response] = await once(sent, 'response');
+  expect(response.resume().statusCode).toBe(202);
+});
+
+test('a database connection that owes an answer too long is replaced, and an idle one is kept', async () => {
+  const pool = createPool(world.addresses.databaseUrl, 2, world.ctx.log);
+  dropSilentConnections(pool, 2000);
+  const idle = await pool.connect();
+  onTestFinished(() => {
+    idle.release();
+    return pool.end();
+  });
+
+  await expect(pool.query('select pg_sleep(20)')).rejects.toSatisfy(isDatabaseUnreachable);
+  expect((await pool.query('select')).rowCount).toBe(1);
+  expect((await idle.query('select')).rowCount).toBe(1);
+});
