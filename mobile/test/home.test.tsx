@@ -1,9 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Linking, Platform } from 'react-native';
 
 import { cached, openApp, restartApp, world } from './support/app';
-import { setConnected } from './support/native/network';
+import { reconnectUnnoticed, setConnected } from './support/native/network';
 import { clipboard } from './support/native/sharing';
+import { disk } from './support/native/storage';
+import { screenOfBill } from '@minha-luz/core/rules/bill-screen';
 
 test('money, dates and plurals render without the APIs that Hermes lacks', async () => {
   const ana = await world('customer', {
@@ -43,4 +45,34 @@ test('a cold start with no network shows Home, and offers a pre-filled SMS for a
   fireEvent.press(await screen.findByText('Enviar SMS para 20196'));
   const separator = Platform.OS === 'ios' ? '&' : '?';
   expect(openUrl).toHaveBeenCalledWith(`sms:20196${separator}body=SEM%20LUZ%20${ana.unit.id}`);
+});
+
+test('after an update, a stored answer of an older shape is dropped and the rest still shows', async () => {
+  const ana = await world('customer', { billing: { unpaid: 2 } });
+  openApp('/bills', ana);
+  await cached('"tariffMillicents"');
+  setConnected(false);
+  screen.unmount();
+
+  const [uri, answers] = [...disk.files].find(([name]) => name.endsWith('answers.json'));
+  disk.files.set(uri, answers.replaceAll('"items"', '"lines"'));
+  openApp(screenOfBill(ana.unit.id, ana.bills[0].id));
+  expect(await screen.findByText('Copiar Pix')).toBeOnTheScreen();
+  expect(screen.queryByText('2ª via em PDF')).toBeNull();
+});
+
+test('offline the keyboard sends nothing, and coming back to the app finds the network again', async () => {
+  openApp('/sign-in');
+  const password = await screen.findByLabelText('Senha');
+  setConnected(false);
+  await act(async () => fireEvent(password, 'submitEditing'));
+  expect(screen.queryAllByText('Preencha este campo.')).toEqual([]);
+
+  await reconnectUnnoticed();
+  expect(screen.queryByText('Sem conexão')).toBeNull();
+  fireEvent(password, 'submitEditing');
+  expect(await screen.findAllByText('Preencha este campo.')).toHaveLength(2);
+
+  const spoken = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock.calls.flat();
+  expect(spoken.includes('Preencha este campo.')).toBe(Platform.OS === 'ios');
 });

@@ -1,9 +1,15 @@
+import type { HomeUnit } from '../api/home';
 import type { Shutdown } from '../utility/records';
 
 const AREAS_IN_BRIEF = 5;
 
 export function isOver({ status }: Pick<Shutdown, 'status'>): boolean {
   return status === 'restored' || status === 'cancelled';
+}
+
+/** The shutdown that has this unit without power now. */
+export function activeShutdown({ shutdowns }: HomeUnit): HomeUnit['shutdowns'][number] | undefined {
+  return shutdowns.find(({ status }) => status === 'active');
 }
 
 /** When power should return: the utility's latest estimate, or else the planned end. */

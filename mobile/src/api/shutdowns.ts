@@ -1,26 +1,14 @@
-import {
-  getShutdown,
-  getShutdownTotals,
-  listShutdowns,
-  listUnitShutdowns,
-  MAX_MUNICIPALITIES_LISTED,
-  type ShutdownPage,
-} from '@minha-luz/core/api/shutdowns';
+import { getShutdown, getShutdownTotals, listShutdowns, listUnitShutdowns, MAX_MUNICIPALITIES_LISTED, type ShutdownPage } from '@minha-luz/core/api/shutdowns';
 import type { RouteOutput } from '@minha-luz/core/http/route';
 import { MINUTE_MS } from '@minha-luz/core/time/days';
 import type { Shutdown } from '@minha-luz/core/utility/records';
-import {
-  type InfiniteData,
-  type QueryClient,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type InfiniteData, type QueryClient, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useSession } from '../runtime/runtime';
 import { useHome } from './home';
 import { useApiQuery, useReadOptions } from './use-api-query';
+import { pagesOf, usePagedQuery } from './use-paged-query';
+import { dropIfMisshapen } from './cached-shape';
 
 // A visitor gets no notices, so the public reads are repeated. Unchanged, each is an empty 304.
 const LIVE = { offline: true, everyMs: 10_000 };
@@ -40,7 +28,6 @@ export function useShutdowns(
   kind: Shutdown['kind'],
   municipalityIds: readonly string[],
 ): UseInfiniteQueryResult<ShutdownList> {
-  const { call } = useSession();
   const filtered =
     municipalityIds.length > 0 && municipalityIds.length <= MAX_MUNICIPALITIES_LISTED;
   // Sorted, so that customers with the same municipalities share the server's cached answer.
@@ -50,20 +37,16 @@ export function useShutdowns(
   };
   // Until Home has answered, nobody knows where the account's units are.
   const awaitingUnits = useHome().isLoading;
-  return useInfiniteQuery({
-    ...useReadOptions({ ...LIVE, enabled: filtered || !awaitingUnits }),
-    queryKey: [listShutdowns.path, filter],
-    queryFn: ({ pageParam: cursor }) => call(listShutdowns, { query: { ...filter, cursor } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ cursor }) => cursor,
-    select: joinPages,
-  });
+  const enabled = filtered || !awaitingUnits;
+return usePagedQuery(listShutdowns, filter, joinPages, { ...LIVE, enabled });
 }
 
 /** The shutdown as the latest list on this device has it, and when that list was read. */
 function findListed(cache: QueryClient, id: string): { data: OneShutdown; at: number } | undefined {
-  const copies = cache
-    .getQueriesData<InfiniteData<ShutdownPage>>({ queryKey: [listShutdowns.path] })
+  const lists = { queryKey: [listShutdowns.path] };
+for (const [key] of cache.getQueriesData(lists)) dropIfMisshapen(cache, key, pagesOf(listShutdowns));
+
+const copies = cache.getQueriesData<InfiniteData<ShutdownPage>>(lists)
     .flatMap(([key, pages]) => {
       const list = pages && joinPages(pages);
       const shutdown = list?.shutdowns.find((listed) => listed.id === id);
@@ -78,9 +61,12 @@ function findListed(cache: QueryClient, id: string): { data: OneShutdown; at: nu
 export function useShutdown(id: string): UseQueryResult<OneShutdown> {
   const { call, queryClient } = useSession();
   const input = { params: { id } };
+const queryKey = [getShutdown.path, input];
+dropIfMisshapen(queryClient, queryKey, getShutdown.response);
+
   return useQuery({
     ...useReadOptions(LIVE),
-    queryKey: [getShutdown.path, input],
+    queryKey,
     queryFn: () => call(getShutdown, input),
     initialData: () => findListed(queryClient, id)?.data,
     initialDataUpdatedAt: () => findListed(queryClient, id)?.at,

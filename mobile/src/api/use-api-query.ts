@@ -3,8 +3,11 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { useSession } from '../runtime/runtime';
+import { dropIfMisshapen } from './cached-shape';
 
-interface ReadOptions {
+export type JsonRoute = Route & Required<Pick<Route, 'response'>>;
+
+export interface ReadOptions {
   /** Keeps the answer on the device, to show at once and with no connection. */
   offline?: boolean;
   /** Asks again this often while the screen is looked at. */
@@ -24,15 +27,15 @@ export function useReadOptions({ offline = false, everyMs, enabled }: ReadOption
 }
 
 /** Reads a route through the cache, under the key `[route.path, input]`. */
-export function useApiQuery<R extends Route>(
+export function useApiQuery<R extends JsonRoute>(
   route: R,
   input: RouteInput<R>,
   options: ReadOptions = {},
 ): UseQueryResult<RouteOutput<R>> {
-  const call = useSession().call as (route: R, input: RouteInput<R>) => Promise<RouteOutput<R>>;
-  return useQuery({
-    ...useReadOptions(options),
-    queryKey: [route.path, input],
-    queryFn: () => call(route, input),
-  });
+  const session = useSession();
+const call = session.call as (route: R, input: RouteInput<R>) => Promise<RouteOutput<R>>;
+  const queryKey = [route.path, input];
+dropIfMisshapen(session.queryClient, queryKey, route.response);
+
+return useQuery({ ...useReadOptions(options), queryKey, queryFn: () => call(route, input) });
 }

@@ -8,6 +8,7 @@ import { type Glyph, Icon } from './icon';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { RADIUS, type Tone, useTone } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 interface BannerProps {
   tone: Tone;
@@ -21,7 +22,8 @@ interface BannerProps {
 
 /** Something the customer should know before going on. */
 export function Banner({ tone, title, detail, icon, announced, onPress }: BannerProps): ReactNode {
-  const style = [styles.banner, { backgroundColor: useTone(tone).tint }];
+  useAnnouncement(announced ? title : undefined);
+const style = [styles.banner, { backgroundColor: useTone(tone).tint }];
   const content = (
     <>
       <Icon

@@ -88,7 +88,7 @@ export function CodeForm({
         hint={t`It lasts ${CODE_MINUTES} minutes. Never tell it to anyone.`}
         rule={t`Enter all the digits of the code.`}
         error={wrong ? t`Wrong or expired code. Check it, or ask for a new one.` : undefined}
-        onSubmitEditing={() => void submit()}
+        onSend={submit}
       />
       <SubmitButton
         {...button}

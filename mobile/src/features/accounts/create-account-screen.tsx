@@ -72,7 +72,7 @@ export function CreateAccountScreen(): ReactNode {
         name="password"
         label={t`Password (optional)`}
         hint={t`Without one, you sign in with a code.`}
-        onSubmitEditing={() => void submit()}
+        onSend={submit}
       />
       <SubmitButton
         label={t`Create account`}

@@ -3,11 +3,10 @@ import { PASSWORD_MIN_LENGTH } from '@minha-luz/core/formats/password';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import type { TextBoxProps } from '../../ui/form/text-box';
-import { type FieldProps, TextField } from '../../ui/form/text-field';
+import { type FieldProps, TextField, type TextFieldProps } from '../../ui/form/text-field';
 
 export function NewPasswordField<Typed extends FieldValues, Parsed>(
-  props: FieldProps<Typed, Parsed> & TextBoxProps,
+  props: FieldProps<Typed, Parsed> & TextFieldProps,
 ): ReactNode {
   const { t } = useLingui();
   return (
@@ -22,7 +21,7 @@ export function NewPasswordField<Typed extends FieldValues, Parsed>(
 
 /** As a user name, so that a password manager keeps it together with the password. */
 export function AccountEmailField<Typed extends FieldValues, Parsed>(
-  props: FieldProps<Typed, Parsed> & Omit<TextBoxProps, 'label'>,
+  props: FieldProps<Typed, Parsed> & Omit<TextFieldProps, 'label'>,
 ): ReactNode {
   const { t } = useLingui();
   return <TextField kind="email" autoComplete="username" label={t`E-mail`} {...props} />;

@@ -33,7 +33,7 @@ function PasswordProof({ onProved }: ProofProps): ReactNode {
         name="password"
         kind="password"
         label={t`Current password`}
-        onSubmitEditing={() => void submit()}
+        onSend={submit}
       />
       <SubmitButton
         label={t`Confirm`}

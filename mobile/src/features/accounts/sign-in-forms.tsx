@@ -54,7 +54,7 @@ export function PasswordSignIn({ address, onAddress }: FormProps): ReactNode {
         name="password"
         kind="password"
         label={t`Password`}
-        onSubmitEditing={() => void submit()}
+        onSend={submit}
       />
       <SubmitButton
         label={t`Sign in`}
@@ -85,7 +85,7 @@ export function CodeSignIn({ address, onAddress }: FormProps): ReactNode {
         hint={t`We will send a code, so you need no password.`}
         rule={t`Enter an e-mail, or a mobile with its area code.`}
         onChange={onAddress}
-        onSubmitEditing={() => void submit()}
+        onSend={submit}
       />
       <SendSignInCode
         request={request}
@@ -120,7 +120,7 @@ export function PasswordReset({ address, onAddress }: FormProps): ReactNode {
         control={form.control}
         name="password"
         label={t`New password`}
-        onSubmitEditing={() => void submit()}
+        onSend={submit}
       />
       <SendSignInCode
         request={request}

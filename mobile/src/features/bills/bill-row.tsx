@@ -9,6 +9,7 @@ import { Icon } from '../../ui/icon';
 import { Tappable } from '../../ui/tappable';
 import { Text } from '../../ui/text';
 import { capitalise, useTime } from '../../ui/use-time';
+import { screenOfBill } from '@minha-luz/core/rules/bill-screen';
 
 interface BillRowProps {
   bill: Pick<Bill, 'id' | 'unitId' | 'refMonth' | 'amountCents'>;
@@ -22,7 +23,7 @@ export function BillRow({ bill, detail, children }: BillRowProps): ReactNode {
   const time = useTime();
   return (
     <Tappable
-      onPress={() => router.push(`/bills/${bill.id}?unit=${bill.unitId}`)}
+      onPress={() => router.push(screenOfBill(bill.unitId, bill.id))}
       style={styles.row}
     >
       <View style={styles.words}>

@@ -4,7 +4,6 @@ import type { UnpaidBill } from '@minha-luz/core/api/home';
 import { barcodeDrawing } from '@minha-luz/core/formats/code-drawings';
 import { formatMoney } from '@minha-luz/core/formats/numbers';
 import { paymentLineGroups } from '@minha-luz/core/formats/payment-code';
-import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,10 +13,10 @@ import { Button, ButtonRow } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Failure } from '../../ui/failure';
 import { Text } from '../../ui/text';
-import { useCopy } from '../../ui/toast';
 import { usePaymentText } from './bill-words';
 import { CodePicture } from './code-picture';
 import { PixButtons } from './pix-buttons';
+import { CopyBarcodeButton } from './copy-buttons';
 
 interface PaymentCardProps {
   bill: UnpaidBill & Partial<IssuedBill>;
@@ -66,7 +65,6 @@ function Barcode({ line }: { line: string }): ReactNode {
 /** The ways to pay a bill. A paid one shows none, so that it is not paid twice. */
 export function PaymentCard({ bill, sharing }: PaymentCardProps): ReactNode {
   const { t } = useLingui();
-  const copy = useCopy();
   const notSaved = useOnline()
     ? undefined
     : t`This PDF is not on this device yet. Connect to download it.`;
@@ -78,12 +76,7 @@ export function PaymentCard({ bill, sharing }: PaymentCardProps): ReactNode {
       {barcode !== null && <Barcode line={barcode} />}
       <ButtonRow>
         {barcode !== null && (
-          <Button
-            variant={pixCode === null ? 'primary' : 'tinted'}
-            icon={Copy}
-            label={t`Copy code`}
-            onPress={() => copy(barcode, t`Code copied`)}
-          />
+          <CopyBarcodeButton variant={pixCode === null ? 'primary' : 'tinted'} barcode={barcode} />
         )}
         {sharing && (
           <Button

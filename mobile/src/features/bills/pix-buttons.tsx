@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { qrDrawing } from '@minha-luz/core/formats/code-drawings';
-import Copy from 'lucide-react-native/icons/copy';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,18 +8,17 @@ import { useProfile } from '../../runtime/runtime';
 import { Button, ButtonRow } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { useCopy } from '../../ui/toast';
 import { CodePicture } from './code-picture';
+import { CopyPixButton } from './copy-buttons';
 
 export function PixButtons({ pixCode }: { pixCode: string }): ReactNode {
   const { t } = useLingui();
-  const copy = useCopy();
   const { name } = useProfile();
   const [showingQr, setShowingQr] = useState(false);
   return (
     <>
       <ButtonRow>
-        <Button icon={Copy} label={t`Copy Pix`} onPress={() => copy(pixCode, t`Pix code copied`)} />
+        <CopyPixButton pixCode={pixCode} />
         <Button
           variant="tinted"
           icon={QrCode}

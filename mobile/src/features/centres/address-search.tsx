@@ -48,7 +48,7 @@ export function AddressSearch({
         label={t`Street, neighbourhood or CEP`}
         hint={online ? t`Add the number and the city if you know them.` : t`No connection`}
         error={candidates?.length === 0 ? notFound : undefined}
-        onSubmitEditing={() => void search()}
+        onSend={search}
       />
       <SubmitButton
         label={t`Find address`}

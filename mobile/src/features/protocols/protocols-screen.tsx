@@ -15,6 +15,7 @@ import { Sheet } from '../../ui/sheet';
 import { Tabs } from '../../ui/tabs';
 import { ProtocolRow } from './protocol-row';
 import { TYPE_NAMES } from './protocol-words';
+import { loadMore } from '../../api/use-paged-query';
 
 function TypeFilter({
   type,
@@ -78,9 +79,7 @@ export function ProtocolsScreen(): ReactNode {
           <ProtocolRow protocol={protocol} />
         </Rows>
       )}
-      onEndReached={() => {
-        if (protocols.hasNextPage && !protocols.isFetchingNextPage) void protocols.fetchNextPage();
-      }}
+      onEndReached={() => loadMore(protocols)}
     >
       <Tabs label={t`Status`} options={stages} value={stage} onChange={setStage} />
       <Loaded query={protocols}>

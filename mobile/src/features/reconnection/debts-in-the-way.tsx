@@ -2,17 +2,17 @@ import { useLingui } from '@lingui/react/macro';
 import type { UnpaidBill } from '@minha-luz/core/api/home';
 import { formatMoney, sumCents } from '@minha-luz/core/formats/numbers';
 import { router } from 'expo-router';
-import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, ButtonRow } from '../../ui/button';
+import { ButtonRow } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
-import { useCopy } from '../../ui/toast';
 import { useTime } from '../../ui/use-time';
 import { DueBadge } from '../bills/due-badge';
+import { screenOfBill } from '@minha-luz/core/rules/bill-screen';
+import { CopyBarcodeButton, CopyPixButton } from '../bills/copy-buttons';
 
 interface DebtProps {
   unitId: string;
@@ -23,7 +23,6 @@ interface DebtProps {
 
 function Debt({ unitId, bill, alone }: DebtProps): ReactNode {
   const { t } = useLingui();
-  const copy = useCopy();
   const month = useTime().month(bill.refMonth);
   const name = t`Bill for ${month}`;
   const { pixCode, barcode } = bill;
@@ -31,27 +30,11 @@ function Debt({ unitId, bill, alone }: DebtProps): ReactNode {
     <View>
       <Row
         title={alone ? name : `${name} · ${formatMoney(bill.amountCents)}`}
-        onPress={() => router.push(`/bills/${bill.id}?unit=${unitId}`)}
+        onPress={() => router.push(screenOfBill(unitId, bill.id))}
       >
         <DueBadge bill={bill} />
       </Row>
-      <ButtonRow>
-        {pixCode !== null && (
-          <Button
-            icon={Copy}
-            label={t`Copy Pix`}
-            onPress={() => copy(pixCode, t`Pix code copied`)}
-          />
-        )}
-        {barcode !== null && (
-          <Button
-            variant="tinted"
-            icon={Copy}
-            label={t`Copy code`}
-            onPress={() => copy(barcode, t`Code copied`)}
-          />
-        )}
-      </ButtonRow>
+      <ButtonRow>{pixCode !== null && <CopyPixButton pixCode={pixCode} />}{barcode !== null && <CopyBarcodeButton variant="tinted" barcode={barcode} />}</ButtonRow>
     </View>
   );
 }

@@ -28,7 +28,7 @@ export function PasswordScreen(): ReactNode {
         control={form.control}
         name="password"
         label={t`New password`}
-        onSubmitEditing={() => void submit()}
+        onSend={submit}
       />
       <ProvenSubmitButton label={t`Save`} mutation={save} onPress={submit} />
     </Screen>

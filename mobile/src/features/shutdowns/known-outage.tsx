@@ -8,11 +8,12 @@ import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { FollowButton } from '../notices/follow-button';
 import { ShutdownHeadline } from './shutdown-headline';
+import { activeShutdown } from '@minha-luz/core/rules/shutdowns';
 
 /** The shutdown that the utility already names for this unit. It never stands in a report's way. */
 export function KnownOutage({ unit }: { unit: HomeUnit }): ReactNode {
   const { t } = useLingui();
-  const shutdown = unit.shutdowns.find(({ status }) => status === 'active');
+  const shutdown = activeShutdown(unit);
   if (!shutdown) return null;
   return (
     <Card>

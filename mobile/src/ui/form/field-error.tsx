@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { Text } from '../text';
+import { useAnnouncement } from '../use-announcement';
 
 /** Words the codes that `core`'s formats give. */
 export function useFieldErrorText(): (code: string | undefined) => string | undefined {
@@ -27,7 +28,8 @@ export function useFieldErrorText(): (code: string | undefined) => string | unde
 }
 
 export function FieldError({ text }: { text: string | undefined }): ReactNode {
-  if (text === undefined) return null;
+  useAnnouncement(text);
+if (text === undefined) return null;
   return (
     <Text role="alert" aria-live="polite" variant="label" colour="danger">
       {text}

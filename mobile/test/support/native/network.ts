@@ -3,6 +3,7 @@ import { buffer } from 'node:stream/consumers';
 
 import { act } from '@testing-library/react-native';
 import NodeWebSocket from 'ws';
+import { AppState } from 'react-native';
 
 const mockNetwork = { isConnected: true, listeners: new Set() };
 
@@ -17,6 +18,13 @@ jest.mock('expo-network', () => ({
 export function setConnected(isConnected: boolean) {
   mockNetwork.isConnected = isConnected;
   act(() => mockNetwork.listeners.forEach((listener) => listener({ isConnected })));
+}
+
+/** The network returns while the app sleeps and hears nothing, and then the app is reopened. */
+export async function reconnectUnnoticed() {
+  mockNetwork.isConnected = true;
+  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
+  await act(async () => subscriptions.forEach(([, listener]) => listener('active')));
 }
 
 /** Real HTTP. A phone's fetch is native code, so the presets have none that works. */

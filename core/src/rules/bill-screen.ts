@@ -1,0 +1,4 @@
+/** A bill's address in the app. It names the unit, which need not be the current one. */
+export function screenOfBill(unitId: string, billId: string): string {
+  return `/bills/${billId}?unit=${unitId}`;
+}
