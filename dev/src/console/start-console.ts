@@ -1,7 +1,7 @@
 import formbody from '@fastify/formbody';
 import { HTML, renderPage } from '@minha-luz/server/http/page';
 import { html } from '@remix-run/html-template';
-import Fastify, { type FastifyRequest } from 'fastify';
+import Fastify, { type FastifyError, type FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 
 import type { Sink } from '../inbox';
@@ -17,7 +17,8 @@ const PANELS = [availabilityPanel, inboxPanel, protocolsPanel, shutdownsPanel, u
 
 // prettier-ignore
 const STYLE = html`<style>
-body{max-width:60rem}nav a{margin-right:16px}form{display:inline-flex;flex-wrap:wrap;gap:4px;margin:2px 0}
+body{max-width:60rem}form{display:inline-flex;flex-wrap:wrap;gap:8px;margin:4px 8px 4px 0}
+nav{position:sticky;top:0;display:flex;flex-wrap:wrap;gap:0 16px;padding:8px 0;background:var(--bg)}section{scroll-margin-top:4rem}
 button,input,select{min-height:36px;border-radius:8px}button{background:var(--tint);color:var(--brand)}
 article,details{border-top:1px solid var(--bg);padding:8px 0}summary{cursor:pointer}pre{white-space:pre-wrap}
 </style>`;
@@ -42,6 +43,15 @@ function renderConsole(stack: Stack): string {
   return renderPage(stack.server.ctx.profile, 'Dev console', content);
 }
 
+function renderRefusal(stack: Stack, reason: string): string {
+  const content = html`<section><pre>${reason}</pre><a href="/">Back to the console</a></section>`;
+  return renderPage(stack.server.ctx.profile, 'That did not work', content);
+}
+
+function wantsPage({ headers }: FastifyRequest): boolean {
+  return headers.accept?.includes('text/html') ?? false;
+}
+
 /** The console has no sign-in, so another site's page must not be able to read or drive it. */
 function isOwnPage({ hostname, host, headers: { origin } }: FastifyRequest): boolean {
   return ['localhost', '127.0.0.1'].includes(hostname) && (!origin || origin === `http://${host}`);
@@ -56,7 +66,10 @@ export async function startConsole(demo: Demo, port: number): Promise<Sink> {
     else void reply.code(403).send('The console answers only its own page.');
   });
 
-  fastify.get('/', (_request, reply) => reply.type(HTML).send(renderConsole(demo.stack())));
+  fastify.setErrorHandler<FastifyError>(({ statusCode = 500, message }, request, reply) =>
+wantsPage(request) ? reply.code(statusCode).type(HTML).send(renderRefusal(demo.stack(), message)) : reply.code(statusCode).send({ error: message }));
+
+fastify.get('/', (_request, reply) => reply.type(HTML).send(renderConsole(demo.stack())));
   fastify.get('/control/messages', () => ({ messages: demo.stack().inbox.messages }));
 
   const controlOf =
@@ -64,9 +77,9 @@ export async function startConsole(demo: Demo, port: number): Promise<Sink> {
     (path, schema, act) => {
       fastify.post(`/control${path}`, async (request, reply) => {
         const input = v.safeParse(schema, Object.assign({}, request.body, request.params));
-        if (!input.success) return reply.code(400).send({ error: v.summarize(input.issues) });
+        if (!input.success) throw Object.assign(new Error(v.summarize(input.issues)), { statusCode: 400 });
         const result = await act(input.output, demo.stack());
-        return request.headers.accept?.includes('text/html')
+        return wantsPage(request)
           ? reply.redirect(`/#${panelId}`, 303)
           : result;
       });
