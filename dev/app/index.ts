@@ -1,9 +1,12 @@
-import { DevSettings, Platform } from 'react-native';
+import { DevSettings, LogBox, Platform } from 'react-native';
 
 import { pollWhileClosed } from '../../mobile/src/push/poll-while-closed';
 import { productionServices } from '../../mobile/src/services';
 import { start } from '../../mobile/src/start';
 import { createLocalGateway, sampleOutage } from './local-gateway';
+
+// In Expo Go this module warns that remote push is missing. The app's notifications are local.
+LogBox.ignoreLogs([/expo-notifications.*Expo Go/]);
 
 const services = productionServices();
 const local = createLocalGateway();

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking, Platform } from 'react-native';
+import { screenOfBill } from '@minha-luz/core/rules/bill-screen';
 
 import { cached, openApp, restartApp, world } from './support/app';
 import { reconnectUnnoticed, setConnected } from './support/native/network';
 import { clipboard } from './support/native/sharing';
 import { disk } from './support/native/storage';
-import { screenOfBill } from '@minha-luz/core/rules/bill-screen';
 
 test('money, dates and plurals render without the APIs that Hermes lacks', async () => {
   const ana = await world('customer', {
@@ -73,6 +73,8 @@ test('offline the keyboard sends nothing, and coming back to the app finds the n
   fireEvent(password, 'submitEditing');
   expect(await screen.findAllByText('Preencha este campo.')).toHaveLength(2);
 
-  const spoken = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock.calls.flat();
+  const spoken = jest
+    .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
+    .mock.calls.flat();
   expect(spoken.includes('Preencha este campo.')).toBe(Platform.OS === 'ios');
 });

@@ -20,6 +20,7 @@ test('a holder confirms the link in place, turns the digital bill on, and turns 
 
   await toggle.click();
   await expect(app.text('paper delivery stops')).toBeVisible();
+  await expect(app.field('Delivery e-mail')).toHaveValue(ana.email);
   await app.field('Delivery e-mail').fill('contas@');
   await app.button('Turn on the digital bill').click();
   await expect(app.text('Enter an e-mail like')).toBeVisible();

@@ -1,4 +1,5 @@
 import type { NoticeData } from '../api/notices';
+import { screenOfBill } from './bill-screen';
 
 /** The address in the app that a notice leads to, from a tap or from a link in an e-mail. */
 export function screenOfNotice(notice: NoticeData): string {
@@ -7,7 +8,7 @@ export function screenOfNotice(notice: NoticeData): string {
     case 'outage':
       return '/shutdowns?tab=emergency';
     case 'overdue':
-      return `/bills/${billId}?unit=${unitId ?? ''}`;
+      return screenOfBill(unitId ?? '', billId);
     case 'cutNotice':
       return '/bills';
     case 'protocol':

@@ -44,7 +44,10 @@ function renderConsole(stack: Stack): string {
 }
 
 function renderRefusal(stack: Stack, reason: string): string {
-  const content = html`<section><pre>${reason}</pre><a href="/">Back to the console</a></section>`;
+  const content = html`<section>
+    <pre>${reason}</pre>
+    <a href="/">Back to the console</a>
+  </section>`;
   return renderPage(stack.server.ctx.profile, 'That did not work', content);
 }
 
@@ -67,9 +70,12 @@ export async function startConsole(demo: Demo, port: number): Promise<Sink> {
   });
 
   fastify.setErrorHandler<FastifyError>(({ statusCode = 500, message }, request, reply) =>
-wantsPage(request) ? reply.code(statusCode).type(HTML).send(renderRefusal(demo.stack(), message)) : reply.code(statusCode).send({ error: message }));
+    wantsPage(request)
+      ? reply.code(statusCode).type(HTML).send(renderRefusal(demo.stack(), message))
+      : reply.code(statusCode).send({ error: message }),
+  );
 
-fastify.get('/', (_request, reply) => reply.type(HTML).send(renderConsole(demo.stack())));
+  fastify.get('/', (_request, reply) => reply.type(HTML).send(renderConsole(demo.stack())));
   fastify.get('/control/messages', () => ({ messages: demo.stack().inbox.messages }));
 
   const controlOf =
@@ -77,11 +83,10 @@ fastify.get('/', (_request, reply) => reply.type(HTML).send(renderConsole(demo.s
     (path, schema, act) => {
       fastify.post(`/control${path}`, async (request, reply) => {
         const input = v.safeParse(schema, Object.assign({}, request.body, request.params));
-        if (!input.success) throw Object.assign(new Error(v.summarize(input.issues)), { statusCode: 400 });
+        if (!input.success)
+          throw Object.assign(new Error(v.summarize(input.issues)), { statusCode: 400 });
         const result = await act(input.output, demo.stack());
-        return wantsPage(request)
-          ? reply.redirect(`/#${panelId}`, 303)
-          : result;
+        return wantsPage(request) ? reply.redirect(`/#${panelId}`, 303) : result;
       });
     };
   for (const { id, controls } of PANELS) controls?.(controlOf(id));

@@ -12,7 +12,7 @@ import {
   unfollowShutdown,
 } from '@minha-luz/core/api/notices';
 import {
-  useInfiniteQuery,
+  type InfiniteData,
   type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
@@ -20,22 +20,17 @@ import {
 } from '@tanstack/react-query';
 
 import { useSession } from '../runtime/runtime';
-import { useApiQuery, useReadOptions } from './use-api-query';
+import { useApiQuery } from './use-api-query';
+import { usePagedQuery } from './use-paged-query';
+
+/** A notice that is on two of the customer's topics may be on two pages. */
+function joinPages({ pages }: InfiniteData<{ messages: PushMessage[] }>): PushMessage[] {
+  const messages = pages.flatMap((page) => page.messages);
+  return [...new Map(messages.map((message) => [message.data.id, message])).values()];
+}
 
 export function useNotices(language: NoticeLanguage): UseInfiniteQueryResult<PushMessage[]> {
-  const { call } = useSession();
-  return useInfiniteQuery({
-    ...useReadOptions({ offline: true }),
-    queryKey: [listNotices.path, language],
-    queryFn: ({ pageParam: cursor }) => call(listNotices, { query: { language, cursor } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ cursor }) => cursor,
-    select({ pages }) {
-      // A notice that is on two of the customer's topics may be on two pages.
-      const messages = pages.flatMap((page) => page.messages);
-      return [...new Map(messages.map((message) => [message.data.id, message])).values()];
-    },
-  });
+  return usePagedQuery(listNotices, { language }, joinPages, { offline: true });
 }
 
 export function useAlertSettings(): UseQueryResult<AlertSettings> {

@@ -8,7 +8,12 @@ import { usePagedQuery } from './use-paged-query';
 export type ProtocolFilter = Omit<RouteInput<typeof listProtocols>['query'], 'cursor'>;
 
 export function useProtocols(filter: ProtocolFilter): UseInfiniteQueryResult<Protocol[]> {
-  return usePagedQuery(listProtocols, filter, ({ pages }) => pages.flatMap(({ protocols }) => protocols), { offline: true });
+  return usePagedQuery(
+    listProtocols,
+    filter,
+    ({ pages }) => pages.flatMap(({ protocols }) => protocols),
+    { offline: true },
+  );
 }
 
 export function useProtocol(number: string): UseQueryResult<Protocol> {

@@ -1,8 +1,21 @@
-import { getShutdown, getShutdownTotals, listShutdowns, listUnitShutdowns, MAX_MUNICIPALITIES_LISTED, type ShutdownPage } from '@minha-luz/core/api/shutdowns';
+import {
+  getShutdown,
+  getShutdownTotals,
+  listShutdowns,
+  listUnitShutdowns,
+  MAX_MUNICIPALITIES_LISTED,
+  type ShutdownPage,
+} from '@minha-luz/core/api/shutdowns';
 import type { RouteOutput } from '@minha-luz/core/http/route';
 import { MINUTE_MS } from '@minha-luz/core/time/days';
 import type { Shutdown } from '@minha-luz/core/utility/records';
-import { type InfiniteData, type QueryClient, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  type QueryClient,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useSession } from '../runtime/runtime';
 import { useHome } from './home';
@@ -38,22 +51,22 @@ export function useShutdowns(
   // Until Home has answered, nobody knows where the account's units are.
   const awaitingUnits = useHome().isLoading;
   const enabled = filtered || !awaitingUnits;
-return usePagedQuery(listShutdowns, filter, joinPages, { ...LIVE, enabled });
+  return usePagedQuery(listShutdowns, filter, joinPages, { ...LIVE, enabled });
 }
 
 /** The shutdown as the latest list on this device has it, and when that list was read. */
 function findListed(cache: QueryClient, id: string): { data: OneShutdown; at: number } | undefined {
   const lists = { queryKey: [listShutdowns.path] };
-for (const [key] of cache.getQueriesData(lists)) dropIfMisshapen(cache, key, pagesOf(listShutdowns));
+  for (const [key] of cache.getQueriesData(lists))
+    dropIfMisshapen(cache, key, pagesOf(listShutdowns));
 
-const copies = cache.getQueriesData<InfiniteData<ShutdownPage>>(lists)
-    .flatMap(([key, pages]) => {
-      const list = pages && joinPages(pages);
-      const shutdown = list?.shutdowns.find((listed) => listed.id === id);
-      if (!list || !shutdown) return [];
-      const at = cache.getQueryState(key)?.dataUpdatedAt ?? 0;
-      return { data: { shutdown, outdatedSince: list.outdatedSince }, at };
-    });
+  const copies = cache.getQueriesData<InfiniteData<ShutdownPage>>(lists).flatMap(([key, pages]) => {
+    const list = pages && joinPages(pages);
+    const shutdown = list?.shutdowns.find((listed) => listed.id === id);
+    if (!list || !shutdown) return [];
+    const at = cache.getQueryState(key)?.dataUpdatedAt ?? 0;
+    return { data: { shutdown, outdatedSince: list.outdatedSince }, at };
+  });
   return copies.sort((a, b) => b.at - a.at)[0];
 }
 
@@ -61,8 +74,8 @@ const copies = cache.getQueriesData<InfiniteData<ShutdownPage>>(lists)
 export function useShutdown(id: string): UseQueryResult<OneShutdown> {
   const { call, queryClient } = useSession();
   const input = { params: { id } };
-const queryKey = [getShutdown.path, input];
-dropIfMisshapen(queryClient, queryKey, getShutdown.response);
+  const queryKey = [getShutdown.path, input];
+  dropIfMisshapen(queryClient, queryKey, getShutdown.response);
 
   return useQuery({
     ...useReadOptions(LIVE),

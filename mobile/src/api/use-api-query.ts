@@ -33,9 +33,9 @@ export function useApiQuery<R extends JsonRoute>(
   options: ReadOptions = {},
 ): UseQueryResult<RouteOutput<R>> {
   const session = useSession();
-const call = session.call as (route: R, input: RouteInput<R>) => Promise<RouteOutput<R>>;
+  const call = session.call as (route: R, input: RouteInput<R>) => Promise<RouteOutput<R>>;
   const queryKey = [route.path, input];
-dropIfMisshapen(session.queryClient, queryKey, route.response);
+  dropIfMisshapen(session.queryClient, queryKey, route.response);
 
-return useQuery({ ...useReadOptions(options), queryKey, queryFn: () => call(route, input) });
+  return useQuery({ ...useReadOptions(options), queryKey, queryFn: () => call(route, input) });
 }

@@ -1,4 +1,10 @@
-import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
+import {
+  BackgroundTaskResult,
+  BackgroundTaskStatus,
+  getStatusAsync,
+  registerTaskAsync,
+  unregisterTaskAsync,
+} from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
 const TASK = 'poll-notices';
@@ -15,8 +21,9 @@ export function defineBackgroundPoll(poll: () => Promise<void>): void {
   );
 }
 
-export function setBackgroundPoll(on: boolean): Promise<void> {
-  return on
-    ? registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES })
-    : unregisterTaskAsync(TASK);
+export async function setBackgroundPoll(on: boolean): Promise<void> {
+  // Where no task may run, as in Expo Go and on a simulator, either call raises a warning.
+  if ((await getStatusAsync()) === BackgroundTaskStatus.Restricted) return;
+  if (on) await registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES });
+  else await unregisterTaskAsync(TASK);
 }

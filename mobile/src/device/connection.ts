@@ -14,10 +14,10 @@ export async function watchConnection(): Promise<void> {
   });
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) => {
-setFocused(state === 'active');
-// Android hides the network from an app that it has put to sleep, and may not say when it is back.
-if (state === 'active') void getNetworkStateAsync().then(report);
-});
+      setFocused(state === 'active');
+      // Android hides the network from an app that it has put to sleep, and may not say when it is back.
+      if (state === 'active') void getNetworkStateAsync().then(report);
+    });
     return () => subscription.remove();
   });
   report(await getNetworkStateAsync());

@@ -23,7 +23,7 @@ interface BannerProps {
 /** Something the customer should know before going on. */
 export function Banner({ tone, title, detail, icon, announced, onPress }: BannerProps): ReactNode {
   useAnnouncement(announced ? title : undefined);
-const style = [styles.banner, { backgroundColor: useTone(tone).tint }];
+  const style = [styles.banner, { backgroundColor: useTone(tone).tint }];
   const content = (
     <>
       <Icon

@@ -4,12 +4,12 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { screenOfBill } from '@minha-luz/core/rules/bill-screen';
 
 import { Icon } from '../../ui/icon';
 import { Tappable } from '../../ui/tappable';
 import { Text } from '../../ui/text';
 import { capitalise, useTime } from '../../ui/use-time';
-import { screenOfBill } from '@minha-luz/core/rules/bill-screen';
 
 interface BillRowProps {
   bill: Pick<Bill, 'id' | 'unitId' | 'refMonth' | 'amountCents'>;
@@ -22,10 +22,7 @@ interface BillRowProps {
 export function BillRow({ bill, detail, children }: BillRowProps): ReactNode {
   const time = useTime();
   return (
-    <Tappable
-      onPress={() => router.push(screenOfBill(bill.unitId, bill.id))}
-      style={styles.row}
-    >
+    <Tappable onPress={() => router.push(screenOfBill(bill.unitId, bill.id))} style={styles.row}>
       <View style={styles.words}>
         <View style={styles.firstLine}>
           <Text variant="strong">{capitalise(time.monthAndYear(bill.refMonth))}</Text>

@@ -8,7 +8,9 @@ import { useCopy } from '../../ui/toast';
 export function CopyPixButton({ pixCode }: { pixCode: string }): ReactNode {
   const { t } = useLingui();
   const copy = useCopy();
-  return <Button icon={Copy} label={t`Copy Pix`} onPress={() => copy(pixCode, t`Pix code copied`)} />;
+  return (
+    <Button icon={Copy} label={t`Copy Pix`} onPress={() => copy(pixCode, t`Pix code copied`)} />
+  );
 }
 
 export function CopyBarcodeButton({
@@ -18,6 +20,11 @@ export function CopyBarcodeButton({
   const { t } = useLingui();
   const copy = useCopy();
   return (
-    <Button variant={variant} icon={Copy} label={t`Copy code`} onPress={() => copy(barcode, t`Code copied`)} />
+    <Button
+      variant={variant}
+      icon={Copy}
+      label={t`Copy code`}
+      onPress={() => copy(barcode, t`Code copied`)}
+    />
   );
 }

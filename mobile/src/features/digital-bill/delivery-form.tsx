@@ -14,6 +14,7 @@ import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
+import { useAccount } from '../../api/accounts';
 
 /** With the switch off, what was typed is kept and not checked. */
 const DeliveryChoice = v.variant('digital', [
@@ -51,12 +52,17 @@ interface DeliveryFormProps {
 
 export function DeliveryForm({ unitId, current }: DeliveryFormProps): ReactNode {
   const { t } = useLingui();
+  const account = useAccount().data;
   const change = useChangeBillDelivery(unitId);
   const form = useSchemaForm(DeliveryChoice, { digital: current !== null, email: current ?? '' });
   const { digital, email } = form.watch();
   const { effect, action } = useChangeWords(current !== null, digital);
   const changed = (digital ? email : null) !== current;
 
+  const turn = (on: boolean): void => {
+    form.setValue('digital', on);
+    if (email === '' && account) form.setValue('email', account.email);
+  };
   const send = form.handleSubmit((choice) =>
     change.mutate({ email: choice.digital ? choice.email : null }),
   );
@@ -70,7 +76,7 @@ export function DeliveryForm({ unitId, current }: DeliveryFormProps): ReactNode 
           title={t`Receive the bill by e-mail`}
           detail={t`Free of charge, in place of paper`}
           value={digital}
-          onChange={(value) => form.setValue('digital', value)}
+          onChange={turn}
         />
       </Rows>
       {digital && (

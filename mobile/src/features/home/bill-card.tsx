@@ -6,24 +6,23 @@ import { overdueBills } from '@minha-luz/core/rules/unit-urgency';
 import { formatDay } from '@minha-luz/core/time/days';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { screenOfBill } from '@minha-luz/core/rules/bill-screen';
 
 import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
 import { Card, Rows } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
-import { useCopy } from '../../ui/toast';
 import { useTime } from '../../ui/use-time';
 import { DueBadge } from '../bills/due-badge';
+import { CopyBarcodeButton, CopyPixButton } from '../bills/copy-buttons';
 
 /** The oldest unpaid bill, since paying a newer one would not prevent a cut. */
 export function BillCard({ unit }: { unit: HomeUnit }): ReactNode {
   const { t } = useLingui();
   const time = useTime();
-  const copy = useCopy();
   const [bill] = unit.unpaidBills;
   if (!bill) {
     return (
@@ -52,20 +51,12 @@ export function BillCard({ unit }: { unit: HomeUnit }): ReactNode {
         <Text variant="strong" colour="danger">{t`Power may be cut from ${cutDay}.`}</Text>
       )}
       <ButtonRow>
-        {pixCode !== null && (
-          <Button
-            icon={Copy}
-            label={t`Copy Pix`}
-            onPress={() => copy(pixCode, t`Pix code copied`)}
-          />
-        )}
-        {pixCode === null && barcode !== null && (
-          <Button icon={Copy} label={t`Copy code`} onPress={() => copy(barcode, t`Code copied`)} />
-        )}
+        {pixCode !== null && <CopyPixButton pixCode={pixCode} />}
+        {pixCode === null && barcode !== null && <CopyBarcodeButton barcode={barcode} />}
         <Button
           variant="tinted"
           label={t`See bill`}
-          onPress={() => router.push(`/bills/${bill.id}?unit=${unit.id}`)}
+          onPress={() => router.push(screenOfBill(unit.id, bill.id))}
         />
       </ButtonRow>
     </Card>

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { HomeUnit } from '@minha-luz/core/api/home';
-import { expectedBackAt } from '@minha-luz/core/rules/shutdowns';
+import { activeShutdown, expectedBackAt } from '@minha-luz/core/rules/shutdowns';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Unplug from 'lucide-react-native/icons/unplug';
@@ -17,7 +17,7 @@ import { useTime } from '../../ui/use-time';
 function OutageCard({ unit }: { unit: HomeUnit }): ReactNode {
   const { t } = useLingui();
   const time = useTime();
-  const shutdown = unit.shutdowns.find(({ status }) => status === 'active');
+  const shutdown = activeShutdown(unit);
   const restoreAt = shutdown && expectedBackAt(shutdown);
   return (
     <Card>

@@ -13,6 +13,7 @@ import { Loaded } from '../../ui/loaded';
 import { ListScreen } from '../../ui/screen';
 import { NoticeCard } from './notice-card';
 import { NotificationOffer } from './notification-offer';
+import { loadMore } from '../../api/use-paged-query';
 
 export function NoticesScreen(): ReactNode {
   const { t } = useLingui();
@@ -34,9 +35,7 @@ export function NoticesScreen(): ReactNode {
       items={notices.data ?? []}
       keyOf={({ data }) => data.id}
       renderItem={(message) => <NoticeCard {...message} />}
-      onEndReached={() => {
-        if (notices.hasNextPage && !notices.isFetchingNextPage) void notices.fetchNextPage();
-      }}
+      onEndReached={() => loadMore(notices)}
     >
       <NotificationOffer />
       <Loaded query={notices}>

@@ -4,6 +4,7 @@ import { formatMoney, sumCents } from '@minha-luz/core/formats/numbers';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { screenOfBill } from '@minha-luz/core/rules/bill-screen';
 
 import { ButtonRow } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -11,7 +12,6 @@ import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { useTime } from '../../ui/use-time';
 import { DueBadge } from '../bills/due-badge';
-import { screenOfBill } from '@minha-luz/core/rules/bill-screen';
 import { CopyBarcodeButton, CopyPixButton } from '../bills/copy-buttons';
 
 interface DebtProps {
@@ -34,7 +34,10 @@ function Debt({ unitId, bill, alone }: DebtProps): ReactNode {
       >
         <DueBadge bill={bill} />
       </Row>
-      <ButtonRow>{pixCode !== null && <CopyPixButton pixCode={pixCode} />}{barcode !== null && <CopyBarcodeButton variant="tinted" barcode={barcode} />}</ButtonRow>
+      <ButtonRow>
+        {pixCode !== null && <CopyPixButton pixCode={pixCode} />}
+        {barcode !== null && <CopyBarcodeButton variant="tinted" barcode={barcode} />}
+      </ButtonRow>
     </View>
   );
 }

@@ -2,13 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import type { HomeUnit } from '@minha-luz/core/api/home';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { activeShutdown } from '@minha-luz/core/rules/shutdowns';
 
 import { Button, ButtonRow } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { FollowButton } from '../notices/follow-button';
 import { ShutdownHeadline } from './shutdown-headline';
-import { activeShutdown } from '@minha-luz/core/rules/shutdowns';
 
 /** The shutdown that the utility already names for this unit. It never stands in a report's way. */
 export function KnownOutage({ unit }: { unit: HomeUnit }): ReactNode {

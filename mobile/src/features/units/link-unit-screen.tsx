@@ -86,8 +86,7 @@ export function LinkUnitScreen(): ReactNode {
         kind="taxId"
         label={t`Holder's CPF or CNPJ`}
         hint={t`It must be the same as your account's.`}
-        returnKeyType="go"
-        onSubmitEditing={() => online && void send()}
+        onSend={send}
       />
       <SubmitButton
         label={t`Link unit`}

@@ -29,7 +29,7 @@ export function useFieldErrorText(): (code: string | undefined) => string | unde
 
 export function FieldError({ text }: { text: string | undefined }): ReactNode {
   useAnnouncement(text);
-if (text === undefined) return null;
+  if (text === undefined) return null;
   return (
     <Text role="alert" aria-live="polite" variant="label" colour="danger">
       {text}

@@ -14,26 +14,30 @@ export interface FieldProps<Typed extends FieldValues, Parsed> {
 export interface TextFieldProps extends TextBoxProps {
   /** What to say when the value breaks a rule that is this field's own, such as a range. */
   rule?: string;
-/** Sends the form from the keyboard. Like the form's button, it does nothing offline. */
-onSend?: () => unknown;
+  /** Sends the form from the keyboard. Like the form's button, it does nothing offline. */
+  onSend?: () => unknown;
 }
 
 /** An input of a form. Its `error` is for the server's refusal of this very field. */
 export function TextField<Typed extends FieldValues, Parsed>({
   control,
   name,
-  rule, onSend, error: refusal,
+  rule,
+  onSend,
+  error: refusal,
   ...box
 }: FieldProps<Typed, Parsed> & TextFieldProps): ReactNode {
   const { t } = useLingui();
   const online = useOnline();
-const errorText = useFieldErrorText();
+  const errorText = useFieldErrorText();
   const { field, fieldState } = useController({ control, name });
   const typed = (field.value as string | null | undefined) ?? '';
   const code = typed.trim() === '' ? 'required' : fieldState.error?.message;
 
   return (
-    <TextBox {...(onSend && { enterKeyHint: 'go', onSubmitEditing: () => online && void onSend() })} {...box}
+    <TextBox
+      {...(onSend && { enterKeyHint: 'go', onSubmitEditing: () => online && void onSend() })}
+      {...box}
       ref={field.ref}
       value={typed}
       onChangeText={field.onChange}

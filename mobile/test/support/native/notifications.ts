@@ -76,6 +76,8 @@ jest.mock('expo-task-manager', () => ({
 
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
+  BackgroundTaskStatus: { Restricted: 1, Available: 2 },
+  getStatusAsync: async () => 2,
   registerTaskAsync: async (name) => void mockSystem.scheduledTasks.add(name),
   unregisterTaskAsync: async (name) => void mockSystem.scheduledTasks.delete(name),
 }));
