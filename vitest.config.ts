@@ -5,6 +5,9 @@ export default defineConfig({
     include: ['{core,server,dev}/src/**/*.test.ts', 'test/{api,system}/**/*.test.ts'],
     // Tests share nothing but modules, so loading the server once per worker is enough.
     isolate: false,
+    // A file may run several servers, and PostgreSQL allows 100 connections unless told otherwise.
+    maxWorkers: 2,
+    globalSetup: 'test/support/template-database.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,34 +1,26 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import {
   administer,
   createDatabaseIfMissing,
-  databaseExists,
   dropDatabase,
   siblingUrl,
 } from '@minha-luz/dev/database';
 import { createPool } from '@minha-luz/server/db/database';
-import { migrate, MIGRATIONS } from '@minha-luz/server/db/migrate';
+import { migrate } from '@minha-luz/server/db/migrate';
 import { createLog } from '@minha-luz/server/log';
 
-// Named for the migrations in it, so that a change to them makes a new template.
-const TEMPLATE = `minha_luz_template_${hash('sha1', JSON.stringify(MIGRATIONS)).slice(0, 12)}`;
-
-async function buildTemplate(admin) {
-  const draft = `${TEMPLATE}_draft`;
-  await createDatabaseIfMissing(draft);
-  const pool = createPool(siblingUrl(draft), 3, createLog('silent'));
+async function createAndMigrate(name: string) {
+  await createDatabaseIfMissing(name);
+  const pool = createPool(siblingUrl(name), 3, createLog('silent'));
   await migrate(pool).finally(() => pool.end());
-  await admin.query(`alter database ${draft} rename to ${TEMPLATE}`);
 }
 
-/** A migrated database of the test's own. */
+/** A migrated database of the test's own: a copy of the run's template, where it has one. */
 export async function createTestDatabase() {
-  const name = `minha_luz_test_${randomUUID().replaceAll('-', '')}`;
-  await administer(async (admin) => {
-    await admin.query('select pg_advisory_lock(hashtext($1))', [TEMPLATE]);
-    if (!(await databaseExists(admin, TEMPLATE))) await buildTemplate(admin);
-    await admin.query(`create database ${name} template ${TEMPLATE}`);
-  });
-  return { url: siblingUrl(name), drop: () => dropDatabase(name) };
+  const template = process.env.TEST_TEMPLATE_DATABASE;
+  const name = `${template ?? 'minha_luz_test'}_${randomBytes(6).toString('hex')}`;
+  if (template) await administer((admin) => admin.query(`create database ${name} template ${template}`));
+  else await createAndMigrate(name);
+  return { name, url: siblingUrl(name), drop: () => dropDatabase(name) };
 }
