@@ -35,7 +35,7 @@ test('acceptance 10: once allowed, an outage shows as a notification that opens 
   expect(system.permission).toBe('undetermined');
   fireEvent.press(await screen.findByLabelText('Avisos'));
   fireEvent.press(await screen.findByText('Ativar notificações'));
-  await waitFor(() => expect(screen.queryByText('Ativar notificações')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Ativar notificações')).not.toBeOnTheScreen());
 
   await outageAt(ana);
   await waitFor(() => expect(system.sounded).toEqual([OWN_OUTAGE]));

@@ -20,7 +20,8 @@ async function createAndMigrate(name: string) {
 export async function createTestDatabase() {
   const template = process.env.TEST_TEMPLATE_DATABASE;
   const name = `${template ?? 'minha_luz_test'}_${randomBytes(6).toString('hex')}`;
-  if (template) await administer((admin) => admin.query(`create database ${name} template ${template}`));
+  if (template)
+    await administer((admin) => admin.query(`create database ${name} template ${template}`));
   else await createAndMigrate(name);
   return { name, url: siblingUrl(name), drop: () => dropDatabase(name) };
 }
