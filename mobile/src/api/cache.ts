@@ -13,7 +13,7 @@ const FRESH_MS = 10_000;
 const MAX_RETRIES = 2;
 
 /** Doubles each time, and is spread out, so that phones that failed together retry apart. */
-export function retryDelayMs(failures: number, error: unknown): number {
+function retryDelayMs(failures: number, error: unknown): number {
   const askedMs = overloaded.matches(error) ? error.data.retryAfterSeconds * 1000 : 0;
   return Math.max(askedMs, 500 * 2 ** failures) * (1 + Math.random());
 }

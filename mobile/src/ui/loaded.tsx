@@ -24,7 +24,7 @@ type Read<Data> = Pick<
 
 const STALE_AFTER_MS = 5 * MINUTE_MS;
 
-export function Loading(): ReactNode {
+function Loading(): ReactNode {
   const { t } = useLingui();
   const backgroundColor = useColours().mutedTint;
   return (

@@ -1,17 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
-import { unbreakable } from '@minha-luz/core/formats/unbreakable';
 import { boxAround } from '@minha-luz/core/map/camera';
 import { nearestWithin } from '@minha-luz/core/map/projection';
 import type { Coordinates } from '@minha-luz/core/profile';
 import { nearestFirst } from '@minha-luz/core/rules/distance';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Phone from 'lucide-react-native/icons/phone';
 import { type ReactNode, useState } from 'react';
 
 import { useServiceCentres } from '../../api/centres';
-import { dial } from '../../device/phone';
 import { useProfile } from '../../runtime/runtime';
-import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
 import { ListScreen } from '../../ui/screen';
@@ -22,6 +18,7 @@ import { type Area, useArea } from '../map/use-area';
 import { CentreCard, type NumberedCentre } from './centre-card';
 import { OriginChooser } from './origin-chooser';
 import { useOrigin } from './use-origin';
+import { CallButton } from '../../ui/call-button';
 
 const NEAREST_IN_VIEW = 2;
 
@@ -58,19 +55,13 @@ function CentresMap({ area, centres, from }: CentresMapProps): ReactNode {
 
 function NoCentres(): ReactNode {
   const { t } = useLingui();
-  const number = unbreakable(useProfile().phones.service);
   return (
     <EmptyState
       icon={MapPin}
       title={t`No service centres are listed`}
       detail={t`Phone us, and we will tell you where to go.`}
     >
-      <Button
-        variant="tinted"
-        icon={Phone}
-        label={t`Call ${number}`}
-        onPress={() => dial(number)}
-      />
+      <CallButton variant="tinted" phone={useProfile().phones.service} />
     </EmptyState>
   );
 }

@@ -2,17 +2,16 @@ import { useLingui } from '@lingui/react/macro';
 import type { LightingBody } from '@minha-luz/core/api/reference-data';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Landmark from 'lucide-react-native/icons/landmark';
-import Phone from 'lucide-react-native/icons/phone';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 
-import { dial } from '../../device/phone';
 import { Badge } from '../../ui/badge';
 import { Button, ButtonRow } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
+import { CallButton } from '../../ui/call-button';
 
 export function LightingBodyCard({ kind, name, phone, website }: LightingBody): ReactNode {
   const { t } = useLingui();
@@ -33,9 +32,7 @@ export function LightingBodyCard({ kind, name, phone, website }: LightingBody): 
       </Text>
       <Text colour="muted">{t`For a street light that is out, flickering or on by day.`}</Text>
       <ButtonRow>
-        {phone !== null && (
-          <Button icon={Phone} label={t`Call ${phone}`} onPress={() => dial(phone)} />
-        )}
+        {phone !== null && <CallButton phone={phone} />}
         {website !== null && (
           <Button
             icon={ExternalLink}

@@ -3,15 +3,12 @@ import type { Municipality } from '@minha-luz/core/profile';
 import { router } from 'expo-router';
 import LampFloor from 'lucide-react-native/icons/lamp-floor';
 import Landmark from 'lucide-react-native/icons/landmark';
-import Phone from 'lucide-react-native/icons/phone';
 import Signpost from 'lucide-react-native/icons/signpost';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
 import { useLightingBodies } from '../../api/reference-data';
-import { dial } from '../../device/phone';
 import { useProfile } from '../../runtime/runtime';
-import { Button } from '../../ui/button';
 import { Rows } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
@@ -19,6 +16,7 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { MunicipalityPicker, useChosenMunicipality } from '../municipalities/municipality-picker';
 import { LightingBodyCard } from './lighting-body-card';
+import { CallButton } from '../../ui/call-button';
 
 /** What holds with no contact to show: street lighting is a municipal service everywhere in Brazil. */
 function AskCityHall({ name: municipality }: Municipality): ReactNode {
@@ -30,7 +28,7 @@ function AskCityHall({ name: municipality }: Municipality): ReactNode {
       title={t`Ask the city hall of ${municipality}`}
       detail={t`Street lighting is a municipal service. We do not have its contact here, but our agents can help you find it.`}
     >
-      <Button variant="tinted" icon={Phone} label={t`Call ${phone}`} onPress={() => dial(phone)} />
+      <CallButton variant="tinted" phone={phone} />
     </EmptyState>
   );
 }

@@ -2,19 +2,18 @@ import { useLingui } from '@lingui/react/macro';
 import { cutForSafety, type ReconnectionTerms } from '@minha-luz/core/api/reconnection';
 import { cutRefusal } from '@minha-luz/core/rules/reconnection';
 import { router } from 'expo-router';
-import Phone from 'lucide-react-native/icons/phone';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 
 import { useReconnectionTerms } from '../../api/reconnection';
 import type { Attempt } from '../../api/use-submission';
-import { dial } from '../../device/phone';
 import { useProfile } from '../../runtime/runtime';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
 import { UnderWay, type WayBack } from './under-way';
+import { CallButton } from '../../ui/call-button';
 
 function NotCut(): ReactNode {
   const { t } = useLingui();
@@ -43,7 +42,7 @@ function CutForSafety(): ReactNode {
       title={t`The power was cut for safety`}
       detail={t`A payment does not bring it back. Have an electrician repair the installation, and then call us. Never reconnect it yourself.`}
     >
-      <Button icon={Phone} label={t`Call ${service}`} onPress={() => dial(service)} />
+      <CallButton phone={service} />
     </EmptyState>
   );
 }
