@@ -32,3 +32,10 @@ test('a database connection that owes an answer too long is replaced, and an idl
   expect((await pool.query('select')).rowCount).toBe(1);
   expect((await idle.query('select')).rowCount).toBe(1);
 });
+
+test('a lookup that is planned while its table is still empty goes by an index', async () => {
+  const { pool } = world.ctx;
+  await pool.query('vacuum analyze requests');
+  const { rows } = await pool.query(`explain select * from requests where protocol_number = '1'`);
+  expect(JSON.stringify(rows)).toContain('Index Cond');
+});

@@ -2,11 +2,9 @@ import { signInRequired } from '@minha-luz/core/api/refusals';
 
 import type { Basics } from '../context';
 import { coalesce } from '../db/coalesce';
-import { anyOf } from '../db/database';
+import { anyOf, type Db } from '../db/database';
+import { CALLERS, readForCallers } from './live-session';
 import { createTokens, type TokenClaims } from './tokens';
-import type { Db } from '../db/database';
-
-export const SESSION_DAYS = 90;
 
 /** Who is asking. */
 export interface Caller {
@@ -16,23 +14,9 @@ export interface Caller {
   claims: TokenClaims;
 }
 
-/**
- * The one session check, as a lateral subquery for statements that serve many callers at once.
- * It reads `input.sid` and `input.sub`, and the present instant as `$1`.
- */
-export const LIVE_SESSION = /* sql */ `(
-  select sessions.user_id, sessions.created_at, users.email,
-    sessions.last_used_at < $1::timestamptz - interval '1 day' as idle
-  from sessions join users on users.id = sessions.user_id
-  where sessions.id = input.sid and users.auth_id = input.sub
-    and sessions.last_used_at > $1::timestamptz - interval '${SESSION_DAYS} days'
-  limit 1
-)`;
-
 const IDENTIFY = /* sql */ `
   select input.ordinal, session.user_id as "userId", session.created_at as "signedInAt", session.idle
-  from unnest($2::uuid[], $3::uuid[]) with ordinality as input (sid, sub, ordinal)
-  cross join lateral ${LIVE_SESSION} session`;
+  from ${CALLERS}`;
 
 interface SessionRow {
   ordinal: number;
@@ -55,13 +39,11 @@ export interface Sessions {
   admit: <Row extends { idle: boolean }>(claims: TokenClaims, row: Row | undefined) => Row;
 }
 
-export function createSessions({ db, pool, now, background, settings }: Basics): Sessions {
+export function createSessions(basics: Basics): Sessions {
+  const { db, now, background, settings } = basics;
   const tokens = createTokens(settings.signingKey);
 
-  const findSession = coalesce(async (batch: TokenClaims[]) => {
-    const values = [now(), batch.map(({ sid }) => sid), batch.map(({ sub }) => sub)];
-    return (await pool.query<SessionRow>({ name: 'identify', text: IDENTIFY, values })).rows;
-  });
+  const findSession = readForCallers<SessionRow>(basics, 'identify', IDENTIFY);
 
   const recordUse = coalesce(async (sessionIds: string[]) => {
     const free = db.selectFrom('sessions').select('id').where('id', '=', anyOf(sessionIds));

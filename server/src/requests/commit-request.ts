@@ -4,7 +4,8 @@ import { type Receipt, requestIdReused, requestInProgress } from '@minha-luz/cor
 import { notFound, rateLimited } from '@minha-luz/core/api/refusals';
 import type { Attachment, RequestDetails } from '@minha-luz/core/utility/requests';
 
-import { LIVE_SESSION, type Sessions } from '../access/sessions';
+import { LIVE_SESSION } from '../access/live-session';
+import type { Sessions } from '../access/sessions';
 import type { TokenClaims } from '../access/tokens';
 import type { Basics } from '../context';
 import { coalesce } from '../db/coalesce';

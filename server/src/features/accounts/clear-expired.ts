@@ -1,6 +1,6 @@
 import { addMs, DAY_MS } from '@minha-luz/core/time/days';
 
-import { SESSION_DAYS } from '../../access/sessions';
+import { SESSION_DAYS } from '../../access/live-session';
 import type { Context } from '../../context';
 
 /** A session last used at this instant or before it has expired. */

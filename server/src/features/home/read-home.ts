@@ -1,10 +1,9 @@
 import type { Home, HomeUnit, UnpaidBill } from '@minha-luz/core/api/home';
 import { billStatus } from '@minha-luz/core/rules/bill-status';
 
-import { LIVE_SESSION } from '../../access/sessions';
+import { CALLERS, readForCallers } from '../../access/live-session';
 import type { TokenClaims } from '../../access/tokens';
 import type { Context } from '../../context';
-import { coalesce } from '../../db/coalesce';
 
 /** The arguments of `json_build_object` that copy these fields from a stored record. */
 function fieldsOf(record: string, names: string[]): string {
@@ -43,8 +42,7 @@ const HOME = /* sql */ `
     from unit_access access where user_id = session.user_id order by linked_at, unit_id
   )) as units,
   exists (select from invitations where email = session.email and expires_at > $1) as invited
-  from unnest($2::uuid[], $3::uuid[]) with ordinality as input (sid, sub, ordinal)
-  cross join lateral ${LIVE_SESSION} session`;
+  from ${CALLERS}`;
 
 interface HomeRow {
   ordinal: number;
@@ -56,11 +54,9 @@ interface HomeRow {
 export type ReadHome = (claims: TokenClaims) => Promise<Pick<Home, 'units' | 'invited'>>;
 
 /** One statement checks the sessions and reads the units of all who are asking at once. */
-export function createReadHome({ pool, sessions, now, today }: Context): ReadHome {
-  const readRow = coalesce(async (batch: TokenClaims[]) => {
-    const values = [now(), batch.map(({ sid }) => sid), batch.map(({ sub }) => sub)];
-    return (await pool.query<HomeRow>({ name: 'home', text: HOME, values })).rows;
-  });
+export function createReadHome(ctx: Context): ReadHome {
+  const { sessions, today } = ctx;
+  const readRow = readForCallers<HomeRow>(ctx, 'home', HOME);
 
   return async (claims) => {
     const { units, invited } = sessions.admit(claims, await readRow(claims));

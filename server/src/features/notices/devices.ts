@@ -1,7 +1,8 @@
 import type { DeviceToken, NoticeBatch } from '@minha-luz/core/api/notices';
 import { sql } from 'kysely';
 
-import { type Caller, LIVE_SESSION } from '../../access/sessions';
+import { CALLERS, readForCallers } from '../../access/live-session';
+import type { Caller } from '../../access/sessions';
 import type { TokenClaims } from '../../access/tokens';
 import type { Context } from '../../context';
 import { coalesce } from '../../db/coalesce';
@@ -24,8 +25,7 @@ const DEVICES = /* sql */ `
     language, regional_outage as "regionalOutage", overdue_reminder as "overdueReminder",
     protocol_updates as "protocolUpdates", first_cursor as "firstCursor",
     seen_at < $1::timestamptz - interval '1 day' as idle
-  from unnest($2::uuid[], $3::uuid[]) with ordinality as input (sid, sub, ordinal)
-  cross join lateral ${LIVE_SESSION} session
+  from ${CALLERS}
   cross join lateral (select * from device_tokens where session_id = input.sid limit 1) device`;
 
 const MISSED = /* sql */ `
@@ -68,11 +68,9 @@ export interface Devices {
 }
 
 /** Devices come back by the thousand after a restart, so their calls share statements. */
-export function createDevices({ db, pool, now, background, profile }: Context): Devices {
-  const readDevice = coalesce(async (batch: TokenClaims[]) => {
-    const values = [now(), batch.map(({ sid }) => sid), batch.map(({ sub }) => sub)];
-    return (await pool.query<DeviceRow>({ name: 'devices', text: DEVICES, values })).rows;
-  });
+export function createDevices(ctx: Context): Devices {
+  const { db, pool, now, background, profile } = ctx;
+  const readDevice = readForCallers<DeviceRow>(ctx, 'devices', DEVICES);
 
   const readMissed = coalesce(
     async (batch: { topics: string[]; after: number; through: number }[]) => {
