@@ -12,7 +12,7 @@ test('the simulator takes a decimal comma, and keeps its list and tariff for a s
   expect(screen.getByLabelText('Horas por dia')).toHaveProp('inputMode', 'decimal');
   fireEvent.changeText(screen.getByLabelText('Horas por dia'), '1,5');
   fireEvent.press(screen.getByText('Salvar'));
-  await screen.findByText('Estimativa sem impostos');
+  await screen.findByText('Estimativa sem tributos');
   await cached('surchargeMillicents');
 
   setConnected(false);

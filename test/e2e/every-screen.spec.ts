@@ -24,6 +24,8 @@ for (const { pattern, forVisitors } of screensIn(ROUTES)) {
     });
     await expect(page.getByRole('heading').first()).toBeVisible();
     await expect(page.getByRole('progressbar')).toHaveCount(0);
+    // A read that failed offers this, and so does a screen that threw.
+    await expect(app.button('Tentar de novo')).toHaveCount(0);
 
     expect(await violations(new AxeBuilder({ page }).withTags(WCAG_22_AA))).toEqual([]);
     await page.emulateMedia({ colorScheme: 'dark' });

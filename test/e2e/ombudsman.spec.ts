@@ -57,3 +57,18 @@ test('a rejected request is taken to the ombudsman, whose written answer is then
   }).toPass();
   await expect(app.button('Call ANEEL on 167')).toBeVisible();
 });
+
+test('a letter that was not sent is still there after a restart', async ({
+  app,
+  context,
+  world,
+}) => {
+  await app.open('/ombudsman', await world.customer());
+  await app.field('Message').fill('A rua toda ficou sem luz.');
+
+  const restarted = await context.newPage();
+  await expect(async () => {
+    await restarted.goto(`${world.url}/ombudsman`);
+    expect(await restarted.getByLabel('Message').inputValue()).toBe('A rua toda ficou sem luz.');
+  }).toPass();
+});

@@ -8,6 +8,7 @@ import { expect, test } from '../support/browser';
 const ANTONINA = '4101200';
 const ARAPOTI = '4101606';
 const ANDIRA = '4101101';
+const ASSAI = '4101903';
 const ALTONIA = '4100509';
 
 test('a customer follows an outage to its end, and says in one tap that power is not back', async ({
@@ -95,6 +96,26 @@ test("a visitor's list updates by itself, goes on past a page, and opens offline
   await app.button(/^Última/).click();
   await expect(app.text('No connection')).toBeVisible();
   await expect(app.text(/^No estimate yet$/)).toBeVisible();
+});
+
+test('in a storm, a street is found by name, even beyond the first page', async ({
+  app,
+  world,
+}) => {
+  const { grid } = world.utility;
+  startStorm(grid, [{ id: ASSAI }], 120, world.ctx.now());
+  const areas = ['A', 'B', 'C', 'D', 'E', 'R. São João'];
+  const start = '2020-01-01T00:00:00Z';
+  const { id } = grid.open({ kind: 'emergency', municipalityId: ASSAI, areas, start });
+  await expect.poll(async () => (await fetch(`${world.url}/api/shutdowns/${id}`)).ok).toBe(true);
+
+  await app.open(`/shutdowns?municipality=${ASSAI}`);
+  await app.field('Search by street or district').fill('rua sao joao');
+  await expect(app.button(/Assaí.*Active/)).toHaveText([/^R\. São João, A/]);
+
+  await app.field('Search by street or district').fill('Beco');
+  await expect(app.heading('Nothing listed for “Beco”')).toBeVisible();
+  await expect(app.button('Report outage')).toBeVisible();
 });
 
 test('a shutdown across New Year is still listed at 00:30, with the right end', async ({

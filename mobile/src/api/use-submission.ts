@@ -8,6 +8,7 @@ import { useRef } from 'react';
 
 import { useSession } from '../runtime/runtime';
 import { isTransient } from './client';
+import { useDraft } from './drafts';
 
 export type Submission<Input> = UseMutationResult<Receipt, Error, Input>;
 
@@ -34,6 +35,7 @@ export function useSubmission<Input>(
 ): Submission<Input> {
   const { call, queryClient } = useSession();
   const navigation = useNavigation();
+  const draft = useDraft();
   const unanswered = useRef<{ input: string; requestId: string }>(null);
 
   return useMutation({
@@ -46,6 +48,7 @@ export function useSubmission<Input>(
     onSettled(receipt, error) {
       if (error && isTransient(error)) return;
       unanswered.current = null;
+      if (receipt) draft.forget();
       void queryClient.invalidateQueries({ refetchType: receipt ? 'none' : 'active' });
       if (!receipt || !navigation.isFocused()) return;
       router.replace(

@@ -9,12 +9,21 @@ export interface BadgeProps {
   label: string;
   icon: Glyph;
   tone: Tone;
+  /** For a ground that may be the badge's own tint. */
+  outlined?: boolean;
 }
 
 /** A status, always as a word and an icon. */
-export function Badge({ label, icon, tone }: BadgeProps): ReactNode {
+export function Badge({ label, icon, tone, outlined }: BadgeProps): ReactNode {
+  const { colour, tint } = useTone(tone);
   return (
-    <View style={[styles.badge, { backgroundColor: useTone(tone).tint }]}>
+    <View
+      style={[
+        styles.badge,
+        { backgroundColor: tint },
+        outlined && { borderWidth: 1, borderColor: colour },
+      ]}
+    >
       <Icon glyph={icon} colour={tone} size={15} />
       <Text variant="label" colour={tone}>
         {label}

@@ -34,8 +34,9 @@ export function Button({
   const { ink, fill } = VARIANTS[variant];
   return (
     <Tappable
-      onPress={() => onPress()}
-      disabled={disabled || busy}
+      // Not disabled while busy, since that would drop the keyboard's focus.
+      onPress={() => busy || onPress()}
+      disabled={disabled}
       aria-busy={busy}
       style={[styles.button, fill && { backgroundColor: colours[fill] }]}
     >
@@ -86,6 +87,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 4 },
   cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

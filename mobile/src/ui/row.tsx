@@ -1,11 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type Glyph, Icon, IconTile } from './icon';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import type { Tone } from './theme';
+
+/** From this text size, the words need the icon's room. */
+const NO_ICON_FROM_SCALE = 1.6;
 
 interface RowProps {
   title: string;
@@ -21,9 +24,10 @@ interface RowProps {
 
 /** A line of a list, which a screen reader hears as one sentence. */
 export function Row({ title, detail, icon, tone, value, children, onPress }: RowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
-      {icon && <IconTile glyph={icon} tone={tone} />}
+      {icon && fontScale < NO_ICON_FROM_SCALE && <IconTile glyph={icon} tone={tone} />}
       <View style={styles.spread}>
         <View style={styles.words}>
           <Text variant={onPress ? 'strong' : 'body'}>{title}</Text>

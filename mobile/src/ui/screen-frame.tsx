@@ -2,11 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import { router, useFocusEffect } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useRef } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOnline } from '../device/connection';
+import { useScreenFocus } from '../device/keyboard';
 import { useProfile } from '../runtime/runtime';
 import { IconButton } from './button';
 import { Icon } from './icon';
@@ -32,7 +33,9 @@ export function goBack(): void {
 function Header({ title, subtitle, topLevel, action }: FrameProps): ReactNode {
   const { t } = useLingui();
   return (
-    <View style={[column, styles.header, !topLevel && styles.withBack]}>
+    <View
+      style={[column, styles.header, !topLevel && styles.withBack, !!action && styles.withAction]}
+    >
       {!topLevel && <IconButton label={t`Back`} icon={ArrowLeft} onPress={goBack} />}
       <View style={styles.fill}>
         <Text variant="title" maxFontSizeMultiplier={1.5}>
@@ -67,6 +70,8 @@ export function ScreenFrame({
   const colours = useColours();
   const { top } = useSafeAreaInsets();
   const online = useOnline();
+  const header = useRef<View>(null);
+  useScreenFocus(header);
   const pageTitle = `${frame.title} · ${useProfile().app.name}`;
   useFocusEffect(
     useCallback(() => {
@@ -80,7 +85,14 @@ export function ScreenFrame({
       role="main"
       style={[styles.fill, { backgroundColor: colours.background }]}
     >
-      <View style={{ paddingTop: top, backgroundColor: frame.banner ? colours.banner : undefined }}>
+      <View
+        ref={header}
+        {...(Platform.OS === 'web' && { tabIndex: -1 })}
+        style={[
+          styles.top,
+          { paddingTop: top, backgroundColor: frame.banner ? colours.banner : undefined },
+        ]}
+      >
         {!online && <OfflineStrip />}
         {frame.banner ? <View style={column}>{frame.banner}</View> : <Header {...frame} />}
       </View>
@@ -90,17 +102,22 @@ export function ScreenFrame({
 }
 
 /** The centred column that all content keeps to. */
-export const column = {
-  width: '100%',
-  maxWidth: COLUMN_WIDTH,
-  alignSelf: 'center',
-  paddingHorizontal: 16,
-} as const;
+export const column = StyleSheet.create({
+  column: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: 16,
+  },
+}).column;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // It takes the focus only to be read out, so it has no ring.
+  top: { outlineWidth: 0, outlineStyle: 'solid' },
   header: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 72, paddingVertical: 8 },
   withBack: { paddingLeft: 4 },
+  withAction: { paddingRight: 4 },
   offline: {
     flexDirection: 'row',
     justifyContent: 'center',

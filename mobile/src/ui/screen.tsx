@@ -13,6 +13,7 @@ import {
 
 import { useOnline } from '../device/connection';
 import { useSession } from '../runtime/runtime';
+import { RowsSlice } from './card';
 import { column, type FrameProps, ScreenFrame } from './screen-frame';
 import { useColours } from './theme';
 
@@ -54,6 +55,8 @@ interface ListScreenProps<Item> extends FrameProps {
   keyOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   onEndReached?: () => void;
+  /** The items are rows of one card, and not a card each. */
+  joined?: boolean;
   /** Stays in view above the list, so that its own gestures never compete with scrolling. */
   pinned?: ReactNode;
   /** Goes above the items. */
@@ -66,21 +69,31 @@ export function ListScreen<Item>({
   keyOf,
   renderItem,
   onEndReached,
+  joined,
   pinned,
   children,
   ...frame
 }: ListScreenProps<Item>): ReactNode {
   return (
     <ScreenFrame {...frame}>
-      {pinned && <View style={[column, styles.pinned]}>{pinned}</View>}
+      {pinned && <View style={[column, styles.aboveList]}>{pinned}</View>}
       <FlatList
         {...useScrolling()}
         data={items}
         keyExtractor={keyOf}
-        renderItem={({ item }) => renderItem(item)}
+        renderItem={({ item, index }) =>
+          joined ? (
+            <RowsSlice first={index === 0} last={index === items.length - 1}>
+              {renderItem(item)}
+            </RowsSlice>
+          ) : (
+            renderItem(item)
+          )
+        }
         onEndReached={onEndReached}
         ListHeaderComponent={<View style={styles.stack}>{children}</View>}
-        contentContainerStyle={[column, styles.content]}
+        ListHeaderComponentStyle={joined && styles.aboveList}
+        contentContainerStyle={[column, styles.content, joined && styles.joined]}
       />
     </ScreenFrame>
   );
@@ -89,7 +102,8 @@ export function ListScreen<Item>({
 const styles = StyleSheet.create({
   content: { gap: 12, paddingBottom: 32 },
   stack: { gap: 12 },
-  pinned: { paddingBottom: 12 },
+  aboveList: { paddingBottom: 12 },
+  joined: { gap: 0 },
   // The banner's colour runs on behind the top of the first card.
   bannerTail: { height: 40, marginBottom: -40 },
 });

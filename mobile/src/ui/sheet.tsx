@@ -1,9 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusReturn } from '../device/keyboard';
 import { IconButton } from './button';
 import { Text } from './text';
 import { COLUMN_WIDTH, RADIUS, useColours, useWide } from './theme';
@@ -22,8 +24,11 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
   const colours = useColours();
   const insets = useSafeAreaInsets();
   const wide = useWide();
+  useFocusReturn();
   return (
     <Modal
+      // A tapped notice may open another screen, which the sheet must not cover.
+      visible={useIsFocused()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

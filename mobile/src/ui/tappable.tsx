@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { keysOf } from '../device/keyboard';
 import { TOUCH_TARGET } from './theme';
 
 type TappableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
 /** The base of all that can be tapped: large enough for a thumb, and it shows the press. */
-export function Tappable({ style, ...props }: TappableProps): ReactNode {
+export function Tappable({ role = 'button', style, ...props }: TappableProps): ReactNode {
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...keysOf(role)}
       style={({ pressed }) => [
         {
           minHeight: TOUCH_TARGET,

@@ -11,12 +11,16 @@ interface TextProps extends NativeTextProps {
 
 const HEADING_LEVELS: Partial<Record<keyof typeof variants, number>> = { title: 1, heading: 2 };
 
+/** A figure is large already. Any larger, an amount would break in two on a small phone. */
+const MAX_FIGURE_SCALE = 1.2;
+
 export function Text({ variant = 'body', colour, centred, style, ...props }: TextProps): ReactNode {
   const color = useColours()[colour ?? (variant === 'caption' ? 'muted' : 'text')];
   const level = HEADING_LEVELS[variant];
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={variant === 'figure' ? MAX_FIGURE_SCALE : undefined}
       style={[
         variants[variant],
         { color, flexShrink: 1 },
@@ -30,7 +34,7 @@ export function Text({ variant = 'body', colour, centred, style, ...props }: Tex
 
 const variants = StyleSheet.create({
   /** The one figure that answers the screen's question. */
-  figure: { fontSize: 34, lineHeight: 40, fontWeight: '700', letterSpacing: -0.5 },
+  figure: { fontSize: 34, lineHeight: 40, fontWeight: '700', letterSpacing: -0.5, marginBottom: 4 },
   title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   heading: { fontSize: 17, lineHeight: 24, fontWeight: '700' },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },

@@ -29,7 +29,7 @@ export function BillRow({ bill, detail, children }: BillRowProps): ReactNode {
           <Text variant="strong">{formatMoney(bill.amountCents)}</Text>
         </View>
         {detail !== undefined && <Text variant="caption">{detail}</Text>}
-        {children}
+        {children && <View style={styles.badge}>{children}</View>}
       </View>
       <Icon glyph={ChevronRight} colour="muted" />
     </Tappable>
@@ -39,6 +39,7 @@ export function BillRow({ bill, detail, children }: BillRowProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 4, paddingVertical: 12 },
   words: { flex: 1, gap: 4 },
+  badge: { marginVertical: 4 },
   firstLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

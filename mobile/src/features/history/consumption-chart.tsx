@@ -15,7 +15,9 @@ import { Text } from '../../ui/text';
 import { useColours } from '../../ui/theme';
 import { useTime } from '../../ui/use-time';
 
-const HEIGHT = 144;
+const HEIGHT = 168;
+/** The room for the value over the chosen bar. */
+const VALUE = { width: 72, height: 26 };
 /** The part of a month's width that its bar fills. */
 const BAR_SHARE = 0.72;
 /** A bar is drawn this much smaller on each side, and a round stroke makes up for it. */
@@ -34,10 +36,11 @@ function AverageLine({ y, width }: { y: number; width: number }): ReactNode {
 }
 
 function Bars({ history, chosen, onChoose }: ConsumptionChartProps): ReactNode {
-  const { brand } = useColours();
+  const { brand, card } = useColours();
   const [width, setWidth] = useState(0);
   const step = width / history.length;
-  const topOf = (kwh: number): number => HEIGHT - ((HEIGHT - 2) * kwh) / peakKwh(history);
+  const topOf = (kwh: number): number =>
+    HEIGHT - ((HEIGHT - VALUE.height) * kwh) / peakKwh(history);
   const barPath = (place: number, kwh: number): string => {
     const centre = step * (place + 0.5);
     const reach = (step * BAR_SHARE) / 2 - CORNER;
@@ -45,6 +48,8 @@ function Bars({ history, chosen, onChoose }: ConsumptionChartProps): ReactNode {
     const top = Math.min(base, topOf(kwh) + CORNER);
     return area<number>((x) => x, base, top)([centre - reach, centre + reach]) ?? '';
   };
+  const chosenPlace = history.findIndex(({ month }) => month === chosen);
+  const chosenKwh = history[chosenPlace]?.kwh ?? null;
   const emphasis = { [chosen]: 1, [addMonths(chosen, -12)]: 0.65 };
   const chooseTouched = ({ nativeEvent }: GestureResponderEvent): void => {
     const point = history[Math.floor(nativeEvent.locationX / step)];
@@ -68,6 +73,18 @@ function Bars({ history, chosen, onChoose }: ConsumptionChartProps): ReactNode {
         </G>
         <AverageLine y={topOf(averageKwh(history))} width={width} />
       </Svg>
+      {chosenKwh !== null && width > 0 && (
+        <View style={[styles.value, { left: step * (chosenPlace + 0.5), top: topOf(chosenKwh) }]}>
+          <Text
+            variant="label"
+            colour="brand"
+            maxFontSizeMultiplier={1.3}
+            style={{ backgroundColor: card }}
+          >
+            {formatInteger(chosenKwh)}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -112,6 +129,14 @@ export function ConsumptionChart(props: ConsumptionChartProps): ReactNode {
 const styles = StyleSheet.create({
   // A touch is then measured from the chart's edge, and not from that of the bar under it.
   bars: { pointerEvents: 'box-only', marginVertical: 8 },
+  value: {
+    ...VALUE,
+    position: 'absolute',
+    marginLeft: -VALUE.width / 2,
+    marginTop: -VALUE.height,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   months: { flexDirection: 'row', alignItems: 'baseline' },
   month: { flex: 1 },
   legend: { flexDirection: 'row', alignItems: 'center', gap: 8 },

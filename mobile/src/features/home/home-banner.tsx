@@ -49,7 +49,7 @@ export function UnitBanner({ unit }: { unit: HomeUnit }): ReactNode {
             </Text>
             <Icon glyph={ChevronDown} colour="onBanner" />
           </View>
-          <SupplyBadge status={unit.supplyStatus} />
+          <SupplyBadge outlined status={unit.supplyStatus} />
         </View>
         <Text variant="caption" colour="onBanner" numberOfLines={2} maxFontSizeMultiplier={1.5}>
           {place}

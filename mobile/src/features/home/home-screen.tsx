@@ -14,6 +14,7 @@ import { Loaded } from '../../ui/loaded';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { ReceivedInvitations } from '../family/received-invitations';
+import { NotificationOffer } from '../notices/notification-offer';
 import { VISITING } from '../welcome/visiting';
 import { BillCard, OverdueBanner } from './bill-card';
 import { useCurrentUnit } from './current-unit';
@@ -82,6 +83,7 @@ export function HomeScreen(): ReactNode {
         />
       </Rows>
       <OtherUnitsRow />
+      {unit && <NotificationOffer />}
       <ServiceTiles />
     </Screen>
   );

@@ -7,12 +7,18 @@ import type { ReactNode } from 'react';
 
 import { Badge, type BadgeProps } from '../../ui/badge';
 
-export function SupplyBadge({ status }: { status: SupplyStatus }): ReactNode {
+export function SupplyBadge({
+  status,
+  outlined,
+}: {
+  status: SupplyStatus;
+  outlined?: boolean;
+}): ReactNode {
   const { t } = useLingui();
   const badges: Record<SupplyStatus, BadgeProps> = {
     normal: { tone: 'brand', icon: Zap, label: t`Normal` },
     outage: { tone: 'warning', icon: ZapOff, label: t`Outage` },
     cut: { tone: 'danger', icon: Unplug, label: t`Cut` },
   };
-  return <Badge {...badges[status]} />;
+  return <Badge {...badges[status]} outlined={outlined} />;
 }

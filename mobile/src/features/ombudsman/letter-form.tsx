@@ -15,10 +15,10 @@ import { Banner } from '../../ui/banner';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
+import { useDraftForm } from '../../ui/form/use-draft-form';
 import { useTime } from '../../ui/use-time';
 import { LETTER_KIND_NAMES } from '../protocols/protocol-words';
 import { ProtocolPicker } from './protocol-picker';
-import { useLetterDraft } from './use-letter-draft';
 
 function AnswerDeadline(): ReactNode {
   const { t } = useLingui();
@@ -37,9 +37,12 @@ function AnswerDeadline(): ReactNode {
 export function LetterForm(): ReactNode {
   const { t } = useLingui();
   const { protocol } = useLocalSearchParams<{ protocol?: string }>();
-  const { form, forget } = useLetterDraft(protocol);
-  const { control, watch, setValue, handleSubmit } = form;
-  const letter = useWriteToOmbudsman(forget);
+  const { control, watch, setValue, handleSubmit } = useDraftForm(
+    OmbudsmanRequest,
+    { kind: 'complaint', subject: '', text: '', priorProtocol: '' },
+    protocol ? { priorProtocol: protocol } : {},
+  );
+  const letter = useWriteToOmbudsman();
   const kinds = OmbudsmanRequest.entries.kind.options.map((value) => ({
     value,
     label: t(LETTER_KIND_NAMES[value]),

@@ -10,20 +10,20 @@ import { useReportOutage, useReportUnlinkedOutage } from '../../api/outages';
 import { useOnline } from '../../device/connection';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
-import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { useDraftForm } from '../../ui/form/use-draft-form';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { NoPowerCard } from '../home/supply-cards';
 import { UnitScreen } from '../home/unit-screen';
 import { KnownOutage } from '../shutdowns/known-outage';
 import { OtherChannels } from './other-channels';
 import { ReportFields } from './report-fields';
-import { NoPowerCard } from '../home/supply-cards';
 
 function LinkedReport({ unit }: { unit: HomeUnit }): ReactNode {
   const { t } = useLingui();
   const online = useOnline();
   const report = useReportOutage(unit.id);
-  const form = useSchemaForm(OutageReport, { kind: 'house', note: '' });
+  const form = useDraftForm(OutageReport, { kind: 'house', note: '' });
   const shutdownId = unit.shutdowns.find(({ status }) => status === 'active')?.id;
   const send = form.handleSubmit((fields) => report.mutate({ ...fields, shutdownId }));
   return (
@@ -42,7 +42,7 @@ function UnlinkedReport(): ReactNode {
   const { t } = useLingui();
   const online = useOnline();
   const report = useReportUnlinkedOutage();
-  const form = useSchemaForm(UnlinkedOutageReport, {
+  const form = useDraftForm(UnlinkedOutageReport, {
     unitId: '',
     taxId: '',
     kind: 'house',

@@ -1,5 +1,5 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { formatTaxId } from '@minha-luz/core/formats/tax-id';
 import { router } from 'expo-router';
 import Contact from 'lucide-react-native/icons/contact';
 import House from 'lucide-react-native/icons/house';
@@ -8,6 +8,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 
 import { useAccount } from '../../api/accounts';
+import { useHome } from '../../api/home';
 import { Rows } from '../../ui/card';
 import { Row } from '../../ui/row';
 
@@ -15,6 +16,7 @@ import { Row } from '../../ui/row';
 export function AccountRows(): ReactNode {
   const { t } = useLingui();
   const account = useAccount().data;
+  const count = useHome().data?.units.length;
   return (
     <Rows>
       <Row
@@ -26,7 +28,9 @@ export function AccountRows(): ReactNode {
       <Row
         icon={House}
         title={t`My units`}
-        detail={account && formatTaxId(account.taxId)}
+        detail={
+          count ? t`${plural(count, { one: '# linked unit', other: '# linked units' })}` : undefined
+        }
         onPress={() => router.push('/units')}
       />
       <Row

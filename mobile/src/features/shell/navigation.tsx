@@ -60,7 +60,8 @@ function Item({ destination, current }: { destination: Destination; current: boo
       <Icon glyph={destination.icon} colour={colour} />
       <Text
         colour={colour}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.1}
+        numberOfLines={1}
         style={[!wide && styles.barLabel, current && styles.current]}
       >
         {t(destination.label)}
@@ -110,7 +111,7 @@ export function Navigation(): ReactNode {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   barItems: { flexDirection: 'row' },
-  barItem: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 10 },
+  barItem: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: 10 },
   barLabel: { fontSize: 12, lineHeight: 16 },
   current: { fontWeight: '700' },
   side: { width: 240, padding: 12, borderRightWidth: 1 },

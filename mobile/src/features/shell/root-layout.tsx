@@ -11,6 +11,7 @@ import { ToastProvider } from '../../ui/toast';
 import { NoticeListener } from '../notices/notice-listener';
 import { UnitForgetter } from '../units/unit-forgetter';
 import { UpdateGate } from '../update/update-gate';
+import { BrokenScreen } from './broken-screen';
 import { Navigation } from './navigation';
 
 /** Routes in this group of `src/app` need an account. */
@@ -64,6 +65,7 @@ export function RootLayout(): ReactNode {
           <View style={styles.fill}>
             <Stack
               screenLayout={layOutScreen}
+              unstable_screenErrorBoundary={BrokenScreen}
               screenOptions={({ route }) => ({
                 headerShown: false,
                 contentStyle: { backgroundColor },

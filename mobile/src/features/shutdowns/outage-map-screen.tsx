@@ -11,7 +11,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { useShutdownTotals } from '../../api/shutdowns';
 import { useProfile } from '../../runtime/runtime';
-import { Card, Rows } from '../../ui/card';
+import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
 import { Row } from '../../ui/row';
@@ -88,13 +88,11 @@ function TotalRow({ total }: { total: MunicipalityTotal }): ReactNode {
   const { municipalityId, shutdowns } = total;
   const units = useCountUnits()(total.unitsOut);
   return (
-    <Rows>
-      <Row
-        title={municipalityName(useProfile(), municipalityId)}
-        detail={t`${units} · ${plural(shutdowns, { one: '# shutdown', other: '# shutdowns' })}`}
-        onPress={() => openList(municipalityId, total)}
-      />
-    </Rows>
+    <Row
+      title={municipalityName(useProfile(), municipalityId)}
+      detail={t`${units} · ${plural(shutdowns, { one: '# shutdown', other: '# shutdowns' })}`}
+      onPress={() => openList(municipalityId, total)}
+    />
   );
 }
 
@@ -108,6 +106,7 @@ export function OutageMapScreen(): ReactNode {
       title={t`Outage map`}
       action={<MapCredit area={area} />}
       pinned={<OutageMap area={area} totals={totals} />}
+      joined
       items={totals}
       keyOf={({ municipalityId }) => municipalityId}
       renderItem={(total) => <TotalRow total={total} />}

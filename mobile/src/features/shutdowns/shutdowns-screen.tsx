@@ -5,19 +5,25 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import MapIcon from 'lucide-react-native/icons/map';
 import Zap from 'lucide-react-native/icons/zap';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useShutdowns, useShutdownTotals, useUnitShutdowns } from '../../api/shutdowns';
+import { loadMore } from '../../api/use-paged-query';
 import { Button } from '../../ui/button';
 import { Rows } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
-import { Loaded } from '../../ui/loaded';
+import { TextBox } from '../../ui/form/text-box';
+import { Loaded, Unloaded } from '../../ui/loaded';
 import { Row } from '../../ui/row';
 import { ListScreen } from '../../ui/screen';
 import { Tabs } from '../../ui/tabs';
 import { ShutdownRow } from './shutdown-row';
 import { ScopeRow, useScope } from './shutdown-scope';
 import { useCountUnits } from './shutdown-words';
+import { useAreaSearch } from './use-area-search';
+
+/** Fewer streets and districts than this are read at a glance. */
+const SEARCH_FROM = 6;
 
 function MapRow(): ReactNode {
   const { t } = useLingui();
@@ -33,14 +39,21 @@ function MapRow(): ReactNode {
   );
 }
 
-function NoShutdowns({ kind }: Pick<Shutdown, 'kind'>): ReactNode {
+function NoShutdowns({ kind, typed }: Pick<Shutdown, 'kind'> & { typed: string }): ReactNode {
   const { t } = useLingui();
+  const notFound = typed === '' ? undefined : t`Nothing listed for “${typed}”`;
   if (kind === 'scheduled') {
     const detail = t`Planned work appears here at least 72 hours ahead.`;
-    return <EmptyState icon={CalendarCheck} title={t`Nothing scheduled`} detail={detail} />;
+    return (
+      <EmptyState icon={CalendarCheck} title={notFound ?? t`Nothing scheduled`} detail={detail} />
+    );
   }
   return (
-    <EmptyState icon={Zap} title={t`No known outage`} detail={t`If you have no power, tell us.`}>
+    <EmptyState
+      icon={Zap}
+      title={notFound ?? t`No known outage`}
+      detail={t`If you have no power, tell us.`}
+    >
       <Button
         variant="tinted"
         label={t`Report outage`}
@@ -67,6 +80,11 @@ export function ShutdownsScreen(): ReactNode {
     own.map(({ shutdown }) => shutdown),
     list.data?.shutdowns ?? [],
   );
+  const [typed, setTyped] = useState('');
+  const found = useAreaSearch(shutdowns, typed, list);
+  // The whole service area has too many pages to search through.
+  const local = municipality !== undefined || scope.linkedIds.length > 0;
+  const searchable = local && shutdowns.flatMap(({ areas }) => areas).length >= SEARCH_FROM;
   const kinds = [
     { value: 'emergency', label: t({ message: 'Emergency', context: 'shutdowns' }) },
     { value: 'scheduled', label: t({ message: 'Scheduled', context: 'shutdowns' }) },
@@ -76,14 +94,12 @@ export function ShutdownsScreen(): ReactNode {
     <ListScreen
       topLevel={params.from !== 'map'}
       title={t`Shutdowns`}
-      items={shutdowns}
+      items={found}
       keyOf={({ id }) => id}
       renderItem={(shutdown) => (
         <ShutdownRow shutdown={shutdown} affected={affected.get(shutdown.id)} />
       )}
-      onEndReached={() => {
-        if (list.hasNextPage && !list.isFetchingNextPage) void list.fetchNextPage();
-      }}
+      onEndReached={() => loadMore(list)}
     >
       <Tabs
         label={t`Kind of shutdown`}
@@ -95,7 +111,20 @@ export function ShutdownsScreen(): ReactNode {
         <ScopeRow {...scope} />
         {params.from !== 'map' && <MapRow />}
       </Rows>
-      <Loaded query={list}>{() => shutdowns.length === 0 && <NoShutdowns kind={kind} />}</Loaded>
+      {(searchable || typed !== '') && (
+        <TextBox
+          kind="search"
+          label={t`Search by street or district`}
+          value={typed}
+          onChangeText={setTyped}
+        />
+      )}
+      <Loaded query={list}>
+        {() =>
+          found.length === 0 &&
+          (list.hasNextPage ? <Unloaded query={list} /> : <NoShutdowns kind={kind} typed={typed} />)
+        }
+      </Loaded>
     </ListScreen>
   );
 }

@@ -9,11 +9,9 @@ import { updateApp } from '../../device/app-update';
 import { useOnline } from '../../device/connection';
 import { useProfile } from '../../runtime/runtime';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { EmergencyCallButton } from '../outages/emergency-call-button';
+import { EmergencyCard } from '../outages/emergency-card';
 
 /** It never waits for the network: until the server says otherwise, this version will do. */
 export function useNeedsUpdate(): boolean {
@@ -35,11 +33,7 @@ function UpdateScreen(): ReactNode {
       >
         <Button label={t`Update now`} disabled={!online} onPress={() => void updateApp(app)} />
       </EmptyState>
-      <Card>
-        <Text variant="strong">{t`No power, or a fallen wire?`}</Text>
-        <Text colour="muted">{t`Do not wait for the update. We answer day and night.`}</Text>
-        <EmergencyCallButton />
-      </Card>
+      <EmergencyCard />
     </Screen>
   );
 }
