@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 
 import { chromiumOptions, PHONE } from './dev/src/chromium';
 
+/** Notifications and installing exist only in the whole browser. */
+const WHOLE_BROWSER = /(notices|web-app)\.spec\.ts/;
+
 export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
@@ -12,8 +15,16 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE,
-    launchOptions: chromiumOptions(),
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
+  projects: [
+    { name: 'whole', testMatch: WHOLE_BROWSER, use: { launchOptions: chromiumOptions() } },
+    {
+      name: 'pages',
+      testIgnore: WHOLE_BROWSER,
+      // Where it is installed, the headless shell runs a test in half the time.
+      use: { launchOptions: chromiumOptions('chromium-headless-shell') },
+    },
+  ],
 });

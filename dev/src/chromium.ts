@@ -18,9 +18,11 @@ export const PHONE: BrowserContextOptions = {
   permissions: ['clipboard-read', 'clipboard-write'],
 };
 
-/** How tests and benchmarks launch the Chromium that is installed. */
-export function chromiumOptions(): LaunchOptions {
-  const installed = USUAL_PLACES.map((place) => which.sync(place, { nothrow: true })).find(Boolean);
+/** How tests and benchmarks launch the Chromium that is installed, or a build that they prefer. */
+export function chromiumOptions(...preferred: string[]): LaunchOptions {
+  const installed = [...preferred, ...USUAL_PLACES]
+    .map((place) => which.sync(place, { nothrow: true }))
+    .find(Boolean);
   const executablePath = process.env.CHROMIUM_PATH ?? installed;
   if (!executablePath) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');
   return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
