@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking, Platform } from 'react-native';
 import { screenOfBill } from '@minha-luz/core/rules/bill-screen';
 
@@ -6,6 +6,7 @@ import { cached, openApp, restartApp, world } from './support/app';
 import { reconnectUnnoticed, setConnected } from './support/native/network';
 import { clipboard } from './support/native/sharing';
 import { disk } from './support/native/storage';
+import { system, tapNotification } from './support/native/notifications';
 
 test('money, dates and plurals render without the APIs that Hermes lacks', async () => {
   const ana = await world('customer', {
@@ -77,4 +78,20 @@ test('offline the keyboard sends nothing, and coming back to the app finds the n
     .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
     .mock.calls.flat();
   expect(spoken.includes('Preencha este campo.')).toBe(Platform.OS === 'ios');
+});
+
+test('a tapped notice about another unit opens that unit, over a sheet that was open', async () => {
+  system.permission = 'granted';
+  const ana = await world('customer');
+  const shop = await world('unitOf', ana, { billing: { unpaid: 2 } });
+  await world('link', ana, shop.unit, { nickname: 'Loja' });
+  openApp(screenOfBill(ana.unit.id, ana.bills[0].id), ana);
+  fireEvent.press(await screen.findByText('Ver QR'));
+  await waitFor(() => expect([...disk.files.keys()].join()).toContain('notice-cursor.json'));
+
+  await world('utility/office/sendCutNotice', shop.unit.id);
+  await cached('cutNotice/');
+  await tapNotification();
+  expect(await screen.findByText(`Loja · unidade ${shop.unit.id}`)).toBeOnTheScreen();
+  expect(screen.queryByText('Pague com Pix', { includeHiddenElements: true })).toBeNull();
 });

@@ -1,25 +1,24 @@
 import { useLingui } from '@lingui/react/macro';
 import { unbreakable } from '@minha-luz/core/formats/unbreakable';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 
-import { composeSms, dial } from '../../device/phone';
+import { composeSms } from '../../device/phone';
 import { useProfile } from '../../runtime/runtime';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
+import { CallButton } from '../../ui/call-button';
 
 /** A call and an SMS get through on a signal too weak for data. */
 export function OtherChannels({ unitId }: { unitId: string }): ReactNode {
   const { t } = useLingui();
   const { phones } = useProfile();
-  const emergency = unbreakable(phones.emergency);
   const outageSms = unbreakable(phones.outageSms);
   return (
     <Card>
       <Text variant="heading">{t`Report it without internet`}</Text>
-      <Button icon={Phone} label={t`Call ${emergency}`} onPress={() => dial(emergency)} />
+      <CallButton phone={phones.emergency} />
       <Button
         variant="tinted"
         icon={MessageSquare}

@@ -4,6 +4,7 @@ import { OutageReport, UnlinkedOutageReport } from '@minha-luz/core/api/outages'
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { activeShutdown } from '@minha-luz/core/rules/shutdowns';
 
 import { useHome } from '../../api/home';
 import { useReportOutage, useReportUnlinkedOutage } from '../../api/outages';
@@ -24,7 +25,7 @@ function LinkedReport({ unit }: { unit: HomeUnit }): ReactNode {
   const online = useOnline();
   const report = useReportOutage(unit.id);
   const form = useDraftForm(OutageReport, { kind: 'house', note: '' });
-  const shutdownId = unit.shutdowns.find(({ status }) => status === 'active')?.id;
+  const shutdownId = activeShutdown(unit)?.id;
   const send = form.handleSubmit((fields) => report.mutate({ ...fields, shutdownId }));
   return (
     <FormProvider {...form}>
