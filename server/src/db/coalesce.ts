@@ -1,5 +1,5 @@
-const MAX_BATCH = 32;
-const MAX_IN_FLIGHT = 3;
+const MAX_BATCH = 64;
+const MAX_IN_FLIGHT = 2;
 
 interface Waiting<Input, Output> {
   input: Input;

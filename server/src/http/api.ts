@@ -38,7 +38,7 @@ export function createApi(fastify: FastifyInstance, sessions: Sessions): Api {
       fastify,
       route,
       (exchange) =>
-        handler({ ...exchange, claims: exchange.request.getDecorator<TokenClaims>('claims') }),
+        handler(Object.assign(exchange, { claims: exchange.request.getDecorator<TokenClaims>('claims') })),
       {
         prefix: API_PREFIX,
         // Ahead of the body, so that a stranger's upload is never read.
@@ -58,7 +58,7 @@ export function createApi(fastify: FastifyInstance, sessions: Sessions): Api {
       serveRoute(fastify, route, (exchange) => handler(exchange as Given), { prefix: API_PREFIX });
     } else {
       handleInOneStatement(route, async (exchange) =>
-        handler({ ...exchange, caller: await sessions.identify(exchange.claims) }),
+        handler(Object.assign(exchange, { caller: await sessions.identify(exchange.claims) })),
       );
     }
   };

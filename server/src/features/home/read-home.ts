@@ -1,4 +1,4 @@
-import type { Home, HomeUnit, UnpaidBill } from '@minha-luz/core/api/home';
+import type { Home, HomeUnit } from '@minha-luz/core/api/home';
 import { billStatus } from '@minha-luz/core/rules/bill-status';
 
 import { CALLERS, readForCallers } from '../../access/live-session';
@@ -48,25 +48,22 @@ interface HomeRow {
   ordinal: number;
   idle: boolean;
   invited: boolean;
-  units: (Omit<HomeUnit, 'unpaidBills'> & { unpaidBills: Omit<UnpaidBill, 'status'>[] })[];
+  /** Their bills still lack a status. */
+  units: HomeUnit[];
 }
 
-export type ReadHome = (claims: TokenClaims) => Promise<Pick<Home, 'units' | 'invited'>>;
+export type ReadHome = (claims: TokenClaims) => Promise<Home>;
 
 /** One statement checks the sessions and reads the units of all who are asking at once. */
 export function createReadHome(ctx: Context): ReadHome {
-  const { sessions, today } = ctx;
+  const { sessions, copy, today } = ctx;
   const readRow = readForCallers<HomeRow>(ctx, 'home', HOME);
 
   return async (claims) => {
     const { units, invited } = sessions.admit(claims, await readRow(claims));
-    const day = today();
-    return {
-      invited,
-      units: units.map((unit) => ({
-        ...unit,
-        unpaidBills: unit.unpaidBills.map((bill) => ({ ...bill, status: billStatus(bill, day) })),
-      })),
-    };
+    for (const { unpaidBills } of units) {
+      for (const bill of unpaidBills) bill.status = billStatus(bill, today());
+    }
+    return { units, invited, outdatedSince: await copy.outdatedSince() };
   };
 }

@@ -7,8 +7,5 @@ import { createReadHome } from './read-home';
 export function registerHome(api: Api, ctx: Context): void {
   const readHome = createReadHome(ctx);
 
-  api.handleInOneStatement(getHome, async ({ claims }) => ({
-    ...(await readHome(claims)),
-    outdatedSince: await ctx.copy.outdatedSince(),
-  }));
+  api.handleInOneStatement(getHome, ({ claims }) => readHome(claims));
 }

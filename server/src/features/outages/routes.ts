@@ -39,11 +39,11 @@ export function registerOutages(api: Api, ctx: Context): void {
 
   api.handleInOneStatement(reportOutage, ({ claims, params, body }) =>
     ctx.commitRequest({
-      ...joining(OUTAGE_CLAIM),
       claims,
       body,
       unitId: params.id,
       details: { type: 'outage', kind: body.kind, note: body.note, shutdownId: body.shutdownId },
+      ...joining(OUTAGE_CLAIM),
     }),
   );
 

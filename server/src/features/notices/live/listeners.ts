@@ -72,10 +72,10 @@ export class Listeners {
   }
 
   /** A device that has stopped reading is dropped, so that it cannot fill the server's memory. */
-  send(listener: Listener, frame: string): void {
+  send(listener: Listener, frame: string | Buffer): void {
     const { socket } = listener;
     if (socket.bufferedAmount <= MAX_UNREAD_BYTES) {
-      socket.send(frame);
+      socket.send(frame, { binary: false });
       return;
     }
     this.remove(socket);
