@@ -1,48 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  followShutdown,
-  listFollowed,
-  listNotices,
-  MAX_FOLLOWED_SHUTDOWNS,
-  pollNotices,
-  unfollowShutdown,
-} from '@minha-luz/core/api/notices';
+import { followShutdown, listFollowed, listNotices, MAX_FOLLOWED_SHUTDOWNS, pollNotices, unfollowShutdown } from '@minha-luz/core/api/notices';
 import { reportOutage } from '@minha-luz/core/api/outages';
-import { addMs, DAY_MS, HOUR_MS } from '@minha-luz/core/time/days';
-import { CURITIBA, LONDRINA } from '@minha-luz/dev/demo/profile';
+import { DAY_MS, HOUR_MS } from '@minha-luz/core/time/days';
+import { LONDRINA } from '@minha-luz/dev/demo/profile';
 import { describe, expect, test } from 'vitest';
 
 import { refusalOf } from '../support/client';
 import { deviceOf } from '../support/devices';
+import { noticeSteps } from '../support/notice-steps';
 import { useWorld } from '../support/use-world';
 
 const world = await useWorld();
 const { clock } = world;
 const { grid, office } = world.utility;
-
-const inHours = (hours) => addMs(clock.now(), hours * HOUR_MS);
-const typesOf = (messages) => messages.map(({ data }) => data.type);
-const listed = async ({ call }) => (await call(listNotices, { query: {} })).messages;
-
-/** Lets the server see a change at the utility. */
-async function seen(change) {
-  await world.drain();
-  return change;
-}
-
-const outage = (unitIds = [], fields = {}) =>
-  seen(
-    grid.open(
-      { kind: 'emergency', municipalityId: CURITIBA, areas: ['Batel'], ...fields },
-      unitIds,
-    ),
-  );
-
-async function withPhone(options = {}, toggles = {}) {
-  const customer = await world.customer(options);
-  return { ...customer, ...(await deviceOf(customer, toggles)) };
-}
+const { inHours, typesOf, listed, seen, outage, withPhone } = noticeSteps(world);
 
 describe('outages', () => {
   test('an emergency reaches its municipality’s devices that have the toggle on, and no others', async () => {
@@ -184,74 +156,6 @@ describe('following', () => {
   });
 });
 
-describe('the overdue reminder', () => {
-  async function withBillDue(dueDate, payableUntil = null) {
-    const ana = await withPhone();
-    const bill = await seen(
-      office.ledger.update('bill', ana.bills[0].id, { dueDate, payableUntil, payment: null }),
-    );
-    return { ...ana, bill };
-  }
-
-  async function runWorkerAt(instant) {
-    clock.set(instant);
-    await world.ctx.background.runSchedules();
-  }
-
-  test('comes once on the third day, by daylight, however many workers run', async () => {
-    const ana = await withBillDue('2027-01-20');
-    await runWorkerAt('2027-01-22T20:00:00-03:00');
-    await runWorkerAt('2027-01-23T00:02:00-03:00');
-    expect(await ana.poll()).toEqual([]);
-
-    clock.set('2027-01-23T08:02:00-03:00');
-    const workers = [world.server, await world.addServer()];
-    await Promise.all([...workers, ...workers].map(({ ctx }) => ctx.background.runSchedules()));
-    expect(await ana.poll()).toMatchObject([
-      { data: { type: 'overdue', unitId: ana.unit.id, billId: ana.bill.id } },
-    ]);
-
-    for (const day of ['01-24', '03-01', '03-02']) await runWorkerAt(`2027-${day}T12:00:00-03:00`);
-    expect(await ana.poll()).toEqual([]);
-  });
-
-  test('comes on the fourth day if the server was down on the third, unless it was paid', async () => {
-    const [ana, bia] = [await withBillDue('2027-01-20'), await withBillDue('2027-01-20')];
-    await seen(office.payBill(bia.bill.id));
-    await runWorkerAt('2027-01-24T09:00:00-03:00');
-    expect(typesOf(await ana.poll())).toEqual(['overdue']);
-    expect(await listed(bia)).not.toContainEqual(
-      expect.objectContaining({ data: expect.objectContaining({ type: 'overdue' }) }),
-    );
-  });
-
-  test('waits while a bill due on a long weekend can still be paid on time', async () => {
-    const ana = await withBillDue('2027-02-06', '2027-02-10');
-    await runWorkerAt('2027-02-10T12:00:00-03:00');
-    expect(await ana.poll()).toEqual([]);
-    await runWorkerAt('2027-02-11T12:00:00-03:00');
-    expect(typesOf(await ana.poll())).toEqual(['overdue']);
-  });
-
-  test('and the cut notice follow their toggle, and lapse once there is no debt', async () => {
-    const customers = [
-      await withPhone(),
-      await withPhone({}, { overdueReminder: false }),
-      await withPhone(),
-    ];
-    for (const { bills, unit } of customers) {
-      office.makeOverdue(bills[0].id, 3);
-      await seen(office.sendCutNotice(unit.id));
-    }
-    const [ana, quiet, payer] = customers;
-    office.payBill(payer.bills[0].id);
-    await seen(office.reconnect(payer.unit.id));
-
-    expect(typesOf(await ana.poll())).toEqual(['overdue', 'cutNotice']);
-    expect([await quiet.poll(), await payer.poll()]).toEqual([[], []]);
-  });
-});
-
 test('everyone who shares a protocol hears its new status', async () => {
   const ana = await withPhone();
   const son = await world.account();
@@ -322,3 +226,4 @@ test('notices are cleared after 30 days, and a token after 60 days unseen', asyn
   expect(await gone.call(pollNotices, { query: {} })).toMatchObject({ registered: false });
   expect(await present.call(pollNotices, { query: {} })).toMatchObject({ registered: true });
 });
+

@@ -19,7 +19,7 @@ interface ShutdownBadgesProps {
 export function StatusBadge({ status }: ShutdownBadgesProps): ReactNode {
   const { t } = useLingui();
   const badges: Record<Shutdown['status'], BadgeProps> = {
-    active: { tone: 'danger', icon: ZapOff, label: t({ message: 'Active', context: 'shutdown' }) },
+    active: { tone: 'warning', icon: ZapOff, label: t({ message: 'Active', context: 'shutdown' }) },
     planned: {
       tone: 'muted',
       icon: CalendarClock,

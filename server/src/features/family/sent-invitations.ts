@@ -44,7 +44,7 @@ function invitationMail(ctx: Context, access: UnitAccess, from: string, to: stri
     subject: `Convite para acompanhar uma unidade no ${profile.app.name}`,
     text: signedText(profile, [
       `${from} convidou você para acompanhar a luz de um imóvel em ${city}.`,
-      'Você poderá ver as contas, copiar os códigos de pagamento, avisar da falta de luz e receber os alertas.',
+      'Você poderá ver as contas, copiar os códigos de pagamento, avisar da falta de luz e receber os avisos.',
       `Para aceitar ou recusar, entre no ${profile.app.name} com este e-mail, ou crie o seu cadastro com ele e com o seu próprio CPF:\n${settings.publicUrl}`,
       `O convite vale por ${INVITATION_DAYS} dias. Se não conhece quem convidou, ignore esta mensagem.`,
     ]),
