@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { followShutdown, listFollowed, listNotices, MAX_FOLLOWED_SHUTDOWNS, pollNotices, unfollowShutdown } from '@minha-luz/core/api/notices';
+import {
+  followShutdown,
+  listFollowed,
+  listNotices,
+  MAX_FOLLOWED_SHUTDOWNS,
+  pollNotices,
+  unfollowShutdown,
+} from '@minha-luz/core/api/notices';
 import { reportOutage } from '@minha-luz/core/api/outages';
 import { DAY_MS, HOUR_MS } from '@minha-luz/core/time/days';
 import { LONDRINA } from '@minha-luz/dev/demo/profile';
@@ -226,4 +233,3 @@ test('notices are cleared after 30 days, and a token after 60 days unseen', asyn
   expect(await gone.call(pollNotices, { query: {} })).toMatchObject({ registered: false });
   expect(await present.call(pollNotices, { query: {} })).toMatchObject({ registered: true });
 });
-

@@ -38,7 +38,9 @@ export function createApi(fastify: FastifyInstance, sessions: Sessions): Api {
       fastify,
       route,
       (exchange) =>
-        handler(Object.assign(exchange, { claims: exchange.request.getDecorator<TokenClaims>('claims') })),
+        handler(
+          Object.assign(exchange, { claims: exchange.request.getDecorator<TokenClaims>('claims') }),
+        ),
       {
         prefix: API_PREFIX,
         // Ahead of the body, so that a stranger's upload is never read.

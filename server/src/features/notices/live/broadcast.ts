@@ -30,7 +30,9 @@ function framesOf(profile: Profile, notice: Notice): FrameFor {
   function build(language: NoticeLanguage, unitId: string | null): Buffer[] {
     const messages = [messageOf(profile, notice, { language, unitId })];
     const batch: NoticeBatch = { messages, cursor: `${notice.id}` };
-    return JSON.stringify(batch).split(UNIT_GAP).map((piece) => Buffer.from(piece));
+    return JSON.stringify(batch)
+      .split(UNIT_GAP)
+      .map((piece) => Buffer.from(piece));
   }
 
   return (language, unitId) => {
