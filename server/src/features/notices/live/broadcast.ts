@@ -14,31 +14,22 @@ const LISTENERS_PER_TURN = 200;
 /** Stands for the reader's unit. No text from the utility can contain it. */
 const UNIT_GAP = randomUUID();
 
-type FrameFor = (language: NoticeLanguage, unitId: string | null) => Buffer;
+type FrameFor = (language: NoticeLanguage, unitId: string | null) => string;
 
-function joinBytes(pieces: Buffer[], between: Buffer): Buffer {
-  const parts: Buffer[] = [];
-  for (const piece of pieces) parts.push(between, piece);
-  return Buffer.concat(parts.slice(1));
-}
-
-/** A notice is worded and encoded once for each language. Only the unit's number is filled in. */
+/** A notice is worded and serialised once for each language. Only the unit's number is filled in. */
 function framesOf(profile: Profile, notice: Notice): FrameFor {
-  const withUnit: Partial<Record<NoticeLanguage, Buffer[]>> = {};
+  const withUnit: Partial<Record<NoticeLanguage, string[]>> = {};
   const withoutUnit: typeof withUnit = {};
 
-  function build(language: NoticeLanguage, unitId: string | null): Buffer[] {
+  function build(language: NoticeLanguage, unitId: string | null): string[] {
     const messages = [messageOf(profile, notice, { language, unitId })];
     const batch: NoticeBatch = { messages, cursor: `${notice.id}` };
-    return JSON.stringify(batch)
-      .split(UNIT_GAP)
-      .map((piece) => Buffer.from(piece));
+    return JSON.stringify(batch).split(UNIT_GAP);
   }
 
   return (language, unitId) => {
     const built = unitId ? withUnit : withoutUnit;
-    const pieces = (built[language] ??= build(language, unitId && UNIT_GAP));
-    return joinBytes(pieces, Buffer.from(unitId ?? ''));
+    return (built[language] ??= build(language, unitId && UNIT_GAP)).join(unitId ?? '');
   };
 }
 

@@ -72,10 +72,10 @@ export class Listeners {
   }
 
   /** A device that has stopped reading is dropped, so that it cannot fill the server's memory. */
-  send(listener: Listener, frame: string | Buffer): void {
+  send(listener: Listener, frame: string): void {
     const { socket } = listener;
     if (socket.bufferedAmount <= MAX_UNREAD_BYTES) {
-      socket.send(frame, { binary: false });
+      socket.send(frame);
       return;
     }
     this.remove(socket);
