@@ -10,7 +10,7 @@ import {
 } from '@minha-luz/core/api/notices';
 import { reportOutage } from '@minha-luz/core/api/outages';
 import { DAY_MS, HOUR_MS } from '@minha-luz/core/time/days';
-import { LONDRINA } from '@minha-luz/dev/demo/profile';
+import { CURITIBA, LONDRINA } from '@minha-luz/dev/demo/profile';
 import { describe, expect, test } from 'vitest';
 
 import { refusalOf } from '../support/client';
