@@ -10,32 +10,41 @@ import { useWorld } from '../support/use-world';
 
 const world = await useWorld();
 
-test('past its capacity the server sheds reads, still takes a report, and recovers', async () => {
+const ask = () => fetch(`${world.url}/api/app-version`);
+const times = (count, call) => Promise.all(Array.from({ length: count }, call));
+
+function openConnection() {
+  const connection = connect(Number(new URL(world.url).port), '127.0.0.1').resume();
+  onTestFinished(() => void connection.destroy());
+  return connection;
+}
+
+test('past its capacity the server sheds reads, still takes reports, and recovers', async () => {
   const ana = await world.customer();
-  const crowd = connect(Number(new URL(world.url).port), '127.0.0.1').resume();
-  onTestFinished(() => void crowd.destroy());
   const homeRead = `GET /api/home HTTP/1.1\r\nhost: test\r\nauthorization: Bearer ${ana.token}\r\n\r\n`;
+  const report = () =>
+    ana.call(reportOutage, {
+      params: { id: ana.unit.id },
+      body: { requestId: randomUUID(), kind: 'hazard' },
+    });
 
   // A database that answers nothing is past its capacity on a machine of any speed.
-  const { report } = await withClient(world.addresses.databaseUrl, async (blocker) => {
+  const { reports } = await withClient(world.addresses.databaseUrl, async (blocker) => {
     await blocker.query('begin; lock table sessions');
-    const refusal = await vi.waitUntil(
-      async () => {
-        const answer = await fetch(`${world.url}/api/app-version`);
-        crowd.write(homeRead.repeat(20));
-        return !answer.ok && answer;
-      },
-      { interval: 10, timeout: 40_000 },
-    );
+    openConnection().write(homeRead.repeat(1000));
+    const refusal = await vi.waitUntil(() => ask().then((answer) => !answer.ok && answer), 40_000);
     expect(refusal.headers.get('retry-after')).toBe('3');
     expect(await refusal.json()).toMatchObject({ status: 503, code: 'overloaded' });
 
-    const body = { requestId: randomUUID(), kind: 'hazard' };
-    const report = ana.call(reportOutage, { params: { id: ana.unit.id }, body });
+    let arrived = 0;
+    world.server.api.fastify.server.on('request', () => arrived++);
+    const reports = times(10, report);
+    await vi.waitUntil(() => arrived >= 10, 20_000);
+    expect((await ask()).status).toBe(503);
     expect((await fetch(`${world.url}/health`)).status).toBe(200);
-    return { report };
+    return { reports };
   });
 
-  expect(await report).toMatchObject({ repeated: false });
-  await vi.waitFor(() => Promise.all(Array.from({ length: 20 }, () => ana.call(getHome))), 20_000);
+  expect(new Set((await reports).map(({ protocol }) => protocol.number)).size).toBe(1);
+  await vi.waitFor(() => times(20, () => ana.call(getHome)), 20_000);
 });

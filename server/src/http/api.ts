@@ -1,5 +1,5 @@
 import type { Route } from '@minha-luz/core/http/route';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, onRequestHookHandler } from 'fastify';
 
 import type { Caller, Sessions } from '../access/sessions';
 import type { TokenClaims } from '../access/tokens';
@@ -9,6 +9,11 @@ export const API_PREFIX = '/api';
 
 type WithCaller<R extends Route> = R extends { public: true } ? object : { caller: Caller };
 
+interface RouteHooks {
+  /** Runs before the input is read, and may answer in the handler's place. */
+  onRequest?: onRequestHookHandler[];
+}
+
 export interface Api {
   /** For what is not a declared route: pages and sockets. */
   fastify: FastifyInstance;
@@ -17,6 +22,7 @@ export interface Api {
   handle: <R extends Route>(
     route: R,
     handler: (exchange: Exchange<R> & WithCaller<R>) => Answer<R>,
+    hooks?: RouteHooks,
   ) => void;
   /**
    * For the storm's routes. Only the token's signature has been checked: the handler's one
@@ -25,6 +31,7 @@ export interface Api {
   handleInOneStatement: <R extends Route>(
     route: R,
     handler: (exchange: Exchange<R> & { claims: TokenClaims }) => Answer<R>,
+    hooks?: RouteHooks,
   ) => void;
 }
 
@@ -32,7 +39,14 @@ export function createApi(fastify: FastifyInstance, sessions: Sessions): Api {
   const routes: Route[] = [];
   fastify.decorateRequest('claims', null);
 
-  const handleInOneStatement: Api['handleInOneStatement'] = (route, handler) => {
+  // Ahead of the body, so that a stranger's upload is never read.
+  const readToken: onRequestHookHandler = (request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    request.setDecorator('claims', sessions.readBearer(request.headers.authorization));
+    done();
+  };
+
+  const handleInOneStatement: Api['handleInOneStatement'] = (route, handler, hooks) => {
     routes.push(route);
     serveRoute(
       fastify,
@@ -41,26 +55,24 @@ export function createApi(fastify: FastifyInstance, sessions: Sessions): Api {
         handler(
           Object.assign(exchange, { claims: exchange.request.getDecorator<TokenClaims>('claims') }),
         ),
-      {
-        prefix: API_PREFIX,
-        // Ahead of the body, so that a stranger's upload is never read.
-        onRequest: (request, reply, done) => {
-          reply.header('cache-control', 'no-store');
-          request.setDecorator('claims', sessions.readBearer(request.headers.authorization));
-          done();
-        },
-      },
+      { prefix: API_PREFIX, onRequest: [readToken, ...(hooks?.onRequest ?? [])] },
     );
   };
 
-  const handle: Api['handle'] = (route, handler) => {
+  const handle: Api['handle'] = (route, handler, hooks) => {
     type Given = Parameters<typeof handler>[0];
     if (route.public) {
       routes.push(route);
-      serveRoute(fastify, route, (exchange) => handler(exchange as Given), { prefix: API_PREFIX });
+      serveRoute(fastify, route, (exchange) => handler(exchange as Given), {
+        prefix: API_PREFIX,
+        ...hooks,
+      });
     } else {
-      handleInOneStatement(route, async (exchange) =>
-        handler(Object.assign(exchange, { caller: await sessions.identify(exchange.claims) })),
+      handleInOneStatement(
+        route,
+        async (exchange) =>
+          handler(Object.assign(exchange, { caller: await sessions.identify(exchange.claims) })),
+        hooks,
       );
     }
   };

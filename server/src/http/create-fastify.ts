@@ -23,6 +23,7 @@ const API_ROOT = `${API_PREFIX}/`;
 /** The route's pattern, never its URL, which may hold a unit number or an address. */
 const logAnswer: onResponseHookHandler = (request, reply, done) => {
   request.log.info({
+    reqId: request.id,
     method: request.method,
     route: request.routeOptions.url,
     status: reply.statusCode,
@@ -46,6 +47,8 @@ export async function createFastify({ log, settings }: Context): Promise<Fastify
   const fastify = Fastify({
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
+    // A logger for each request would cost as much as its line. Those few lines name the id.
+    childLoggerFactory: (logger) => logger,
     genReqId: () => randomUUID(),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: MAX_UPLOAD_MS,
@@ -69,7 +72,7 @@ export async function createFastify({ log, settings }: Context): Promise<Fastify
   fastify.addHook('onRequest', (request, reply, done) => {
     reply.header('x-request-id', request.id).header('x-content-type-options', 'nosniff');
     if (!request.url.startsWith(API_ROOT)) reply.headers(PAGE_HEADERS);
-    if (hasRoomFor(reply)) done();
+    if (hasRoomFor(request)) done();
     else answerProblem(TRY_AGAIN_SOON, request, reply);
   });
   fastify.addHook('onResponse', logAnswer);

@@ -1,67 +1,55 @@
-export const CHECK_EVERY_MS = 50;
+export const CHECK_EVERY_MS = 100;
 
-/** Below this rate, slowness has some other cause, and turning customers away would not cure it. */
-const CROWD_A_SECOND = 200;
-const LATE_CHECK_MS = 250;
-const LATE_ANSWER_MS = 500;
+/** The wait, in ms, past which each rank of request is turned away. */
+export const SHED = { first: 400, last: 2000, never: Infinity } as const;
 
-/** How long strain must last before anything is shed. */
-const PATIENCE_MS = 1500;
-/** How much more of it takes one rank from none shed to all shed. */
-const RAMP_MS = 2000;
-
-/**
- * After how many ramps each rank starts to be shed. The last waits half a ramp longer than it
- * takes to shed the first, because the relief shows only after a while.
- */
-export const SHED = { first: 0, last: 1.5, never: 3 } as const;
-export type Rank = (typeof SHED)[keyof typeof SHED];
-
-/** Stops short of shedding the whole last rank, whose answers tell when things improve. */
-const MAX_STRAIN_MS = PATIENCE_MS + (SHED.last + 0.9) * RAMP_MS;
+/** A burst or a pause gets this long to clear before anything is shed. */
+const PATIENCE_MS = 800;
+/** Roughly how far back the rate of answers looks. */
+const MEMORY_MS = 1000;
+/** A quiet server answers few because few ask. It is taken to manage this many a second. */
+const LEAST_CAPACITY = 1000;
 
 /**
- * Tells when the server is past its capacity, from two signs: its own checks come late, when the
- * processor is the limit, or a request that it sampled is still waiting, when the database is.
- * Strain builds while either shows and drains while neither does, so the share that is shed
- * settles where the rest is served in time.
+ * Tells when the server is past its capacity. A new request can expect to wait for as long as those
+ * in hand will take at the recent rate of answers, whether the processor or the database sets it.
  */
-export class LoadGauge<Request> {
-  private strainMs = 0;
-  private arrivals = 0;
-  private lastAdmitted?: Request;
-  private answersAreLate = false;
-  private readonly samples: { atMs: number; request?: Request }[] = [];
+export class LoadGauge {
+  private inHand = 0;
+  private answered = 0;
+  private answersPerSecond = 0;
+  private crowdedMs = 0;
 
-  constructor(
-    private readonly isWaiting: (request: Request) => boolean,
-    private checkedAtMs: number,
-  ) {}
+  constructor(private checkedAtMs: number) {}
 
-  admits(request: Request, rankOf: (request: Request) => Rank): boolean {
-    this.arrivals++;
-    const ramps = (this.strainMs - PATIENCE_MS) / RAMP_MS;
-    if (ramps > 0 && rankOf(request) + Math.random() < ramps) return false;
-    this.lastAdmitted = request;
-    return true;
+  begin(): void {
+    this.inHand++;
+  }
+
+  end(): void {
+    this.inHand--;
+    this.answered++;
+  }
+
+  /** The wait that a new request can expect, once a queue has stood too long. Until then, 0. */
+  get standingWaitMs(): number {
+    return this.crowdedMs < PATIENCE_MS ? 0 : this.expectedWaitMs;
   }
 
   check(nowMs: number): void {
-    this.samples.push({ atMs: nowMs, request: this.lastAdmitted });
-    while (this.samples[0] && nowMs - this.samples[0].atMs >= LATE_ANSWER_MS) {
-      const request = this.samples.shift()?.request;
-      this.answersAreLate = request !== undefined && this.isWaiting(request);
-    }
-
     const gapMs = nowMs - this.checkedAtMs;
-    const crowded = this.arrivals >= (CROWD_A_SECOND * gapMs) / 1000;
-    const strained = crowded && (gapMs >= LATE_CHECK_MS || this.answersAreLate);
-    // However long one pause is, it counts as a single late check.
-    const changeMs = strained ? Math.min(gapMs, LATE_CHECK_MS) : -gapMs;
-    this.strainMs = Math.min(Math.max(this.strainMs + changeMs, 0), MAX_STRAIN_MS);
-
+    const weight = Math.min(1, gapMs / MEMORY_MS);
+    this.answersPerSecond += ((this.answered * 1000) / gapMs - this.answersPerSecond) * weight;
+    this.answered = 0;
     this.checkedAtMs = nowMs;
-    this.arrivals = 0;
-    this.lastAdmitted = undefined;
+
+    // Half, so that the queue which shedding leaves still counts.
+    const crowded = this.expectedWaitMs > SHED.first / 2;
+    // One late check says only that the process was paused.
+    this.crowdedMs = crowded ? this.crowdedMs + Math.min(gapMs, PATIENCE_MS / 3) : 0;
+  }
+
+  private get expectedWaitMs(): number {
+    return (this.inHand * 1000) / Math.max(this.answersPerSecond, LEAST_CAPACITY);
   }
 }

@@ -1,28 +1,17 @@
-import { createHash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
-
 import type { ParsedInput, Route, RouteOutput } from '@minha-luz/core/http/route';
-import type { FastifyReply } from 'fastify';
-import { LRUCache } from 'lru-cache';
+import type { FastifyReply, onRequestHookHandler } from 'fastify';
 
+import { createGate } from '../access/gate';
 import type { Basics } from '../context';
 import type { Api } from './api';
+import { prepare, type Prepared, present } from './prepared-answer';
 import type { ReadyAnswer } from './serve-route';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
-const MAX_ANSWERS = 1000;
-const STALE_IF_ERROR_SECONDS = 3600;
-const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/;
+const MAX_BYTES = 32_000_000;
 
-const compress = promisify(gzip);
-
-interface Prepared {
-  digest: string;
-  headers: Record<string, string>;
-  plain: Buffer;
-  gzipped: Buffer;
-}
+/** Anyone can make up a query that nobody has asked, and must not take the reports' connections. */
+const BUILDING = { atOnce: 4, waiting: 1000 };
 
 /** Serves answers that are the same for everyone. */
 export interface PublicCache {
@@ -42,62 +31,64 @@ export interface PublicCache {
   clear: () => void;
 }
 
-async function prepare(text: string, freshSeconds: number): Promise<Prepared> {
-  const plain = Buffer.from(text);
-  const digest = createHash('sha256').update(plain).digest('base64url').slice(0, 22);
-  const headers = {
-    // Weak, since the plain and the compressed bytes share it.
-    etag: `W/"${digest}"`,
-    'cache-control': `public, max-age=${freshSeconds}, stale-if-error=${STALE_IF_ERROR_SECONDS}`,
-    vary: 'accept-encoding, origin',
-  };
-  return { digest, headers, plain, gzipped: await compress(plain) };
+/** The answers of one period. */
+class Edition {
+  readonly byKey = new Map<string, Promise<Prepared>>();
+  /** Those that have been sent, so that the same address is not validated again. */
+  readonly byUrl = new Map<string, Prepared>();
+  bytes = 0;
+
+  constructor(readonly period: number) {}
 }
 
-function deliver(reply: FastifyReply, mediaType: string, answer: Prepared): ReadyAnswer {
-  const { 'if-none-match': held, 'accept-encoding': accepted = '' } = reply.request.headers;
-  reply.headers(answer.headers);
-  if (held?.includes(answer.digest)) return reply.code(304).send();
-  reply.type(mediaType);
-  if (!ACCEPTS_GZIP.test(accepted)) return answer.plain;
-  reply.header('content-encoding', 'gzip');
-  return answer.gzipped;
-}
-
-/**
- * An answer's bytes are built once in each period of `freshSeconds`, however many ask at once. A CDN
- * may keep them as long again, and for an hour while this server fails.
- */
+/** An answer's bytes are built once in each period of `freshSeconds`, however many ask at once. */
 export function createPublicCache(api: Api, { now }: Basics, freshSeconds: number): PublicCache {
-  const answers = new LRUCache<string, { period: number; prepared: Promise<Prepared> }>({
-    max: MAX_ANSWERS,
-  });
+  const gate = createGate(BUILDING);
+  let latest: Edition | undefined;
 
-  function obtain(key: string, build: () => Promise<string>): Promise<Prepared> {
+  function currentEdition(): Edition {
     const period = Math.floor(now().getTime() / (freshSeconds * 1000));
-    const known = answers.get(key);
-    if (known?.period === period) return known.prepared;
-
-    const prepared = build().then((text) => prepare(text, freshSeconds));
-    answers.set(key, { period, prepared });
-    prepared.catch(() => answers.delete(key));
-    return prepared;
+    if (latest?.period !== period || latest.bytes > MAX_BYTES) latest = new Edition(period);
+    return latest;
   }
 
-  const send: PublicCache['send'] = async (reply, key, mediaType, build) =>
-    deliver(reply, mediaType, await obtain(key, build));
+  const send: PublicCache['send'] = async (reply, key, mediaType, build) => {
+    const edition = currentEdition();
+    let preparing = edition.byKey.get(key);
+    if (!preparing) {
+      preparing = gate(async () => prepare(await build(), mediaType, freshSeconds));
+      edition.byKey.set(key, preparing);
+      preparing.then(
+        ({ plain }) => (edition.bytes += plain.length),
+        () => edition.byKey.delete(key),
+      );
+    }
+    const answer = await preparing;
+    edition.byUrl.set(reply.request.url, answer);
+    edition.bytes += reply.request.url.length;
+    return present(reply, answer);
+  };
+
+  const sendAgain: onRequestHookHandler = (request, reply, done) => {
+    const answer = currentEdition().byUrl.get(request.url);
+    if (answer) void reply.send(present(reply, answer));
+    else done();
+  };
 
   return {
     send,
-    clear: () => answers.clear(),
+    clear: () => (latest = undefined),
     handle(route, read) {
-      api.handle(route, (exchange) => {
-        const { params, query } = exchange as { params?: object; query?: object };
-        const key = route.path + JSON.stringify([params, query]);
-        return send(exchange.reply, key, JSON_TYPE, () =>
-          read(exchange).then((answer) => JSON.stringify(answer)),
-        );
-      });
+      api.handle(
+        route,
+        (exchange) => {
+          const { params, query } = exchange as { params?: object; query?: object };
+          const key = route.path + JSON.stringify([params, query]);
+          const build = async (): Promise<string> => JSON.stringify(await read(exchange));
+          return send(exchange.reply, key, JSON_TYPE, build);
+        },
+        { onRequest: [sendAgain] },
+      );
     },
   };
 }

@@ -15,8 +15,8 @@ export type Exchange<R extends Route> = ParsedInput<R> & {
   reply: FastifyReply;
 };
 
-/** Bytes from a cache, or the reply itself once it has been sent with none. */
-export type ReadyAnswer = Buffer | FastifyReply;
+/** Bytes from a cache, or none for a client that has them already. */
+export type ReadyAnswer = Buffer | undefined;
 
 export type Answer<R extends Route> = RouteOutput<R> | Promise<RouteOutput<R> | ReadyAnswer>;
 

@@ -1,10 +1,10 @@
 import { reportOutage, reportUnlinkedOutage } from '@minha-luz/core/api/outages';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { API_PREFIX } from './api';
-import { CHECK_EVERY_MS, LoadGauge, type Rank, SHED } from './load-gauge';
+import { CHECK_EVERY_MS, LoadGauge, SHED } from './load-gauge';
 
-const RANKS = new Map<string | undefined, Rank>([
+const RANKS = new Map<string | undefined, number>([
   [API_PREFIX + reportOutage.path, SHED.last],
   [API_PREFIX + reportUnlinkedOutage.path, SHED.last],
   // A busy copy that failed its probes would be taken away, leaving more for the others.
@@ -13,19 +13,27 @@ const RANKS = new Map<string | undefined, Rank>([
   ['/metrics', SHED.never],
 ]);
 
-function rankOf({ request }: FastifyReply): Rank {
-  return RANKS.get(request.routeOptions.url) ?? SHED.first;
-}
-
-/** A phone that is slow to send, or to receive, says nothing about this server. */
-function waitsForUs({ request, raw, sent }: FastifyReply): boolean {
-  return request.raw.complete && !raw.headersSent && !sent;
-}
-
 /** Gives the question to ask of every request: is there room for it? */
-export function watchLoad(fastify: FastifyInstance): (reply: FastifyReply) => boolean {
-  const gauge = new LoadGauge(waitsForUs, performance.now());
+export function watchLoad(fastify: FastifyInstance): (request: FastifyRequest) => boolean {
+  const gauge = new LoadGauge(performance.now());
   const checks = setInterval(() => gauge.check(performance.now()), CHECK_EVERY_MS).unref();
   fastify.addHook('onClose', () => clearInterval(checks));
-  return (reply) => gauge.admits(reply, rankOf);
+
+  // Only a handler's time counts. A phone that is slow to send or receive says nothing about us.
+  fastify.addHook('onRoute', (route) => {
+    const { handler } = route;
+    route.handler = async function (request, reply) {
+      gauge.begin();
+      try {
+        return await handler.call(this, request, reply);
+      } finally {
+        gauge.end();
+      }
+    };
+  });
+
+  return (request) => {
+    const waitMs = gauge.standingWaitMs;
+    return waitMs < SHED.first || waitMs < (RANKS.get(request.routeOptions.url) ?? SHED.first);
+  };
 }
