@@ -103,10 +103,9 @@ test('sockets that connect while notices are being stored get each once, in orde
 });
 
 test('sockets that a restart drops together all recover, with what they missed', async () => {
-  const ana = await world.customer();
-  const sessions = await Promise.all(Array.from({ length: 60 }, () => world.signIn(ana)));
-  await Promise.all(sessions.map((session) => deviceOf(session)));
-  const tabs = sessions.flatMap((session) => Array(5).fill(session));
+  const customers = await Promise.all(Array.from({ length: 15 }, () => world.customer()));
+  await Promise.all(customers.map((customer) => deviceOf(customer)));
+  const tabs = customers.flatMap((customer) => Array(20).fill(customer));
   const old = await world.addServer();
   const dropped = await Promise.all(tabs.map((tab) => listen(old.url, tab)));
   await old.close();
@@ -120,6 +119,23 @@ test('sockets that a restart drops together all recover, with what they missed',
   );
   const heard = back.flatMap(({ missed }) => missed.messages.map(({ data }) => data.shutdownId));
   expect(heard).toEqual(Array(300).fill(shutdownId));
+});
+
+test('devices that poll together each get only what is past their own cursor', async () => {
+  const devices = [];
+  const shutdownIds = [];
+  for (let turn = 0; turn < 4; turn++) {
+    devices.push(await deviceOf(await world.customer()));
+    shutdownIds.push(await outage());
+  }
+  const far = await deviceOf(await world.customer({ unit: { municipalityId: LONDRINA } }));
+  shutdownIds.push(await outage());
+
+  const polled = await Promise.all([...devices, far].map(({ poll }) => poll()));
+  expect(polled.map((messages) => messages.map(({ data }) => data.shutdownId))).toEqual([
+    ...devices.map((_, turn) => shutdownIds.slice(turn)),
+    [],
+  ]);
 });
 
 describe('delivery on an open socket', () => {
@@ -191,10 +207,12 @@ describe('limits', () => {
     expect(await closed).toBe(closeCodes.notRegistered);
   });
 
-  test('a session’s sixth socket replaces its first', async () => {
+  test('an account’s twenty-first socket replaces its first, whichever session has it', async () => {
     const ana = await world.customer();
     const first = await connected(ana);
-    for (let tab = 0; tab < 5; tab++) await listen(other.url, ana);
+    const office = await world.signIn(ana);
+    await deviceOf(office);
+    for (let tab = 0; tab < 20; tab++) await listen(other.url, office);
     expect(await first.closed).toBe(closeCodes.replaced);
   });
 

@@ -1,5 +1,5 @@
 import type { Basics } from '../context';
-import { coalesce } from '../db/coalesce';
+import { byOrdinal, coalesce } from '../db/coalesce';
 import type { TokenClaims } from './tokens';
 
 export const SESSION_DAYS = 90;
@@ -33,6 +33,6 @@ export function readForCallers<Row extends { ordinal: number }>(
 ): (claims: TokenClaims) => Promise<Row | undefined> {
   return coalesce(async (batch: TokenClaims[]) => {
     const values = [now(), batch.map(({ sid }) => sid), batch.map(({ sub }) => sub)];
-    return (await pool.query<Row>({ name, text, values })).rows;
+    return byOrdinal(await pool.query<Row>({ name, text, values }));
   });
 }

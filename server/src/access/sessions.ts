@@ -52,7 +52,6 @@ export function createSessions(basics: Basics): Sessions {
       .set({ lastUsedAt: now() })
       .where('id', 'in', free.forNoKeyUpdate().skipLocked())
       .execute();
-    return [];
   });
 
   const admit: Sessions['admit'] = (claims, row) => {

@@ -1,3 +1,5 @@
+import { isDatabaseUnreachable } from './unreachable';
+
 const MAX_BATCH = 64;
 const MAX_IN_FLIGHT = 2;
 
@@ -7,16 +9,23 @@ interface Waiting<Input, Output> {
   reject: (error: unknown) => void;
 }
 
+/** Puts rows where `with ordinality` says that their inputs were. An input may have none. */
+export function byOrdinal<Row extends { ordinal: number }>({ rows }: { rows: Row[] }): Row[] {
+  const outputs: Row[] = [];
+  for (const row of rows) outputs[row.ordinal - 1] = row;
+  return outputs;
+}
+
 /**
  * Lets the calls of one event-loop turn share one statement, which is most of what makes the
  * storm's routes cheap. No timer is involved, so a lone call waits for nobody.
  *
- * `run` answers with at most one row for each input, whose `ordinal` counts from 1 as PostgreSQL's
- * `with ordinality` does. Inputs with the same `keyOf` never share a statement. If a statement
- * fails, each of its inputs is tried alone, so that none fails for another's sake.
+ * `run` gives its outputs, if it has any, in the order of its inputs. Inputs with the same `keyOf`
+ * never share a statement. If the database refuses a statement, each of its inputs is tried alone,
+ * so that none fails for another's sake.
  */
-export function coalesce<Input, Output extends { ordinal: number }>(
-  run: (inputs: Input[]) => Promise<Output[]>,
+export function coalesce<Input, Output>(
+  run: (inputs: Input[]) => Promise<Output[]> | Promise<void>,
   keyOf?: (input: Input) => string,
 ): (input: Input) => Promise<Output | undefined> {
   let queue: Waiting<Input, Output>[] = [];
@@ -35,12 +44,14 @@ export function coalesce<Input, Output extends { ordinal: number }>(
 
   async function answer(batch: Waiting<Input, Output>[]): Promise<void> {
     try {
-      const rows = await run(batch.map(({ input }) => input));
-      const rowAt = new Map(rows.map((row) => [row.ordinal, row]));
-      for (const [index, { resolve }] of batch.entries()) resolve(rowAt.get(index + 1));
+      const outputs = await run(batch.map(({ input }) => input));
+      for (const [index, { resolve }] of batch.entries()) resolve(outputs?.[index]);
     } catch (error) {
-      if (batch.length === 1) batch[0]?.reject(error);
-      else await Promise.all(batch.map((waiting) => answer([waiting])));
+      if (batch.length === 1 || isDatabaseUnreachable(error as Error)) {
+        for (const { reject } of batch) reject(error);
+      } else {
+        await Promise.all(batch.map((waiting) => answer([waiting])));
+      }
     }
   }
 

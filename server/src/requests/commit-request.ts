@@ -8,7 +8,7 @@ import { LIVE_SESSION } from '../access/live-session';
 import type { Sessions } from '../access/sessions';
 import type { TokenClaims } from '../access/tokens';
 import type { Basics } from '../context';
-import { coalesce } from '../db/coalesce';
+import { byOrdinal, coalesce } from '../db/coalesce';
 import { isUniqueViolation } from '../db/database';
 import type { Claim } from './claims';
 import { priorityOf } from './priority';
@@ -138,7 +138,7 @@ export function createCommitRequest({ pool, now }: Basics, sessions: Sessions): 
   const commit = coalesce(
     async (batch: NewRequest[]) => {
       const values = [now(), JSON.stringify(batch.map(inputRow))];
-      return (await pool.query<CommitRow>({ name: 'commit-requests', text: COMMIT, values })).rows;
+      return byOrdinal(await pool.query<CommitRow>({ name: 'commit', text: COMMIT, values }));
     },
     ({ unitId, claims }) => unitId ?? claims.sub,
   );

@@ -26,6 +26,8 @@ export function interestsOf(userId: string): string {
 /** What one device hears. */
 export interface Subscription extends DeviceToggles {
   language: NoticeLanguage;
+  /** The one that only this user's devices hear. */
+  ownTopic: string;
   /** Each topic, with the user's first unit that it concerns, if any does. */
   topics: Map<string, string | null>;
   followed: string[];
@@ -35,14 +37,15 @@ export function subscriptionOf(
   { userId, units, followed }: Interests,
   device: DeviceToggles & { language: NoticeLanguage },
 ): Subscription {
-  const topics: Subscription['topics'] = new Map([[topicOf.user(userId), null]]);
+  const ownTopic = topicOf.user(userId);
+  const topics: Subscription['topics'] = new Map([[ownTopic, null]]);
   for (const shutdownId of followed) topics.set(topicOf.shutdown(shutdownId), null);
   for (const { id, contractId, municipalityId, shutdownIds } of units.toReversed()) {
     topics.set(topicOf.unit(id, contractId), id).set(topicOf.municipality(municipalityId), id);
     for (const shutdownId of shutdownIds) topics.set(topicOf.shutdown(shutdownId), id);
   }
   const { language, regionalOutage, overdueReminder, protocolUpdates } = device;
-  return { language, regionalOutage, overdueReminder, protocolUpdates, topics, followed };
+  return { language, regionalOutage, overdueReminder, protocolUpdates, ownTopic, topics, followed };
 }
 
 /** Whether a notice on one of the subscription's topics is for it. */

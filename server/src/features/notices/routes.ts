@@ -48,9 +48,10 @@ export function registerNotices(api: Api, ctx: Context): void {
 
   api.handle(registerDevice, ({ caller, body }) => devices.register(caller, body));
 
-  api.handle(pollNotices, async ({ caller, query: { cursor } }) => {
-    const device = await devices.find(caller.claims);
+  api.handleInOneStatement(pollNotices, async ({ claims, query: { cursor } }) => {
+    const device = await devices.find(claims);
     if (device) return { ...(await devices.missedBy(device, cursor)), registered: true };
+    await ctx.sessions.identify(claims);
     return { messages: [], cursor: cursor ?? `${await newestNoticeId(ctx.db)}`, registered: false };
   });
 

@@ -8,6 +8,7 @@ import type { Notice } from '../notice';
 import { newestNoticeId, stillMatters } from '../queries';
 import { broadcast } from './broadcast';
 import type { Listener, Listeners } from './listeners';
+import { sendText } from './send-text';
 import { openWakeLine } from './wake-line';
 
 const NOTICES_PER_TURN = 500;
@@ -21,7 +22,7 @@ const NEWS = /* sql */ `
   order by id`;
 
 /** A socket that has said hello, with the cursor that it sent. */
-type Arrival = Pick<Listener, 'socket' | 'claims'> & { cursor: string | undefined };
+type Arrival = Pick<Listener, 'socket' | 'connection' | 'claims'> & { cursor: string | undefined };
 
 /**
  * Brings stored notices to this process's sockets. It does one thing at a time, so a socket gets
@@ -128,12 +129,13 @@ export class Dispatcher {
 
     const { pool, now, profile } = this.ctx;
     const throughId = Math.min(newestId, this.dispatchedId + NOTICES_PER_TURN);
-    const { rows } = await pool.query<Notice>(NEWS, [now(), this.dispatchedId, throughId]);
+    const values = [now(), this.dispatchedId, throughId];
+    const { rows } = await pool.query<Notice>({ name: 'news', text: NEWS, values });
     await broadcast(profile, this.listeners, rows);
     this.dispatchedId = throughId;
   }
 
-  private async catchUp({ socket, claims, cursor }: Arrival): Promise<void> {
+  private async catchUp({ socket, connection, claims, cursor }: Arrival): Promise<void> {
     try {
       const device = await this.devices.find(claims);
       if (!device) {
@@ -143,8 +145,9 @@ export class Dispatcher {
       const missed = await this.devices.missedBy(device, cursor);
       if (socket.readyState !== socket.OPEN) return;
       const { subscription, newestNoticeId: caughtUpTo } = device;
-      this.listeners.add({ socket, claims, subscription, cursor: caughtUpTo });
-      socket.send(JSON.stringify(missed));
+      const listener = { socket, connection, claims, subscription, cursor: caughtUpTo };
+      this.listeners.add(listener);
+      sendText(listener, JSON.stringify(missed));
     } catch (error) {
       this.ctx.log.warn({ err: error }, 'A socket could not catch up');
       socket.close(TRY_AGAIN_LATER);

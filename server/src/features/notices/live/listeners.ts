@@ -3,36 +3,24 @@ import type { WebSocket } from 'ws';
 
 import type { TokenClaims } from '../../../access/tokens';
 import type { Subscription } from '../audience';
+import { type DeviceSocket, sendText } from './send-text';
 
-/** A browser has one for each tab. */
-const MAX_SOCKETS_PER_SESSION = 5;
+/** An office may share an account, and a browser has a socket for each tab. */
+const MAX_SOCKETS_PER_USER = 20;
 const MAX_UNREAD_BYTES = 256_000;
 
 /** An open socket that has caught up. */
-export interface Listener {
-  socket: WebSocket;
+export interface Listener extends DeviceSocket {
   claims: TokenClaims;
   subscription: Subscription;
   /** The socket has been given all that it should be, up to this notice. */
   cursor: number;
 }
 
-class Groups extends Map<string, Set<Listener>> {
-  join(key: string, listener: Listener): void {
-    this.set(key, (this.get(key) ?? new Set<Listener>()).add(listener));
-  }
-
-  leave(key: string, listener: Listener): void {
-    const group = this.get(key);
-    if (group?.delete(listener) && group.size === 0) this.delete(key);
-  }
-}
-
 /** This process's listeners, by what they hear, so that a notice finds them with no query. */
 export class Listeners {
   readonly bySocket = new Map<WebSocket, Listener>();
-  private readonly byTopic = new Groups();
-  private readonly bySession = new Groups();
+  private readonly byTopic = new Map<string, Set<Listener>>();
 
   constructor(private readonly onFailedDelivery: (listener: Listener) => void) {}
 
@@ -40,14 +28,13 @@ export class Listeners {
     return this.byTopic.get(topic) ?? [];
   }
 
-  /** A session's oldest socket gives way, since that is the likeliest to be dead. */
+  /** A user's oldest socket gives way, since that is the likeliest to be dead. */
   add(listener: Listener): void {
-    const [oldest, ...others] = this.bySession.get(listener.claims.sid) ?? [];
-    if (oldest && others.length + 1 >= MAX_SOCKETS_PER_SESSION) {
+    const [oldest, ...others] = this.of(listener.subscription.ownTopic);
+    if (oldest && others.length + 1 >= MAX_SOCKETS_PER_USER) {
       this.dismiss(oldest, NOTICE_SOCKET.closeCodes.replaced);
     }
     this.bySocket.set(listener.socket, listener);
-    this.bySession.join(listener.claims.sid, listener);
     this.subscribe(listener, listener.subscription);
   }
 
@@ -55,14 +42,15 @@ export class Listeners {
     if (!this.bySocket.has(listener.socket)) return;
     this.unsubscribe(listener);
     listener.subscription = subscription;
-    for (const topic of subscription.topics.keys()) this.byTopic.join(topic, listener);
+    for (const topic of subscription.topics.keys()) {
+      this.byTopic.set(topic, (this.byTopic.get(topic) ?? new Set<Listener>()).add(listener));
+    }
   }
 
   remove(socket: WebSocket): void {
     const listener = this.bySocket.get(socket);
     if (!listener) return;
     this.bySocket.delete(socket);
-    this.bySession.leave(listener.claims.sid, listener);
     this.unsubscribe(listener);
   }
 
@@ -75,7 +63,7 @@ export class Listeners {
   send(listener: Listener, frame: string): void {
     const { socket } = listener;
     if (socket.bufferedAmount <= MAX_UNREAD_BYTES) {
-      socket.send(frame);
+      sendText(listener, frame);
       return;
     }
     this.remove(socket);
@@ -84,6 +72,9 @@ export class Listeners {
   }
 
   private unsubscribe(listener: Listener): void {
-    for (const topic of listener.subscription.topics.keys()) this.byTopic.leave(topic, listener);
+    for (const topic of listener.subscription.topics.keys()) {
+      const audience = this.byTopic.get(topic);
+      if (audience?.delete(listener) && audience.size === 0) this.byTopic.delete(topic);
+    }
   }
 }

@@ -1,3 +1,5 @@
+import type { IncomingMessage } from 'node:http';
+
 import { NOTICE_SOCKET, SocketHello } from '@minha-luz/core/api/notices';
 import { signInRequired } from '@minha-luz/core/api/refusals';
 import type { FastifyInstance } from 'fastify';
@@ -10,6 +12,7 @@ import type { Devices } from '../devices';
 import { Dispatcher } from './dispatcher';
 import { Heartbeat } from './heartbeat';
 import { Listeners } from './listeners';
+import type { DeviceSocket } from './send-text';
 
 const DEFAULT_MAX_SOCKETS = 20_000;
 /** Sockets that have not yet shown a live session. */
@@ -42,25 +45,32 @@ export function serveSocket(fastify: FastifyInstance, ctx: Context, devices: Dev
   const heartbeat = new Heartbeat(listeners);
   const beating = setInterval(() => void heartbeat.beat(), NOTICE_SOCKET.heartbeatMs).unref();
 
-  function readHello(socket: WebSocket, frame: Buffer): void {
+  function readHello({ socket, connection }: DeviceSocket, frame: Buffer): void {
     try {
       const { token, cursor } = v.parse(HelloFrame, frame.toString());
-      dispatcher.admit({ socket, claims: ctx.sessions.readBearer(token), cursor });
+      dispatcher.admit({ socket, connection, claims: ctx.sessions.readBearer(token), cursor });
     } catch (error) {
       const { closeCodes } = NOTICE_SOCKET;
       socket.close(signInRequired.matches(error) ? closeCodes.signInRequired : closeCodes.badHello);
     }
   }
 
-  function greet(socket: WebSocket): void {
+  // All sockets share these. A closure for each would keep all that it was greeted with.
+  function notePong(this: WebSocket): void {
+    heartbeat.answered(this);
+  }
+
+  function forget(this: WebSocket): void {
+    listeners.remove(this);
+  }
+
+  function greet(socket: WebSocket, { socket: connection }: IncomingMessage): void {
     const impatience = setTimeout(() => socket.terminate(), HELLO_WITHIN_MS).unref();
-    socket.on('error', hangUp);
-    socket.on('pong', () => heartbeat.answered(socket));
-    socket.on('close', () => listeners.remove(socket));
+    socket.on('error', hangUp).on('pong', notePong).on('close', forget);
     socket.once('message', (frame: Buffer) => {
       clearTimeout(impatience);
       socket.on('message', hangUp);
-      readHello(socket, frame);
+      readHello({ socket, connection }, frame);
     });
   }
 

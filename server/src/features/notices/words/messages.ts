@@ -7,9 +7,9 @@ import {
 import { municipalityName, type Profile } from '@minha-luz/core/profile';
 import { formatInstant } from '@minha-luz/core/time/wall-clock';
 
-import type { Facts, Notice } from '../notice';
+import type { Facts, Notice, ShutdownFacts } from '../notice';
 import { english } from './english';
-import { type Phrasebook, sentences, type Words } from './phrasebook';
+import { type Phrasebook, sentences, type ShutdownTerms, type Words } from './phrasebook';
 import { portuguese } from './portuguese';
 
 const PHRASEBOOKS: Record<NoticeLanguage, Phrasebook> = { 'pt-BR': portuguese, en: english };
@@ -20,24 +20,34 @@ interface Reader {
   unitId: string | null;
 }
 
+type PlaceAndTimes = Pick<ShutdownTerms, 'city' | 'start' | 'end' | 'restoreAt'>;
+
+/** Intl is slow, and one notice is worded for many readers. */
+const writtenOut = new WeakMap<ShutdownFacts, PlaceAndTimes>();
+
+function writeOut(profile: Profile, facts: ShutdownFacts): PlaceAndTimes {
+  const written = (instant: string): string => formatInstant(new Date(instant), profile.timeZone);
+  const terms = {
+    city: municipalityName(profile, facts.municipalityId),
+    start: written(facts.start),
+    end: facts.end && written(facts.end),
+    restoreAt: facts.restoreAt && written(facts.restoreAt),
+  };
+  writtenOut.set(facts, terms);
+  return terms;
+}
+
 function wordsOf(profile: Profile, facts: Facts, { language, unitId }: Reader): Words {
   const book = PHRASEBOOKS[language];
   if (facts.kind === 'overdue') return book.overdue(facts, unitId ?? '');
   if (facts.kind === 'cutNotice') return book.cutNotice(facts);
   if (facts.kind === 'protocol') return book.protocol(facts);
 
-  const written = (instant: string): string => formatInstant(new Date(instant), profile.timeZone);
-  const city = municipalityName(profile, facts.municipalityId);
+  const { city, start, end, restoreAt } = writtenOut.get(facts) ?? writeOut(profile, facts);
   const others = facts.otherAreas > 0 ? book.andOthers(facts.otherAreas) : null;
-  return book.shutdown[facts.kind]({
-    unitId,
-    city,
-    areas: sentences(facts.areas.join(', '), others) || city,
-    cause: facts.cause,
-    start: written(facts.start),
-    end: facts.end && written(facts.end),
-    restoreAt: facts.restoreAt && written(facts.restoreAt),
-  });
+  const areas = sentences(facts.areas.join(', '), others) || city;
+  const { kind, cause } = facts;
+  return book.shutdown[kind]({ unitId, city, areas, cause, start, end, restoreAt });
 }
 
 type Subject = Pick<NoticeData, 'type' | 'tag' | 'shutdownId' | 'billId' | 'protocolNumber'>;
@@ -66,12 +76,12 @@ function subjectOf(facts: Facts): Subject {
 export function messageOf(profile: Profile, notice: Notice, reader: Reader): PushMessage {
   return {
     notification: wordsOf(profile, notice.facts, reader),
-    data: {
-      ...subjectOf(notice.facts),
+    // A spread here would be a quarter of the cost of a poll in a storm.
+    data: Object.assign(subjectOf(notice.facts), {
       unitId: reader.unitId,
       elsewhere: notice.facts.kind === 'nearby',
       id: notice.key,
       createdAt: notice.createdAt.toISOString(),
-    },
+    }),
   };
 }
