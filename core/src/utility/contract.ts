@@ -10,8 +10,12 @@ import { ServiceRequest } from './requests';
 
 // The whole of what a distributor's systems implement. Every call carries a Bearer API key.
 
-/** Each entry should be a `Change`. They are checked one by one, so a bad one spoils no page. */
-const Changes = v.array(v.pipe(v.unknown(), v.metadata({ documentedAs: Change })));
+/** For what the reader checks one by one, so that a bad entry spoils no others. */
+function unchecked(schema: v.GenericSchema): v.GenericSchema {
+  return v.pipe(v.unknown(), v.metadata({ documentedAs: schema }));
+}
+
+const Changes = v.array(unchecked(Change));
 
 const Cursor = requiredText(500);
 const IdList = v.object({ ids: v.pipe(v.string(), v.description('At most 100, with commas')) });
@@ -98,7 +102,7 @@ export const utilityContract = {
     summary: 'Up to 500 requests. A key seen before takes no effect, and gets its first outcome',
     body: v.object({ requests: v.pipe(v.array(ServiceRequest), v.maxLength(500)) }),
     maxBodyBytes: 32_000_000,
-    response: v.object({ outcomes: v.array(Outcome) }),
+    response: v.object({ outcomes: v.array(unchecked(Outcome)) }),
   }),
 
   withdrawRequest: defineRoute({
@@ -106,6 +110,6 @@ export const utilityContract = {
     path: '/requests/:key/withdrawal',
     summary: "A key's outcome. A key never seen becomes `withdrawn`, even if it arrives later",
     params: v.object({ key: RecordId }),
-    response: Outcome,
+    response: unchecked(Outcome),
   }),
 };

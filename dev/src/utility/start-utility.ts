@@ -5,7 +5,7 @@ import type { Profile } from '@minha-luz/core/profile';
 import { noOfficialPdf, unitNotMatched, utilityContract } from '@minha-luz/core/utility/contract';
 import { answerProblem } from '@minha-luz/server/http/problems';
 import { serveRoute } from '@minha-luz/server/http/serve-route';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 
 import { BackOffice } from './back-office';
 import { Grid } from './grid';
@@ -19,12 +19,20 @@ const SHUTDOWNS_A_PAGE = 500;
 /** When `slow` or `garbled`, the utility does the work and only its answer goes wrong. */
 export const AVAILABILITIES = ['up', 'slow', 'down', 'garbled'] as const;
 
+/** A fault of one route, such as a firewall's or a bug's. */
+export interface Meddling {
+  path: string;
+  /** May answer in the route's place. */
+  before?: (request: FastifyRequest, reply: FastifyReply) => unknown;
+  /** Gives the answer to send, once the work is done. */
+  after?: (answer: unknown) => unknown;
+}
+
 export interface StandInUtility {
   url: string;
   apiKey: string;
   availability: (typeof AVAILABILITIES)[number];
-  /** Text for which its firewall turns a whole call away. */
-  blockedText?: string;
+  meddling?: Meddling;
   ledger: Ledger;
   office: BackOffice;
   grid: Grid;
@@ -102,11 +110,15 @@ export async function startUtility(
     else if (request.headers.authorization === `Bearer ${utility.apiKey}`) done();
     else void reply.code(401).send('Unauthorized');
   });
-  fastify.addHook('preHandler', ({ body = null }, reply, done) => {
-    const blocked = utility.blockedText && JSON.stringify(body).includes(utility.blockedText);
-    if (blocked) void reply.code(403).send('Forbidden');
-    else done();
+  const meddlingWith = ({ routeOptions }: FastifyRequest): Meddling | undefined =>
+    utility.meddling?.path === routeOptions.url ? utility.meddling : undefined;
+  fastify.addHook('preHandler', async (request, reply) => {
+    await meddlingWith(request)?.before?.(request, reply);
   });
+  fastify.addHook(
+    'preSerialization',
+    async (request, _reply, answer) => (await meddlingWith(request)?.after?.(answer)) ?? answer,
+  );
   fastify.addHook('onSend', async (_request, _reply, payload) => {
     if (utility.availability === 'slow') await sleep(SLOW_MS, undefined, { ref: false });
     return utility.availability === 'garbled' ? '{"outcomes": [<html>' : payload;

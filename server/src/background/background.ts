@@ -1,3 +1,5 @@
+import { setMaxListeners } from 'node:events';
+
 import {
   type CronItem,
   Logger as WorkerLogger,
@@ -36,7 +38,10 @@ export class Background {
   constructor(
     private readonly pool: pg.Pool,
     private readonly log: Logger,
-  ) {}
+  ) {
+    // Every loop listens for the stop, and so does each call that one has under way.
+    setMaxListeners(Infinity, this.stopping.signal);
+  }
 
   loop(loop: Loop): void {
     this.loops.push(loop);

@@ -9,7 +9,7 @@ export function feedFollower(ctx: Context): Loop {
   const { db, copy, now, log } = ctx;
 
   async function step(stopping: AbortSignal): Promise<boolean> {
-    const call = ctx.utility.until(stopping);
+    const call = ctx.utility.inBackground(stopping);
     const feed = await db.selectFrom('feed').selectAll().executeTakeFirstOrThrow();
     if (feed.cursor === null) {
       await beginResync(ctx, call);

@@ -11,6 +11,7 @@ import { unitSharing } from './migrations/005-unit-sharing';
 import { notices } from './migrations/006-notices';
 import { referenceData } from './migrations/007-reference-data';
 import { streets } from './migrations/008-streets';
+import { longRunning } from './migrations/009-long-running';
 
 /** Only ever added to: a released migration has run on databases that must keep opening. */
 export const MIGRATIONS: Record<string, string> = {
@@ -22,6 +23,7 @@ export const MIGRATIONS: Record<string, string> = {
   '006-notices': notices,
   '007-reference-data': referenceData,
   '008-streets': streets,
+  '009-long-running': longRunning,
 };
 
 /** Safe when several copies start together: one migrates while the others wait. */

@@ -112,7 +112,7 @@ export interface Tables {
     priority: number;
     receiptDue: boolean;
     createdAt: Date;
-    /** When the utility last answered this request, sent alone, with an HTTP error. */
+    /** When this request last lost its place, because a call for it alone had failed. */
     turnedAwayAt: Date | null;
   };
   claims: { key: string; protocolNumber: string; expiresAt: Date | null; heldWhenDone: boolean };

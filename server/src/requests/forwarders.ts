@@ -2,83 +2,113 @@ import type { Call } from '@minha-luz/core/http/client';
 
 import type { Loop } from '../background/loops';
 import type { Context } from '../context';
-import { mayBeAboutContent } from '../gateways/utility';
-import { deliver, type Outgoing, readOutgoing } from './outbox';
+import { anyOf } from '../db/database';
+import { deliver, type Outgoing, readOutgoing, type RequestQuery } from './outbox';
 import { PRIORITY } from './priority';
+import { takeTurns, turnAway } from './take-turns';
 
 interface Lane {
   name: string;
   priorities: [from: number, to: number];
-  batchSize: number;
+  maxBatchSize: number;
 }
 
 // Two lanes, so that an outage report never waits behind an upload.
 const LANES: Lane[] = [
-  { name: 'forward-outages', priorities: [PRIORITY.hazard, PRIORITY.outage], batchSize: 500 },
-  { name: 'forward-letters', priorities: [PRIORITY.paymentNotice, PRIORITY.other], batchSize: 4 },
+  { name: 'forward-outages', priorities: [PRIORITY.hazard, PRIORITY.outage], maxBatchSize: 500 },
+  {
+    name: 'forward-letters',
+    priorities: [PRIORITY.paymentNotice, PRIORITY.other],
+    maxBatchSize: 4,
+  },
 ];
 
+/** Less than double, or every other batch would be of the size that has just timed out. */
+const GROWTH = 1.5;
+
 /**
- * One note that the utility's firewall or parser dislikes fails its whole batch, every time. So
- * such a batch is halved down to that request, which leaves its lane and lets the others pass.
+ * No failure says whether the utility is down, the batch too large, or one note disliked by a
+ * firewall. So any failure halves the batch, until it passes or is down to the head of the lane.
  */
-async function forward(ctx: Context, call: Call, batch: Outgoing[]): Promise<void> {
-  const [first] = batch;
-  if (!first) return;
-  try {
-    await deliver(ctx, call, batch);
-  } catch (error) {
-    if (!mayBeAboutContent(error)) throw error;
-    if (batch.length === 1) {
-      await ctx.db
-        .updateTable('requests')
-        .set({ turnedAwayAt: ctx.now() })
-        .where('userId', '=', first.userId)
-        .where('requestId', '=', first.requestId)
-        .execute();
-      // The loop then pauses, in case it is every request that fails.
-      throw error;
-    }
-    const half = Math.ceil(batch.length / 2);
-    await forward(ctx, call, batch.slice(0, half));
-    await forward(ctx, call, batch.slice(half));
+function laneForwarder(ctx: Context, { name, priorities: [from, to], maxBatchSize }: Lane): Loop {
+  let batchSize = maxBatchSize;
+  let failedWitnesses: string[] = [];
+
+  const readLane = (choose: (lane: RequestQuery) => RequestQuery): Promise<Outgoing[]> =>
+    readOutgoing(ctx.db, (requests) =>
+      choose(requests)
+        .where('state', '=', 'queued')
+        .where('turnedAwayAt', 'is', null)
+        .where((where) => where.between('priority', from, to)),
+    );
+
+  const failureOf = (call: Call, batch: Outgoing[]): Promise<Error | undefined> =>
+    deliver(ctx, call, batch).then(
+      () => undefined,
+      (error: unknown) => error as Error,
+    );
+
+  /** Whether the utility takes some other request, a witness. Each has a turn, the last first. */
+  async function takesAnother(call: Call, head: Outgoing): Promise<boolean> {
+    const tried = anyOf([head.requestId, ...failedWitnesses]);
+    const [witness] = await readLane((lane) =>
+      lane
+        .where((where) => where.not(where('requestId', '=', tried)))
+        .orderBy('priority', 'desc')
+        .orderBy('createdAt', 'desc')
+        .limit(1),
+    );
+    if (witness && !(await failureOf(call, [witness]))) return true;
+    failedWitnesses = witness ? [...failedWitnesses, witness.requestId] : [];
+    return false;
   }
+
+  async function step(stopping: AbortSignal): Promise<boolean> {
+    const call = ctx.utility.inBackground(stopping);
+    const batch = await readLane((lane) =>
+      lane.orderBy('priority').orderBy('createdAt').limit(batchSize),
+    );
+    const [head] = batch;
+    if (!head) return false;
+
+    const failure = await failureOf(call, batch);
+    if (!failure) {
+      const wasFull = batch.length === batchSize;
+      batchSize = Math.min(maxBatchSize, Math.ceil(batchSize * GROWTH));
+      failedWitnesses = [];
+      return wasFull;
+    }
+
+    batchSize = Math.ceil(batch.length / 2);
+    if (batch.length === 1) {
+      // The head loses its place only by failing both before and after another has passed. An
+      // outage therefore leaves the lane in its order, with the hazards first.
+      if (!(await takesAnother(call, head))) throw failure;
+      if (await failureOf(call, batch)) await turnAway(ctx, head);
+    }
+    ctx.log.warn({ err: failure, loop: name, requests: batch.length }, 'A batch failed');
+    return true;
+  }
+
+  return { name, idleMs: 250, step };
 }
 
-function laneForwarder(ctx: Context, { name, priorities: [from, to], batchSize }: Lane): Loop {
-  return {
-    name,
-    idleMs: 250,
-    async step(stopping) {
-      const batch = await readOutgoing(ctx.db, (requests) =>
-        requests
-          .where('state', '=', 'queued')
-          .where('turnedAwayAt', 'is', null)
-          .where((where) => where.between('priority', from, to))
-          .orderBy('priority')
-          .orderBy('createdAt')
-          .limit(batchSize),
-      );
-      await forward(ctx, ctx.utility.until(stopping), batch);
-      return batch.length === batchSize;
-    },
-  };
-}
-
-/** The requests that were turned away take turns, each alone, until the utility has them. */
+/** What left its lane is tried until the utility has it. Each priority has a line of its own. */
 function turnedAwayForwarder(ctx: Context): Loop {
   return {
     name: 'forward-turned-away',
     idleMs: 1000,
     async step(stopping) {
+      const call = ctx.utility.inBackground(stopping);
       const next = await readOutgoing(ctx.db, (requests) =>
         requests
+          .distinctOn('priority')
           .where('state', '=', 'queued')
           .where('turnedAwayAt', 'is not', null)
-          .orderBy('turnedAwayAt')
-          .limit(1),
+          .orderBy('priority')
+          .orderBy('turnedAwayAt'),
       );
-      await forward(ctx, ctx.utility.until(stopping), next);
+      await takeTurns(ctx, next, (request) => deliver(ctx, call, [request]));
       return next.length > 0;
     },
   };

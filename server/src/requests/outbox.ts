@@ -1,9 +1,10 @@
 import { utilityUnavailable } from '@minha-luz/core/api/refusals';
 import type { Call } from '@minha-luz/core/http/client';
-import { type Outcome, utilityContract } from '@minha-luz/core/utility/contract';
+import { Outcome, utilityContract } from '@minha-luz/core/utility/contract';
 import type { Change } from '@minha-luz/core/utility/records';
 import type { ServiceRequest } from '@minha-luz/core/utility/requests';
 import { type SelectQueryBuilder, sql } from 'kysely';
+import * as v from 'valibot';
 
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -18,7 +19,7 @@ export interface Outgoing {
   message: ServiceRequest;
 }
 
-type RequestQuery = SelectQueryBuilder<Tables, 'requests', Tables['requests']>;
+export type RequestQuery = SelectQueryBuilder<Tables, 'requests', Tables['requests']>;
 
 export async function readOutgoing(
   db: Db,
@@ -66,13 +67,30 @@ function rejection(id: string, note: string | null, at: Date): Change {
   };
 }
 
-/** Records the utility's verdicts with their effects, and drops the attachments it now has. */
+/** A key's outcome never changes, so its verdict is taken even if the rest cannot be read. */
+const ReadableOutcome = v.object({
+  ...Outcome.entries,
+  reason: v.fallback(Outcome.entries.reason, null),
+  changes: v.fallback(Outcome.entries.changes, []),
+});
+
+function readOutcomes(unchecked: unknown[]): Outcome[] {
+  return unchecked.flatMap((entry) => {
+    const result = v.safeParse(ReadableOutcome, entry);
+    return result.success ? result.output : [];
+  });
+}
+
+/**
+ * Records the utility's verdicts with their effects, and drops the attachments it now has. It then
+ * fails if any request was left without a verdict.
+ */
 export async function settle(
   { copy, now }: Context,
   sent: Outgoing[],
-  outcomes: Outcome[],
+  outcomes: unknown[],
 ): Promise<void> {
-  const outcomeOf = new Map(outcomes.map((outcome) => [outcome.key, outcome]));
+  const outcomeOf = new Map(readOutcomes(outcomes).map((outcome) => [outcome.key, outcome]));
   const verdicts: object[] = [];
   const changes: unknown[] = [];
   for (const { userId, requestId, message } of sent) {
@@ -99,8 +117,11 @@ export async function settle(
   if (verdicts.length < sent.length) throw utilityUnavailable();
 }
 
-export async function deliver(ctx: Context, call: Call, outgoing: Outgoing[]): Promise<void> {
+export async function submit(call: Call, outgoing: Outgoing[]): Promise<unknown[]> {
   const requests = outgoing.map(({ message }) => message);
-  const { outcomes } = await call(utilityContract.submitRequests, { body: { requests } });
-  await settle(ctx, outgoing, outcomes);
+  return (await call(utilityContract.submitRequests, { body: { requests } })).outcomes;
+}
+
+export async function deliver(ctx: Context, call: Call, outgoing: Outgoing[]): Promise<void> {
+  await settle(ctx, outgoing, await submit(call, outgoing));
 }

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Call } from '@minha-luz/core/http/client';
 import type { Profile } from '@minha-luz/core/profile';
-import { type Outcome, utilityContract } from '@minha-luz/core/utility/contract';
+import { Outcome, utilityContract } from '@minha-luz/core/utility/contract';
 import type { ServiceRequest } from '@minha-luz/core/utility/requests';
+import * as v from 'valibot';
 
 import { type Checks, insist } from './check';
 import { UNKNOWN_NUMBER } from './read-checks';
@@ -37,12 +38,12 @@ function insistOnVerdict(outcome: Outcome, verdict: Outcome['verdict'], what: st
 
 /** The rules that make a request take effect once. Trying them leaves requests in the utility. */
 export function writeChecks(call: Call, profile: Profile, now: Date): Checks {
-  const withdraw = ({ key }: ServiceRequest): Promise<Outcome> =>
-    call(withdrawRequest, { params: { key } });
+  const withdraw = async ({ key }: ServiceRequest): Promise<Outcome> =>
+    v.parse(Outcome, await call(withdrawRequest, { params: { key } }));
 
   async function submit(request: ServiceRequest): Promise<Outcome> {
     const { outcomes } = await call(submitRequests, { body: { requests: [request] } });
-    const outcome = outcomes.find(({ key }) => key === request.key);
+    const outcome = v.parse(v.array(Outcome), outcomes).find(({ key }) => key === request.key);
     insist(outcome, "The answer has no outcome for the request's key");
     return outcome;
   }
