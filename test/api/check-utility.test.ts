@@ -54,7 +54,7 @@ test('the stand-in conforms, and by default nothing in it changes', async () => 
 });
 
 test('with --write, the stand-in takes each request once', async () => {
-  expect((await check([...READS, '--write'])).report).toContain('16 of 16 checks passed.');
+  expect((await check([...READS, '--write'])).report).toContain('17 of 17 checks passed.');
 });
 
 const replacing = (pattern, by) => ({ answer: (body) => body.replace(pattern, by) });
@@ -76,6 +76,11 @@ test.each([
     'changes[1] is not valid (record.dueDate: invalid_day)',
   ],
   ['leaves a field out', replacing(',"more":false', ''), 'wrong form (more: required)'],
+  [
+    'gives null for no changes',
+    replacing('null,"changes":[]', 'null,"changes":null'),
+    'changes: invalid',
+  ],
   ['pages for ever', replacing('"cursor":null', '"cursor":"0"'), 'The pages never end'],
   ['names a stranger municipality', replacing(CURITIBA, '3550308'), 'which the profile lacks'],
   [

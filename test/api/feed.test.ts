@@ -131,10 +131,10 @@ test('Home answers while the utility is down, and says since when it is outdated
 });
 
 test('the invalid record of someone who never linked a unit is not kept', async () => {
-  const { unit } = world.unitOf({ taxId: '01234567890', email: 'não tem' });
+  const { unit } = world.unitOf({ taxId: 'não tem', email: null });
   await world.drain();
   const setAside = await world.ctx.db.selectFrom('setAsideChanges').select('change').execute();
-  expect(JSON.stringify(setAside)).not.toContain(unit.holder.email);
+  expect(JSON.stringify(setAside)).not.toContain(unit.holder.taxId);
 });
 
 test('a reaction that fails on one record is skipped for it alone, and the feed goes on', async () => {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { changeContact } from '@minha-luz/core/api/contact';
+import { changeBillDelivery, getBillDelivery } from '@minha-luz/core/api/digital-bill';
 import { changeDueDay, getDueDayTerms } from '@minha-luz/core/api/due-day';
 import {
   getReconnectionTerms,
@@ -10,10 +12,12 @@ import { getReadingTerms, submitReading } from '@minha-luz/core/api/self-reading
 import { expect, test } from 'vitest';
 
 import { refusalOf } from '../support/client';
+import { link, unitsOf } from '../support/units';
 import { UPLOADS } from '../support/uploads';
 import { useWorld } from '../support/use-world';
 
 const world = await useWorld();
+const { ledger, office } = world.utility;
 
 const phone = '41999990000';
 const notice = { phone, paidDate: '2027-01-07', channel: 'pix', proof: UPLOADS.pdf };
@@ -38,5 +42,34 @@ test.each([
         code: 'not_found',
       });
     }
+  },
+);
+
+test.each([
+  ['the due day', changeDueDay, { dueDay: 15 }],
+  ['where the bill goes', changeBillDelivery, {}],
+  ['the contact on file', changeContact, { mobile: null, landline: null }],
+])('a former holder cannot change %s while the feed is behind', async (_, route, fields) => {
+  const { call, email, unit } = await world.customer();
+  const sold = office.changeHolder(unit.id, { ...unit.holder, taxId: '01234567890', email: null });
+  const input = { params: { id: unit.id }, body: { requestId: randomUUID(), email, ...fields } };
+
+  expect(await refusalOf(call(route, input))).toMatchObject({ code: 'refused_by_utility' });
+  expect(ledger.get('unit', unit.id)).toEqual(sold);
+});
+
+test.each([{ mobile: '4199990000' }, { email: 'não tem', landline: '0' }])(
+  'with %o on file, the former holder loses the unit and the new one links it, unconfirmed',
+  async (junk) => {
+    const [ana, bia] = [await world.customer(), await world.account()];
+    const { id, holder } = ana.unit;
+    office.changeHolder(id, { ...holder, taxId: bia.taxId, email: null, ...junk });
+    ledger.update('unit', id, { billEmail: 'bia.example.com' });
+    await world.drain();
+    expect(await unitsOf(ana)).toEqual([]);
+
+    await link(bia, id);
+    expect(await unitsOf(bia)).toMatchObject([{ id, confirmed: false }]);
+    expect(await bia.call(getBillDelivery, { params: { id } })).toMatchObject({ email: '•••' });
   },
 );

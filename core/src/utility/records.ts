@@ -20,18 +20,34 @@ export type SupplyStatus = v.InferOutput<typeof SupplyStatus>;
 
 const DayRange = v.object({ startDate: Day, endDate: Day });
 
+const UNREADABLE = '';
+
+/**
+ * Old files hold eight-digit mobiles and "não tem" for an e-mail. Such a contact is dropped, since
+ * setting the record aside would hide a cut or a change of holder along with it.
+ */
+const Holder = v.pipe(
+  v.object({
+    name: requiredText(200),
+    taxId: TaxId,
+    email: orNull(v.fallback(Email, UNREADABLE)),
+    mobile: orNull(v.fallback(Mobile, UNREADABLE)),
+    landline: v.fallback(orNull(Landline), null),
+  }),
+  v.transform(({ email, mobile, ...holder }) => ({
+    ...holder,
+    email: email === UNREADABLE ? null : email,
+    mobile: mobile === UNREADABLE ? null : mobile,
+    ...([email, mobile].includes(UNREADABLE) && { hasUnreadableContact: true }),
+  })),
+);
+
 export const Unit = v.object({
   id: RecordId,
   version: Count,
   /** Changes with the holder. */
   contractId: RecordId,
-  holder: v.object({
-    name: requiredText(200),
-    taxId: TaxId,
-    email: orNull(Email),
-    mobile: orNull(Mobile),
-    landline: orNull(Landline),
-  }),
+  holder: Holder,
   address: requiredText(200),
   municipalityId: MunicipalityId,
   zone: v.picklist(['urban', 'rural']),
@@ -45,8 +61,8 @@ export const Unit = v.object({
   shutdownIds: v.pipe(v.array(RecordId), v.maxLength(50)),
   dueDay: v.pipe(Count, v.minValue(1), v.maxValue(31)),
   dueDayChangeDate: orNull(Day),
-  /** Where the digital bill goes. Null means paper. */
-  billEmail: orNull(Email),
+  /** Where the digital bill goes, even if that is no address. Null means paper. */
+  billEmail: orNull(v.union([Email, requiredText(254)])),
   meter: v.object({
     digits: v.pipe(Count, v.minValue(4), v.maxValue(9)),
     constant: v.optional(v.pipe(Count, v.minValue(1)), 1),

@@ -60,6 +60,8 @@ export const RequestDetails = v.variant('type', [
     unitIds: v.array(RecordId),
     /** Units for which an agent must first verify the customer. */
     unverifiedUnitIds: v.array(RecordId),
+    /** The customer's contract at each of those units, by the unit's id. All must still stand. */
+    contractIds: v.optional(v.record(RecordId, RecordId), {}),
   }),
   /** The request itself is the record of consent (art. 333). A null e-mail withdraws it. */
   v.object({ type: v.literal('digitalBill'), email: v.nullable(Email) }),
@@ -85,6 +87,11 @@ export const ServiceRequest = v.object({
   key: RecordId,
   protocolNumber: ProtocolNumber,
   unitId: v.nullable(RecordId),
+  /**
+   * The customer's contract at the unit. The copy may not know that it has ended, so the utility
+   * must then refuse anything but an outage report.
+   */
+  contractId: v.nullable(RecordId),
   customer: v.object({ taxId: TaxId, email: v.nullable(Email), mobile: v.nullable(Mobile) }),
   createdAt: Instant,
   deadline: v.nullable(Instant),

@@ -20,10 +20,23 @@ function isInArrears(office: BackOffice, { id, contractId }: Unit): boolean {
     );
 }
 
-function reasonToRefuse(office: BackOffice, { unitId, details }: ServiceRequest): string | null {
+/** An outage report changes nothing of the holder's, and is wanted whoever sends it. */
+function isFromFormerHolder(ledger: Ledger, request: ServiceRequest): boolean {
+  const { unitId, contractId, details } = request;
+  const contractAt = (id: string): string | undefined => ledger.find('unit', id)?.contractId;
+  if (details.type === 'contact') {
+    const unitIds = [...details.unitIds, ...details.unverifiedUnitIds];
+    return unitIds.some((id) => details.contractIds[id] !== contractAt(id));
+  }
+  return details.type !== 'outage' && unitId !== null && contractId !== contractAt(unitId);
+}
+
+function reasonToRefuse(office: BackOffice, request: ServiceRequest): string | null {
   const { ledger } = office;
+  const { unitId, details } = request;
   const unit = unitId === null ? undefined : ledger.find('unit', unitId);
   if (unitId !== null && !unit) return 'Unidade não encontrada.';
+  if (isFromFormerHolder(ledger, request)) return 'A unidade mudou de titular.';
   if (details.type === 'outage' && details.unverified) {
     const { unitNumber, taxId } = details.unverified;
     return matchUnit(ledger, unitNumber, taxId)

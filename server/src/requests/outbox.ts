@@ -32,6 +32,7 @@ export async function readOutgoing(
     .selectAll('chosen')
     .select([
       'protocols.unitId',
+      'protocols.contractId',
       'protocols.deadline',
       'users.taxId',
       'users.email',
@@ -49,6 +50,7 @@ export async function readOutgoing(
       key: row.repeated ? `${protocolNumber}.${userId.slice(0, 8)}.${fingerprint}` : protocolNumber,
       protocolNumber,
       unitId: row.unitId,
+      contractId: row.contractId,
       customer: { taxId: row.taxId, email: row.email, mobile: row.mobile },
       createdAt: row.createdAt.toISOString(),
       deadline: row.deadline?.toISOString() ?? null,

@@ -53,7 +53,7 @@ export async function checkUtility(
   const checks = {
     ...readChecks(call, address, profile, cursor),
     ...(known.success && unitChecks(call, known.output)),
-    ...(write && writeChecks(call, profile, new Date())),
+    ...(write && writeChecks(call, profile, new Date(), known.success ? known.output : undefined)),
   };
   const failures = await countFailures(checks, print);
 

@@ -9,7 +9,7 @@ import { isWholePdf } from '../../features/bills/pdf/is-whole-pdf';
 
 const { matchUnit, readBillPdf, readUnits } = utilityContract;
 
-interface KnownUnit {
+export interface KnownUnit {
   unitNumber: string;
   taxId: string;
 }

@@ -8,8 +8,9 @@ import * as v from 'valibot';
 
 import { type Checks, insist } from './check';
 import { UNKNOWN_NUMBER } from './read-checks';
+import type { KnownUnit } from './unit-checks';
 
-const { submitRequests, withdrawRequest } = utilityContract;
+const { matchUnit, submitRequests, withdrawRequest } = utilityContract;
 
 /** A suggestion from the distributor to itself, under the last number that we would ever issue. */
 function trialRequest({ cnpj, protocolRange }: Profile, now: Date): ServiceRequest {
@@ -18,6 +19,7 @@ function trialRequest({ cnpj, protocolRange }: Profile, now: Date): ServiceReque
     key: `${protocolNumber}.${randomUUID()}`,
     protocolNumber,
     unitId: null,
+    contractId: null,
     customer: { taxId: cnpj, email: null, mobile: null },
     createdAt: now.toISOString(),
     deadline: null,
@@ -37,7 +39,7 @@ function insistOnVerdict(outcome: Outcome, verdict: Outcome['verdict'], what: st
 }
 
 /** The rules that make a request take effect once. Trying them leaves requests in the utility. */
-export function writeChecks(call: Call, profile: Profile, now: Date): Checks {
+export function writeChecks(call: Call, profile: Profile, now: Date, unit?: KnownUnit): Checks {
   const withdraw = async ({ key }: ServiceRequest): Promise<Outcome> =>
     v.parse(Outcome, await call(withdrawRequest, { params: { key } }));
 
@@ -66,5 +68,12 @@ export function writeChecks(call: Call, profile: Profile, now: Date): Checks {
       insistOnVerdict(await withdraw(request), 'withdrawn', 'The unseen key');
       insistOnVerdict(await submit(request), 'withdrawn', 'The late request');
     },
+    ...(unit && {
+      async "POST /requests refuses a request under a contract that is not the unit's"() {
+        const { unitId } = await call(matchUnit, { body: unit });
+        const request = { ...trialRequest(profile, now), unitId, contractId: UNKNOWN_NUMBER };
+        insistOnVerdict(await submit(request), 'refused', 'The request');
+      },
+    }),
   };
 }

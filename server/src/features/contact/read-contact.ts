@@ -1,23 +1,31 @@
 import type { ContactStatus } from '@minha-luz/core/api/contact';
 
 import type { Caller } from '../../access/sessions';
+import type { UnitAccess } from '../../access/units';
 import type { Context } from '../../context';
+import type { Db } from '../../db/database';
 import { readUser } from '../accounts/users';
 
 const FIELDS = ['email', 'mobile', 'landline'] as const;
+
+type HeldUnit = Pick<UnitAccess, 'unitId' | 'contractId' | 'confirmed' | 'unit'>;
+
+/** A relative's details are their own, and never those of the unit's holder. */
+export function findHeldUnits(db: Db, { userId }: Caller): Promise<HeldUnit[]> {
+  return db
+    .selectFrom('unitAccess')
+    .select(['unitId', 'contractId', 'confirmed', 'unit'])
+    .where('userId', '=', userId)
+    .where('role', '=', 'holder')
+    .orderBy('unitId')
+    .execute();
+}
 
 export async function readContact({ db, sms }: Context, caller: Caller): Promise<ContactStatus> {
   const { email, mobile, unconfirmedMobile, landline } = await readUser(db, caller);
   const contact = { email, mobile: mobile ?? (sms ? null : unconfirmedMobile), landline };
 
-  // A relative's details are their own, and never those of the unit's holder.
-  const links = await db
-    .selectFrom('unitAccess')
-    .select(['unitId', 'confirmed', 'unit'])
-    .where('userId', '=', caller.userId)
-    .where('role', '=', 'holder')
-    .orderBy('unitId')
-    .execute();
+  const links = await findHeldUnits(db, caller);
   const confirmed = links.filter((link) => link.confirmed);
 
   return {

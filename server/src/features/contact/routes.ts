@@ -21,7 +21,7 @@ import { askUtility } from '../../requests/ask-utility';
 import type { Draft } from '../../requests/commit-request';
 import { requireRecentProof } from '../accounts/recent-proof';
 import { confirmOwnLinks } from '../units/confirm-link';
-import { readContact } from './read-contact';
+import { findHeldUnits, readContact } from './read-contact';
 import { saveContact } from './save-contact';
 
 const CONTACT_CODES: RateLimit = { name: 'contact-code', max: 10, windowMs: 3 * HOUR_MS };
@@ -43,8 +43,10 @@ async function judge(ctx: Context, caller: Caller, wanted: ContactData): Promise
     await saveContact(ctx, caller, { landline, mobile: null, unconfirmedMobile: mobile });
   }
   const { unitIds, unverifiedUnitIds } = status;
+  const held = await findHeldUnits(ctx.db, caller);
+  const contractIds = Object.fromEntries(held.map((link) => [link.unitId, link.contractId]));
   return {
-    details: { type: 'contact', email, mobile, landline, unitIds, unverifiedUnitIds },
+    details: { type: 'contact', email, mobile, landline, unitIds, unverifiedUnitIds, contractIds },
     deadline: unverifiedUnitIds.length > 0 ? agentDeadline(ctx.today(), ctx.profile) : undefined,
   };
 }

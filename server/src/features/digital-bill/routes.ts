@@ -41,8 +41,9 @@ export function registerDigitalBill(api: Api, ctx: Context): void {
   api.handle(getBillDelivery, async ({ caller, params }) => {
     const access = await requireUnit(ctx.db, caller, params.id, 'holder');
     const { billEmail } = access.unit;
+    const hint = billEmail && (billEmail.includes('@') ? emailHint(billEmail) : '•••');
     return {
-      email: billEmail && !access.confirmed ? emailHint(billEmail) : billEmail,
+      email: access.confirmed ? billEmail : hint,
       consent: await findConsent(ctx.db, access),
       outdatedSince: await ctx.copy.outdatedSince(),
     };

@@ -26,8 +26,11 @@ export function isContactOnFile(account: Reachable, holder: Reachable): boolean 
 }
 
 /** With nothing on file there is no better proof to ask for. */
-export function startsConfirmed(account: Reachable, holder: Reachable): boolean {
-  return (holder.email ?? holder.mobile) === null || isContactOnFile(account, holder);
+export function startsConfirmed(account: Reachable, holder: Unit['holder']): boolean {
+  return (
+    !(holder.email ?? holder.mobile ?? holder.hasUnreadableContact) ||
+    isContactOnFile(account, holder)
+  );
 }
 
 /** "m•••@example.com". */
