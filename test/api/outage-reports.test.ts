@@ -83,12 +83,12 @@ describe('repeats', () => {
     expect(new Set([first, second, await report(ana)]).size).toBe(3);
   });
 
-  test('a repeat that the utility refuses leaves the first report standing', async () => {
+  test('a refused rise to hazard leaves the first report standing, and the advice to phone', async () => {
     const ana = await world.customer();
     const number = await report(ana);
     await world.drain();
     const requestId = randomUUID();
-    await report(ana, { requestId });
+    await report(ana, { requestId, kind: 'hazard' });
     const [repeat] = await readOutgoing(world.ctx.db, (all) =>
       all.where('requestId', '=', requestId),
     );
@@ -96,7 +96,9 @@ describe('repeats', () => {
     ledger.state.outcomes.set(key, { key, verdict: 'refused', reason: 'Duplicado', changes: [] });
 
     await world.drain();
-    expect(await protocolOf(ana, number)).toMatchObject({ status: 'open', events: [] });
+    const protocol = await protocolOf(ana, number);
+    expect(protocol).toMatchObject({ status: 'open', events: [] });
+    expect(hasUndeliveredHazard(protocol)).toBe(true);
   });
 
   test('two accounts share the protocol, and each sees only its own note', async () => {

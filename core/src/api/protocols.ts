@@ -53,8 +53,8 @@ export const decisionRefusals = [
   utilityUnavailable,
 ] as const;
 
-/** Whether the utility has a request yet. */
-export const Delivery = v.picklist(['waiting', 'delivered', 'lost']);
+/** Whether the utility has taken a request yet. It may refuse a repeat and keep the protocol open. */
+export const Delivery = v.picklist(['waiting', 'delivered', 'refused', 'lost']);
 export type Delivery = v.InferOutput<typeof Delivery>;
 
 export const Protocol = v.object({

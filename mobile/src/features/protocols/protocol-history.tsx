@@ -13,6 +13,7 @@ export function ProtocolHistory({ protocol }: { protocol: Protocol }): ReactNode
   const deliveries = {
     waiting: t`on its way to the utility`,
     delivered: t`received by the utility`,
+    refused: t`refused by the utility`,
     lost: t`did not reach the utility`,
   };
   // The closing note has a card of its own.

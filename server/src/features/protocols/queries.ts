@@ -10,7 +10,7 @@ const DELIVERY_OF: Record<RequestState, Delivery> = {
   pending: 'waiting',
   queued: 'waiting',
   accepted: 'delivered',
-  refused: 'delivered',
+  refused: 'refused',
   withdrawn: 'lost',
 };
 
