@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { getHome } from '@minha-luz/core/api/home';
+import { followShutdown, listFollowed } from '@minha-luz/core/api/notices';
+import { writeToOmbudsman } from '@minha-luz/core/api/ombudsman';
+import { getProtocol } from '@minha-luz/core/api/protocols';
 import { MINUTE_MS } from '@minha-luz/core/time/days';
 import { expect, test, vi } from 'vitest';
-import { Ledger } from '@minha-luz/dev/utility/ledger';
 
 import { TEST_START } from '../support/clock';
 import { useWorld } from '../support/use-world';
@@ -90,21 +94,61 @@ test('after its cursor expires, the copy catches up on all that it missed', asyn
   });
 });
 
-test('a utility that comes back with empty books ends no link, and its next change counts', async () => {
-  const ana = await world.customer();
-  const area = { kind: 'emergency', municipalityId: ana.unit.municipalityId, areas: [] };
-  const outage = grid.open(area, [ana.unit.id]);
-  await world.drain();
-
+/** Resyncs against books that lack what `lose` takes out, and then restores them in silence. */
+async function resyncWithout(lose) {
   const { records } = ledger.state;
-  ledger.state.records = new Ledger().state.records;
+  ledger.state.records = structuredClone(records);
+  lose(ledger.state.records);
   ledger.expireCursors();
-  const meanwhile = await homeUnit(ana);
+  await world.drain();
   ledger.state.records = records;
-  expect(meanwhile).toMatchObject({ id: ana.unit.id, shutdowns: [] });
+}
 
-  ledger.state.feed.push({ kind: 'shutdown', record: { ...outage, version: outage.version + 1 } });
-  expect(await homeUnit(ana)).toMatchObject({ shutdowns: [{ id: outage.id }] });
+const outageAt = ({ unit }) =>
+  grid.open({ kind: 'emergency', municipalityId: unit.municipalityId, areas: [] }, [unit.id]);
+
+test.each([
+  ['nothing', (records) => Object.values(records).forEach((kept) => kept.clear())],
+  ['only some of its units', (records, { unit }) => records.unit.delete(unit.id)],
+  ['units that have no bills', (records) => records.bill.clear()],
+])('a utility that comes back with %s takes no link, debt or outage away', async (_, lose) => {
+  const [ana] = [await world.customer(), await world.customer()];
+  outageAt(ana);
+  const before = await homeUnit(ana);
+
+  await resyncWithout((records) => lose(records, ana));
+  expect(await homeUnit(ana)).toEqual(before);
+});
+
+test('a bill and an outage that were left out come back unchanged, with its follow', async () => {
+  const ana = await world.customer();
+  const { id: shutdownId } = outageAt(ana);
+  outageAt(await world.customer());
+  const before = await homeUnit(ana);
+  await ana.call(followShutdown, { params: { shutdownId } });
+
+  await resyncWithout((records) => {
+    records.shutdown.delete(shutdownId);
+    records.bill.delete(ana.bills[0].id);
+  });
+  expect(await homeUnit(ana)).toMatchObject({ shutdowns: [], unpaidBills: [] });
+
+  ledger.expireCursors();
+  expect(await homeUnit(ana)).toEqual(before);
+  expect(await ana.call(listFollowed)).toEqual({ shutdownIds: [shutdownId] });
+});
+
+test('a resync finds an open protocol behind any number of closed ones', async () => {
+  await world.ctx.pool.query(`insert into protocols (number, type, status, created_at)
+    select generate_series(100000, 110000), 'outage', 'done', now()`);
+  const { call } = await world.account();
+  const body = { requestId: randomUUID(), kind: 'praise', subject: 'Equipe', text: 'Obrigada.' };
+  const { protocol } = await call(writeToOmbudsman, { body });
+  office.moveProtocol(protocol.number, 'done');
+  ledger.expireCursors();
+
+  await world.drain();
+  expect(await call(getProtocol, { params: protocol })).toMatchObject({ status: 'done' });
 });
 
 test('units that nobody linked are not copied', async () => {

@@ -49,7 +49,25 @@ function newestOfEach<Entry extends { id: string; version: number }>(entries: En
   return [...new Map(oldestFirst.map((entry) => [entry.id, entry])).values()];
 }
 
-async function storeRecords<Record extends Unit | Bill | Shutdown>(
+type Copied = RecordOf[Removal['of']];
+
+interface Known<Record> {
+  id: string;
+  record: Record | null;
+  removedVersion: number | null;
+}
+
+/**
+ * The utility's removal has a version of its own. One of ours has its record's, so it takes that
+ * record away and gives way to it again, while shutting out the older ones.
+ */
+function isNews(entry: Copied | Removal, known: Known<Copied> | undefined): boolean {
+  if (entry.version < (known?.removedVersion ?? 0)) return false;
+  const held = known?.record?.version ?? -1;
+  return 'of' in entry ? entry.version >= held : entry.version > held;
+}
+
+async function storeRecords<Record extends Copied>(
   trx: Db,
   kind: Removal['of'],
   records: Record[],
@@ -59,16 +77,13 @@ async function storeRecords<Record extends Unit | Bill | Shutdown>(
   if (entries.length === 0) return [];
   const table = sql.table(TABLE_OF[kind]);
 
-  const { rows } = await sql<{ id: string; version: number | null; record: Record | null }>`
-    select wanted.id, greatest(stored.version, removals.version) as version, stored.record
+  const { rows } = await sql<Known<Record>>`
+    select wanted.id, stored.record, removals.version as removed_version
     from unnest(${entries.map(({ id }) => id)}::text[]) as wanted (id)
     left join ${table} stored on stored.id = wanted.id
     left join removals on removals."of" = ${kind} and removals.id = wanted.id`.execute(trx);
   const known = new Map(rows.map((row) => [row.id, row]));
-  const news = entries.filter((entry) => {
-    const held = known.get(entry.id)?.version ?? -1;
-    return 'of' in entry ? entry.version >= held : entry.version > held;
-  });
+  const news = entries.filter((entry) => isNews(entry, known.get(entry.id)));
 
   await sql`
     with news as (

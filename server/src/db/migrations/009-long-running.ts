@@ -2,4 +2,7 @@ export const longRunning = /* sql */ `
   drop index requests_turned_away;
   create index requests_turned_away on requests (priority, turned_away_at)
     where state = 'queued' and turned_away_at is not null;
+
+  -- A follow outlives its shutdown's row, which a resync may take away and bring back.
+  alter table shutdown_follows drop constraint shutdown_follows_shutdown_id_fkey;
 `;
