@@ -8,6 +8,8 @@ import { MINUTE_MS } from '@minha-luz/core/time/days';
 import { expect, test, vi } from 'vitest';
 
 import { TEST_START } from '../support/clock';
+import { meddle } from '../support/meddling';
+import { link } from '../support/units';
 import { useWorld } from '../support/use-world';
 
 const world = await useWorld();
@@ -199,14 +201,35 @@ test('a reaction that fails on one record is skipped for it alone, and the feed 
   expect(world.logLines.filter((line) => line.includes('Skipped a reaction'))).toHaveLength(1);
 });
 
-test('Home answers while a crowd that is linking units waits for a long page of the feed', async () => {
+test('a crowd that is linking units holds back neither Home nor the next page of the feed', async () => {
   const ana = await world.customer();
   const { copy } = world.ctx;
-  let crowd = [];
-  const home = await copy.write(() => {
-    crowd = Array.from({ length: 20 }, () => copy.watchUnit(ana.unit.id));
-    return ana.call(getHome);
+  const ids = Array.from({ length: 20 }, (_, index) => `crowd-${index}`);
+  let crowd, nextPage;
+  const home = await copy.write(async () => {
+    crowd = ids.map((id) => copy.watchUnit(id));
+    const answer = await ana.call(getHome);
+    nextPage = copy.write((trx) =>
+      trx.selectFrom('watchedUnits').select('id').where('id', 'in', ids).execute(),
+    );
+    return answer;
   });
   await Promise.all(crowd);
   expect(home.units).toMatchObject([{ id: ana.unit.id }]);
+  expect(await nextPage).toEqual([{ id: ids[0] }]);
+});
+
+test('a payment that passes on the feed while its unit is being fetched is not lost', async () => {
+  const ana = await world.account();
+  const { unit, bills } = world.unitOf(ana, { billing: { unpaid: 2 } });
+  meddle(world, {
+    path: '/units',
+    async after(staleAnswer) {
+      office.payBill(bills[1].id);
+      await world.drain();
+      return staleAnswer;
+    },
+  });
+  await link(ana, unit.id);
+  expect(await unpaidIds(ana)).toEqual([bills[0].id]);
 });

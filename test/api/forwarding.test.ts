@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
+import { getBillPdf } from '@minha-luz/core/api/bills';
 import { changeDueDay, getDueDayTerms } from '@minha-luz/core/api/due-day';
 import { reportOutage } from '@minha-luz/core/api/outages';
 import { getProtocol } from '@minha-luz/core/api/protocols';
 import { MINUTE_MS } from '@minha-luz/core/time/days';
+import { utilityContract } from '@minha-luz/core/utility/contract';
 import { afterEach, expect, test } from 'vitest';
 
 import { refusalOf } from '../support/client';
-import { meddle } from '../support/meddling';
+import { createLatch, meddle } from '../support/meddling';
+import { link } from '../support/units';
 import { useWorld } from '../support/use-world';
 
 const world = await useWorld();
@@ -132,4 +135,25 @@ test('withdrawals that keep failing, however many, hold back no later one', asyn
   stop();
   await world.drain();
   expect(await inProgress(crowd[0])).toBeNull();
+});
+
+test('while a hundred customers wait for the utility, no more do, and reports still go', async () => {
+  const ana = await world.customer();
+  const bill = ledger.update('bill', ana.bills[0].id, { hasOfficialPdf: true });
+  const reports = await reportEach({});
+  const hang = createLatch();
+  meddle(world, { path: '/protocols', before: () => hang.opened });
+  const waiting = Array.from({ length: 100 }, () =>
+    world.ctx.utility.call(utilityContract.readProtocols, { query: { ids: '1' } }),
+  );
+
+  await world.drain();
+  expect(await deliveriesOf(reports)).toEqual(['delivered']);
+  expect(await refusalOf(link(ana, ana.unit.id))).toMatchObject({ code: 'utility_unavailable' });
+  await ana.call(getBillPdf, { params: { id: ana.unit.id, billId: bill.id } });
+  expect(world.logLines.join()).toContain('The official PDF did not come');
+
+  hang.open();
+  await Promise.all(waiting);
+  await link(ana, ana.unit.id);
 });

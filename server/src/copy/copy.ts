@@ -3,6 +3,7 @@ import { utilityContract } from '@minha-luz/core/utility/contract';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 
+import { createGate } from '../access/gate';
 import type { Basics } from '../context';
 import type { Db } from '../db/database';
 import { admitChanges } from './admit-changes';
@@ -16,6 +17,12 @@ const CONNECTED_WRITERS = 2;
 
 /** Our copy of the utility's records, from which every read is served. */
 export class Copy {
+  /**
+   * A customer's request makes its `write` through here. They join the writers' line one at a
+   * time, so that no crowd stands ahead of the feed or of a hazard.
+   */
+  readonly inCustomersTurn = createGate({ atOnce: 1, waiting: 100 });
+
   private readonly reactions: Reaction[] = [];
   private readonly inTurn = pLimit(CONNECTED_WRITERS);
   private freshness?: { second: number; caughtUpAt: Promise<Date | null> };
@@ -46,7 +53,8 @@ export class Copy {
   /** Starts following a unit. It is watched before it is fetched, so no payment falls between. */
   async watchUnit(id: string): Promise<void> {
     const { utility, now } = this.basics;
-    await this.write((trx) =>
+    const write: Copy['write'] = (work) => this.inCustomersTurn(() => this.write(work));
+    await write((trx) =>
       trx
         .insertInto('watchedUnits')
         .values({ id, watchedAt: now() })
@@ -54,7 +62,7 @@ export class Copy {
         .execute(),
     );
     const { changes } = await utility.call(utilityContract.readUnits, { query: { ids: id } });
-    await this.write((trx) => this.apply(trx, changes));
+    await write((trx) => this.apply(trx, changes));
   }
 
   /** When the copy was last current, if that is long enough ago to tell the customer. */

@@ -9,7 +9,7 @@ import type { Caller } from '../access/sessions';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { type Draft, fingerprintOf, type Submission } from './commit-request';
-import { deliver, type Outgoing, readOutgoing } from './outbox';
+import { type Outgoing, readOutgoing, settle, submit } from './outbox';
 
 /** Applies the request's rules. It throws a refusal, or says what to store. */
 type Judge = () => Draft | Promise<Draft>;
@@ -73,7 +73,10 @@ export async function askUtility(
   judge: Judge,
 ): Promise<Receipt> {
   const stored = await storeOnce(ctx, caller, submission, 'pending', judge);
-  if (stored[0]?.state === 'pending') await deliver(ctx, ctx.utility.call, stored);
+  if (stored[0]?.state === 'pending') {
+    const outcomes = await submit(ctx.utility.call, stored);
+    await ctx.copy.inCustomersTurn(() => settle(ctx, stored, outcomes));
+  }
   return receiptOf(ctx.db, caller, submission);
 }
 
