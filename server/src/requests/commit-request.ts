@@ -3,6 +3,7 @@ import { hash } from 'node:crypto';
 import { type Receipt, requestIdReused, requestInProgress } from '@minha-luz/core/api/protocols';
 import { notFound, rateLimited } from '@minha-luz/core/api/refusals';
 import type { Attachment, RequestDetails } from '@minha-luz/core/utility/requests';
+import pLimit from 'p-limit';
 
 import { LIVE_SESSION } from '../access/live-session';
 import type { Sessions } from '../access/sessions';
@@ -15,6 +16,8 @@ import { priorityOf } from './priority';
 
 /** Far above what a landlord with hundreds of units sends on the worst day. */
 const MAX_REQUESTS_A_DAY = 2000;
+
+const FILES_STORED_AT_ONCE = 2;
 
 /** A request as the client sent it. Sent again with the same id, all of it must be the same. */
 export interface Submission {
@@ -135,13 +138,17 @@ export type CommitRequest = (request: NewRequest) => Promise<Receipt>;
 
 /** Every request becomes a protocol here, or turns out to be one already. */
 export function createCommitRequest({ pool, now }: Basics, sessions: Sessions): CommitRequest {
-  const commit = coalesce(
-    async (batch: NewRequest[]) => {
-      const values = [now(), JSON.stringify(batch.map(inputRow))];
-      return byOrdinal(await pool.query<CommitRow>({ name: 'commit', text: COMMIT, values }));
-    },
-    ({ unitId, claims }) => unitId ?? claims.sub,
-  );
+  async function store(batch: NewRequest[]): Promise<CommitRow[]> {
+    const values = [now(), JSON.stringify(batch.map(inputRow))];
+    return byOrdinal(await pool.query<CommitRow>({ name: 'commit', text: COMMIT, values }));
+  }
+  const storeWithOthers = coalesce(store, ({ unitId, claims }) => unitId ?? claims.sub);
+  const inFilesTurn = pLimit(FILES_STORED_AT_ONCE);
+
+  // A file has a statement to itself, so that no outage report waits for its megabytes.
+  async function commit(request: NewRequest): Promise<CommitRow | undefined> {
+    return request.attachment ? (await inFilesTurn(store, [request]))[0] : storeWithOthers(request);
+  }
 
   // A statement cannot see a twin of its request that commits while it runs. It meets the twin as
   // a duplicate key or as the holder of the claim, and recognises it on a second run.

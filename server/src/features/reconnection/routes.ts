@@ -13,6 +13,7 @@ import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { askUtility, tellUtility } from '../../requests/ask-utility';
 import { admitUpload, PHOTO_TYPES } from '../../requests/attachments';
+import { createUploadRoom } from '../../requests/upload-room';
 import { findOpenProtocol, findOverdueBills } from './queries';
 import { readUser } from '../accounts/users';
 
@@ -54,21 +55,30 @@ export function registerReconnection(api: Api, ctx: Context): void {
     });
   });
 
-  api.handle(sendPaymentNotice, async ({ caller, params, body }) => {
-    const access = await requireUnit(ctx.db, caller, params.id, 'holder');
-    const { unit } = access;
-    const { phone, paidDate, channel, proof } = body;
-    return tellUtility(ctx, caller, { type: 'paymentNotice', unitId: unit.id, body }, async () => {
-      const overdueBills = await findOverdueBills(ctx, access);
-      const verdict = judgePaymentNotice({ unit, overdueBills }, body, ctx.now(), ctx.profile);
-      if (verdict instanceof Refusal) throw verdict;
-      const { wrongfulCut, deadline } = verdict;
-      return {
-        details: { type: 'paymentNotice', phone, paidDate, channel, wrongfulCut },
-        deadline,
-        attachment: await admitUpload(ctx, caller, proof, PROOF_TYPES),
-        claim: { name: claimName('paymentNotice', unit) },
-      };
-    });
-  });
+  api.handle(
+    sendPaymentNotice,
+    async ({ caller, params, body }) => {
+      const access = await requireUnit(ctx.db, caller, params.id, 'holder');
+      const { unit } = access;
+      const { phone, paidDate, channel, proof } = body;
+      return tellUtility(
+        ctx,
+        caller,
+        { type: 'paymentNotice', unitId: unit.id, body },
+        async () => {
+          const overdueBills = await findOverdueBills(ctx, access);
+          const verdict = judgePaymentNotice({ unit, overdueBills }, body, ctx.now(), ctx.profile);
+          if (verdict instanceof Refusal) throw verdict;
+          const { wrongfulCut, deadline } = verdict;
+          return {
+            details: { type: 'paymentNotice', phone, paidDate, channel, wrongfulCut },
+            deadline,
+            attachment: await admitUpload(ctx, caller, proof, PROOF_TYPES),
+            claim: { name: claimName('paymentNotice', unit) },
+          };
+        },
+      );
+    },
+    { onRequest: [createUploadRoom()] },
+  );
 }

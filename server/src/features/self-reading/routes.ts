@@ -14,6 +14,7 @@ import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { askUtility } from '../../requests/ask-utility';
 import { admitUpload, PHOTO_TYPES } from '../../requests/attachments';
+import { createUploadRoom } from '../../requests/upload-room';
 import { findSentReading } from './queries';
 import { findBills } from '../bills/queries';
 
@@ -39,24 +40,28 @@ export function registerSelfReading(api: Api, ctx: Context): void {
     };
   });
 
-  api.handle(submitReading, async ({ caller, params, body }) => {
-    const access = await requireUnit(db, caller, params.id, 'holder');
-    const { unit } = access;
-    const { value, confirmed, photo } = body;
-    return askUtility(ctx, caller, { type: 'selfReading', unitId: unit.id, body }, async () => {
-      const { open, next } = readingWindows(unit.meter, ctx.today());
-      if (!open) throw outsideReadingWindow({ nextWindow: next });
+  api.handle(
+    submitReading,
+    async ({ caller, params, body }) => {
+      const access = await requireUnit(db, caller, params.id, 'holder');
+      const { unit } = access;
+      const { value, confirmed, photo } = body;
+      return askUtility(ctx, caller, { type: 'selfReading', unitId: unit.id, body }, async () => {
+        const { open, next } = readingWindows(unit.meter, ctx.today());
+        if (!open) throw outsideReadingWindow({ nextWindow: next });
 
-      const averageKwh = recentAverageKwh(await findBills(ctx, access));
-      const reading = judgeReading({ meter: unit.meter, averageKwh }, value);
-      if (reading instanceof Refusal) throw reading;
-      if (reading.doubts.length > 0 && !confirmed) throw readingNotConfirmed(reading);
+        const averageKwh = recentAverageKwh(await findBills(ctx, access));
+        const reading = judgeReading({ meter: unit.meter, averageKwh }, value);
+        if (reading instanceof Refusal) throw reading;
+        if (reading.doubts.length > 0 && !confirmed) throw readingNotConfirmed(reading);
 
-      return {
-        details: { type: 'selfReading', value, consumptionKwh: reading.consumptionKwh },
-        attachment: photo ? await admitUpload(ctx, caller, photo, PHOTO_TYPES) : undefined,
-        claim: { name: 'self-reading', expiresAt: addMs(ctx.now(), CORRECTION_WAIT_MS) },
-      };
-    });
-  });
+        return {
+          details: { type: 'selfReading', value, consumptionKwh: reading.consumptionKwh },
+          attachment: photo ? await admitUpload(ctx, caller, photo, PHOTO_TYPES) : undefined,
+          claim: { name: 'self-reading', expiresAt: addMs(ctx.now(), CORRECTION_WAIT_MS) },
+        };
+      });
+    },
+    { onRequest: [createUploadRoom()] },
+  );
 }
