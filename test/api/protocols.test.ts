@@ -7,6 +7,7 @@ import { isLate } from '@minha-luz/core/rules/protocol-status';
 import { MINUTE_MS } from '@minha-luz/core/time/days';
 import { DEMO_PROFILE_FILE } from '@minha-luz/dev/demo/profile';
 import { readProfile } from '@minha-luz/server/read-profile';
+import { adoptProtocolRange } from '@minha-luz/server/requests/protocol-range';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { changeBillDelivery, getBillDelivery } from '@minha-luz/core/api/digital-bill';
 
@@ -54,6 +55,19 @@ test('protocols come twenty at a time, newest first, also where their numbers ga
   const second = await list(ana, { cursor: first.cursor });
   expect(numbersIn(first)).toEqual(numbers.slice(0, 20));
   expect(second).toMatchObject({ protocols: [{ number: '90' }], cursor: null });
+});
+
+test('no number is drawn twice, however the range is changed and changed back', async () => {
+  const small = await worldNumberingFrom(100);
+  const ana = await small.account();
+  const numbers = [];
+  for (const first of [100, 500, 100, 500, 101, 50]) {
+    await adoptProtocolRange(small.ctx.db, { first, last: first + 99 });
+    numbers.push((await write(ana)).number);
+    // A commit's second run would step over a single number that is taken.
+    await write(ana);
+  }
+  expect(numbers).toEqual(['100', '500', '102', '502', '104', '106']);
 });
 
 test('protocols are filtered by type and by stage', async () => {

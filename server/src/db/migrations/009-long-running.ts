@@ -5,4 +5,6 @@ export const longRunning = /* sql */ `
 
   -- A follow outlives its shutdown's row, which a resync may take away and bring back.
   alter table shutdown_follows drop constraint shutdown_follows_shutdown_id_fkey;
+
+  create table spent_protocol_ranges (first bigint not null, last bigint not null);
 `;
