@@ -4,6 +4,7 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 
 const MAX_BACKOFF_MS = 5000;
+const LEASE_MS = 30_000;
 
 /** Urgent, continuous work. Of all the server's copies, one at a time takes a step. */
 export interface Loop {
@@ -16,22 +17,31 @@ export interface Loop {
 
 /**
  * The lock is an advisory one, which PostgreSQL frees the moment its holder dies. The job library
- * would keep a killed job locked for four hours.
+ * would keep a killed job locked for four hours. A frozen process still has its connection, so
+ * PostgreSQL also ends one whose heartbeat has been missing for `leaseMs`.
  */
 export async function takeStep(
   locks: pg.Pool,
   loop: Loop,
   stopping: AbortSignal,
+  leaseMs = LEASE_MS,
 ): Promise<boolean> {
   const client = await locks.connect();
+  let lastBeat: Promise<unknown> = Promise.resolve();
+  const heartbeat = setInterval(() => {
+    lastBeat = lastBeat.then(() => client.query('select')).catch(() => undefined);
+  }, leaseMs / 3);
   try {
     const { rows } = await client.query<{ locked: boolean }>(
-      'select pg_try_advisory_lock(hashtext($1)) as locked',
-      [loop.name],
+      `select pg_try_advisory_lock(hashtext($1)) as locked,
+        set_config('idle_session_timeout', $2, false)`,
+      [loop.name, leaseMs],
     );
     return rows[0]?.locked === true && (await loop.step(stopping));
   } finally {
-    await client.query('select pg_advisory_unlock_all()').then(
+    clearInterval(heartbeat);
+    await lastBeat;
+    await client.query('select pg_advisory_unlock_all(); reset idle_session_timeout').then(
       () => {
         client.release();
       },
