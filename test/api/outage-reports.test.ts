@@ -3,11 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { reportOutage, reportUnlinkedOutage } from '@minha-luz/core/api/outages';
 import { getProtocol } from '@minha-luz/core/api/protocols';
 import { hasUndeliveredHazard } from '@minha-luz/core/rules/protocol-status';
-import { HOUR_MS } from '@minha-luz/core/time/days';
+import { DAY_MS, HOUR_MS } from '@minha-luz/core/time/days';
 import { describe, expect, test } from 'vitest';
+import { claimKey } from '@minha-luz/server/requests/claims';
+import { COMMIT } from '@minha-luz/server/requests/commit-request';
 import { readOutgoing } from '@minha-luz/server/requests/outbox';
 
 import { refusalOf } from '../support/client';
+import { beginRival } from '../support/rival';
 import { useWorld } from '../support/use-world';
 
 const world = await useWorld();
@@ -205,6 +208,24 @@ describe('bad input', () => {
     expect((await protocolOf(ana, number)).requests[0].details.note).toBe(
       `poste "caiu"'; -- \\ 💡`,
     );
+  });
+
+  test("an account's daily limit is counted without reading its earlier days", async () => {
+    const { pool, now } = world.ctx;
+    const ana = await world.customer();
+    await pool.query(
+      `insert into requests
+      select user_id, gen_random_uuid(), '', protocol_number, true, details, null, 'accepted',
+        priority, false, created_at
+      from requests, generate_series(1, 2000) where protocol_number = $1`,
+      [await report(ana)],
+    );
+    expect(await refusalOf(send(ana))).toMatchObject({ code: 'rate_limited' });
+    world.clock.advance(DAY_MS);
+    await report(ana);
+
+    const plan = await pool.query(`explain ${COMMIT}`, [now(), '[]']);
+    expect(JSON.stringify(plan.rows)).toContain('requests_counted');
   });
 
   test('reports by unit number are limited for each account', async () => {

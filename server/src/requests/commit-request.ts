@@ -14,7 +14,10 @@ import { isUniqueViolation } from '../db/database';
 import type { Claim } from './claims';
 import { priorityOf } from './priority';
 
-/** Far above what a landlord with hundreds of units sends on the worst day. */
+/**
+ * Far above what a landlord with hundreds of units sends on the worst day. An outage's first report
+ * is not counted, since its claim allows a unit only a few.
+ */
 const MAX_REQUESTS_A_DAY = 2000;
 
 const FILES_STORED_AT_ONCE = 2;
@@ -46,11 +49,12 @@ export function fingerprintOf({ type, unitId, body }: Submission): string {
 }
 
 // Session, access, idempotency, claim, protocol and outbox, for many requests, in one statement.
-const COMMIT = /* sql */ `
+export const COMMIT = /* sql */ `
   with checked as (
     select input.*, session.user_id, session.idle, access.contract_id, earlier.*,
       input.unit_id is null or access.contract_id is not null as allowed,
       (select count(*) from requests where requests.user_id = session.user_id
+        and (requests.repeated or requests.details->>'type' <> 'outage')
         and requests.created_at > $1::timestamptz - interval '1 day') >= ${MAX_REQUESTS_A_DAY} as limited
     from json_to_recordset($2) as input (
       ordinal int, sid uuid, sub uuid, request_id uuid, fingerprint text, unit_id text,

@@ -7,4 +7,8 @@ export const longRunning = /* sql */ `
   alter table shutdown_follows drop constraint shutdown_follows_shutdown_id_fkey;
 
   create table spent_protocol_ranges (first bigint not null, last bigint not null);
+
+  -- For an account's daily limit. An outage's first report, the bulk of a storm, adds no entry.
+  create index requests_counted on requests (user_id, created_at)
+    where repeated or details->>'type' <> 'outage';
 `;
