@@ -23,7 +23,7 @@ import { registerUnits } from './features/units/routes';
 import { type Api, createApi } from './http/api';
 import { createFastify } from './http/create-fastify';
 import { serveWebApp } from './http/web-app';
-import { releaseClaimsOfClosedProtocols } from './requests/claims';
+import { releaseClaims } from './requests/claims';
 import { adoptProtocolRange } from './requests/protocol-range';
 import { requestWorkers } from './requests/workers';
 import { dropSilentConnections } from './db/silence';
@@ -65,7 +65,7 @@ export async function buildServer(dependencies: Dependencies): Promise<Server> {
   const ctx = createContext(dependencies);
   await adoptProtocolRange(ctx.db, ctx.profile.protocolRange);
 
-  ctx.copy.onChanges(releaseClaimsOfClosedProtocols);
+  ctx.copy.onChanges(releaseClaims);
   for (const loop of [...requestWorkers(ctx), feedFollower(ctx)]) ctx.background.loop(loop);
 
   const fastify = await createFastify(ctx);

@@ -86,6 +86,28 @@ describe('repeats', () => {
     expect(new Set([first, second, await report(ana)]).size).toBe(3);
   });
 
+  test('a page that ends outages in both ways cannot deadlock with a batch of reports', async () => {
+    const [ana, bia] = [await world.customer(), await world.customer()];
+    ledger.update('unit', ana.unit.id, { supplyStatus: 'outage' });
+    await report(ana);
+    const number = await report(bia);
+    await world.drain();
+    ledger.update('unit', ana.unit.id, { supplyStatus: 'normal' });
+    office.moveProtocol(number, 'done');
+
+    const batch = await beginRival(world);
+    const takeClaim = ({ unit }) =>
+      batch.query('select from claims where key = $1 for update nowait', [
+        claimKey(unit, 'outage'),
+      ]);
+    await takeClaim(ana);
+    const page = world.drain();
+    await batch.holdsUp(1);
+    expect(await takeClaim(bia)).toMatchObject({ rowCount: 1 });
+    await batch.query('rollback');
+    await page;
+  });
+
   test('a refused rise to hazard leaves the first report standing, and the advice to phone', async () => {
     const ana = await world.customer();
     const number = await report(ana);
@@ -228,13 +250,17 @@ describe('bad input', () => {
     expect(JSON.stringify(plan.rows)).toContain('requests_counted');
   });
 
-  test('reports by unit number are limited for each account', async () => {
+  test('reports by unit number are limited for each account, and their retries are not', async () => {
     const ana = await world.account();
-    const guess = (unitId) =>
+    const guess = (unitId, requestId = randomUUID()) =>
       ana.call(reportUnlinkedOutage, {
-        body: { requestId: randomUUID(), kind: 'house', unitId, taxId: ana.taxId },
+        body: { requestId, kind: 'house', unitId, taxId: ana.taxId },
       });
-    for (let unitId = 1; unitId <= 30; unitId++) await guess(String(unitId));
+    const requestId = randomUUID();
+    const receipt = await guess('1', requestId);
+    await guess('1', requestId);
+    for (let unitId = 2; unitId <= 30; unitId++) await guess(String(unitId));
     expect(await refusalOf(guess('31'))).toMatchObject({ status: 429, code: 'rate_limited' });
+    expect(await guess('1', requestId)).toEqual(receipt);
   });
 });

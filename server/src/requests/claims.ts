@@ -1,7 +1,8 @@
 import type { Unit } from '@minha-luz/core/utility/records';
+import { sql } from 'kysely';
 
 import type { Reaction } from '../copy/reactions';
-import { anyOf, type Db } from '../db/database';
+import type { Db } from '../db/database';
 
 /**
  * How a once-only rule survives a race. One protocol at a time holds a claim of a given name on a
@@ -14,6 +15,8 @@ export interface Claim {
   /** For what may succeed only once: then only a rejection lets go. */
   heldWhenDone?: boolean;
 }
+
+export const OUTAGE_CLAIM = 'outage';
 
 /** The same key that `commit-request.ts` builds in SQL. */
 export function claimKey(unit: Unit, name: string): string {
@@ -36,14 +39,24 @@ export async function claimHolder(
   return claim?.protocolNumber ?? null;
 }
 
-export const releaseClaimsOfClosedProtocols: Reaction = async (trx, { protocols }) => {
+/** A closed protocol lets go of its claim. So does an outage once power is back. */
+export const releaseClaims: Reaction = async (trx, { protocols, units }) => {
   const numbersNow = (status: string): string[] =>
     protocols.filter(({ after }) => after === status).map(({ number }) => number);
   const [rejected, done] = [numbersNow('rejected'), numbersNow('done')];
-  if (rejected.length + done.length === 0) return;
-  await trx
-    .deleteFrom('claims')
-    .where('protocolNumber', '=', anyOf([...rejected, ...done]))
-    .where((where) => where('heldWhenDone', '=', false).or('protocolNumber', '=', anyOf(rejected)))
-    .execute();
+  const restored = units.flatMap(({ before, after }) =>
+    before?.supplyStatus === 'outage' && after?.supplyStatus !== 'outage'
+      ? claimKey(before, OUTAGE_CLAIM)
+      : [],
+  );
+  if (rejected.length + done.length + restored.length === 0) return;
+
+  // All are locked at once, in the order in which reports lock them, so the two cannot deadlock.
+  await sql`
+    delete from claims where key = any(array(
+      select key from claims
+      where key = any(${restored}) or protocol_number = any(${rejected})
+        or (protocol_number = any(${done}) and not held_when_done)
+      order by key for update
+    ))`.execute(trx);
 };
