@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { listBills } from '@minha-luz/core/api/bills';
 import { getHome } from '@minha-luz/core/api/home';
 import { reportOutage } from '@minha-luz/core/api/outages';
 import { getMinimumVersion } from '@minha-luz/core/api/update';
@@ -133,6 +134,34 @@ test('a shutdown that ended long ago is cleared away, and no replay brings it ba
     { id: recent.id },
     { id: lasting.id },
   ]);
+});
+
+test('paid bills go once no screen lists them, and no replay brings one back unpaid', async () => {
+  const ana = await world.customer();
+  const oldest = ana.bills.at(-1);
+  const stored = db.selectFrom('bills').select('id').where('id', '=', oldest.id);
+  const removal = db.selectFrom('removals').select('id').where('id', '=', oldest.id);
+  async function listed() {
+    const { call } = await world.signIn(ana);
+    return (await call(listBills, { params: { id: ana.unit.id } })).bills;
+  }
+
+  await world.drain();
+  for (const days of [550, 360]) {
+    world.clock.advance(days * DAY_MS);
+    const before = await listed();
+    await background.runSchedules();
+    const record = { ...oldest, payment: null, version: oldest.version - 1 };
+    ledger.state.feed.push({ kind: 'bill', record });
+    await world.drain();
+    expect(await listed()).toEqual(before);
+    expect(await stored.execute()).toEqual([]);
+  }
+  expect(await listed()).toMatchObject([{ id: ana.bills[0].id, status: 'overdue' }]);
+
+  world.clock.advance(6 * DAY_MS);
+  await background.runSchedules();
+  expect(await removal.execute()).toEqual([]);
 });
 
 test('mail that was given up on is not kept', async () => {

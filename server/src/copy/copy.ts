@@ -47,7 +47,8 @@ export class Copy {
   async apply(trx: Db, unchecked: readonly unknown[]): Promise<void> {
     const changes = await admitChanges(this.basics, trx, unchecked);
     if (changes.length === 0) return;
-    await runReactions(trx, this.reactions, await storeChanges(trx, changes), this.basics.log);
+    const { now, log } = this.basics;
+    await runReactions(trx, this.reactions, await storeChanges(trx, changes, now()), log);
   }
 
   /** Starts following a unit. It is watched before it is fetched, so no payment falls between. */

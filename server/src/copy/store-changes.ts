@@ -72,6 +72,7 @@ async function storeRecords<Record extends Copied>(
   kind: Removal['of'],
   records: Record[],
   removals: Removal[],
+  now: Date,
 ): Promise<Transition<Record>[]> {
   const entries = newestOfEach([...records, ...removals.filter(({ of }) => of === kind)]);
   if (entries.length === 0) return [];
@@ -96,8 +97,9 @@ async function storeRecords<Record extends Copied>(
     ), deleted as (
       delete from ${table} where id = any(array(select id from news where removed))
     )
-    insert into removals select ${kind}, id, version from news where removed
-    on conflict ("of", id) do update set version = excluded.version`.execute(trx);
+    insert into removals select ${kind}, id, version, ${now} from news where removed
+    on conflict ("of", id) do update
+      set version = excluded.version, removed_at = excluded.removed_at`.execute(trx);
 
   return news
     .map((entry) => ({
@@ -125,12 +127,16 @@ async function storeProgress(
 }
 
 /** Keeps what is newer than the copy. */
-export async function storeChanges(trx: Db, changes: readonly Change[]): Promise<Transitions> {
+export async function storeChanges(
+  trx: Db,
+  changes: readonly Change[],
+  now: Date,
+): Promise<Transitions> {
   const removals = recordsOf(changes, 'removal');
   return {
-    units: await storeRecords(trx, 'unit', recordsOf(changes, 'unit'), removals),
-    bills: await storeRecords(trx, 'bill', recordsOf(changes, 'bill'), removals),
-    shutdowns: await storeRecords(trx, 'shutdown', recordsOf(changes, 'shutdown'), removals),
+    units: await storeRecords(trx, 'unit', recordsOf(changes, 'unit'), removals, now),
+    bills: await storeRecords(trx, 'bill', recordsOf(changes, 'bill'), removals, now),
+    shutdowns: await storeRecords(trx, 'shutdown', recordsOf(changes, 'shutdown'), removals, now),
     protocols: await storeProgress(trx, recordsOf(changes, 'protocol')),
   };
 }

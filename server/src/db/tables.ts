@@ -82,7 +82,7 @@ export interface Tables {
     /** An instant as text, or "never", which sorts after them all. */
     overAt: GeneratedAlways<string>;
   };
-  removals: Removal;
+  removals: Removal & { removedAt: Date };
   setAsideChanges: { id: Generated<number>; change: string; fault: string; setAsideAt: Date };
 
   unitLinks: UnitLink & { invitedBy: string | null };

@@ -11,4 +11,7 @@ export const longRunning = /* sql */ `
   -- For an account's daily limit. An outage's first report, the bulk of a storm, adds no entry.
   create index requests_counted on requests (user_id, created_at)
     where repeated or details->>'type' <> 'outage';
+
+  alter table removals add removed_at timestamptz not null default now();
+  create index on removals (removed_at);
 `;
