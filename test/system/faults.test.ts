@@ -6,17 +6,31 @@ import { signOut } from '@minha-luz/core/api/sessions';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { clientOf, refusalOf } from '../support/client';
+import { createLatch, meddle } from '../support/meddling';
+import { startPrivateCluster } from '../support/private-cluster';
 import { startServerProcess } from '../support/server-process';
 import { startTcpProxy } from '../support/tcp-proxy';
 import { useWorld } from '../support/use-world';
 
 // Two real copies do all the serving and all the background work. The world's own only sets up.
 
-const world = await useWorld({ now: () => new Date() });
+const cluster = await startPrivateCluster();
+afterAll(() => cluster?.remove());
+
+const world = await useWorld({
+  now: () => new Date(),
+  ...(cluster && { databaseUrl: cluster.url }),
+});
 const { ledger, office } = world.utility;
 const database = await startTcpProxy(world.addresses.databaseUrl, 5432);
 const env = { DATABASE_URL: database.url, UTILITY_TIMEOUT_MS: '1500' };
-const startCopy = () => startServerProcess(world, { env });
+
+/** PostgreSQL knows its connections by its `name`. */
+async function startCopy() {
+  const name = randomUUID();
+  return { name, ...(await startServerProcess(world, { env: { ...env, PGAPPNAME: name } })) };
+}
+
 const copies = await Promise.all([startCopy(), startCopy()]);
 
 afterAll(async () => {
@@ -53,7 +67,7 @@ async function startStorm() {
     while (raging) {
       const requestId = randomUUID();
       const { protocol } = await eventually(() =>
-        report(copies[index % 2], customer, requestId).catch((error) => {
+        report(copies[index % copies.length], customer, requestId).catch((error) => {
           failures.push(error);
           throw error;
         }),
@@ -89,18 +103,53 @@ async function expectToArriveOnce(acknowledged: Map<string, string>) {
   expect(arrived.sort()).toEqual([...acknowledged].sort());
 }
 
-test('kill -9 of both copies under load loses no report, and repeats none', async () => {
-  const storm = await startStorm();
-  const killed = copies.map((copy) => copy.stop('SIGKILL'));
-  await eventually(() => expect(storm.failures).not.toEqual([]));
-  storm.abate();
-  expect(await Promise.all(killed)).toEqual(['SIGKILL', 'SIGKILL']);
+/** The copy that is in the middle of a step of this loop. */
+async function copyRunning(loop: string) {
+  const { rows } = await world.ctx.pool.query(
+    `select application_name from pg_locks join pg_stat_activity using (pid)
+    where locktype = 'advisory' and objid = hashtext($1)::oid and datname = current_database()`,
+    [loop],
+  );
+  return copies.find(({ name }) => name === rows[0]?.application_name) ?? expect.unreachable();
+}
 
-  copies.splice(0, 2, ...(await Promise.all([startCopy(), startCopy()])));
+test('kill -9 of the forwarding copy, and then of its survivor, loses and repeats no report', async () => {
+  const storm = await startStorm();
+  const [received, answered] = [createLatch(), createLatch()];
+  meddle(world, {
+    path: '/requests',
+    after() {
+      received.open();
+      return answered.opened;
+    },
+  });
+  await received.opened;
+  const forwarding = await eventually(() => copyRunning('forward-outages'));
+  expect(await forwarding.stop('SIGKILL')).toBe('SIGKILL');
+  copies.splice(copies.indexOf(forwarding), 1);
+  answered.open();
   await storm.expectEachToArriveOnce();
+
+  const nextStorm = await startStorm();
+  expect(await copies[0].stop('SIGKILL')).toBe('SIGKILL');
+  await eventually(() => expect(nextStorm.failures).not.toEqual([]));
+  nextStorm.abate();
+  copies.splice(0, 1, ...(await Promise.all([startCopy(), startCopy()])));
+  await nextStorm.expectEachToArriveOnce();
 });
 
-test('while PostgreSQL is away the answer is 503, and the copies recover by themselves', async () => {
+test('a crash of PostgreSQL under load loses no report, and repeats none', async ({ skip }) => {
+  skip(!cluster, "PostgreSQL's programs were not found on this machine");
+  const storm = await startStorm();
+  await cluster.crash();
+  storm.abate();
+  await cluster.start();
+
+  await storm.expectEachToArriveOnce();
+  expect(new Set(storm.failures.map(({ status }) => status))).toEqual(new Set([503]));
+});
+
+test('while PostgreSQL is out of reach the answer is 503, and the copies recover by themselves', async () => {
   const storm = await startStorm();
   database.cut();
   try {
