@@ -1,28 +1,13 @@
 import { randomInt } from 'node:crypto';
 
-import {
-  CODE_DIGITS,
-  CODE_MINUTES,
-  codeNotSent,
-  codesAlreadySent,
-  type Recipient,
-  wrongCode,
-} from '@minha-luz/core/api/codes';
+import { CODE_DIGITS, CODE_MINUTES, codesAlreadySent, wrongCode } from '@minha-luz/core/api/codes';
 import { addMs, DAY_MS, MINUTE_MS } from '@minha-luz/core/time/days';
 import { type Selectable, sql } from 'kysely';
 
 import type { Basics } from '../context';
 import type { Tables } from '../db/tables';
-import {
-  countAttempt,
-  type Counter,
-  forgetAttempts,
-  keyOf,
-  type RateLimit,
-  retryAfter,
-  spendAttempt,
-} from './rate-limit';
-import { signedText } from '../gateways/mailer';
+import { keyOf } from './key-of';
+import { countAttempt, forgetAttempts, type RateLimit, retryAfter } from './rate-limit';
 
 const TRIES = 5;
 
@@ -41,18 +26,10 @@ export interface CodeScope {
   subject: string;
 }
 
-interface CodeOrder extends CodeScope {
+export interface CodeOrder extends CodeScope {
   /** JSON that is given back to whoever redeems this very code. */
   payload?: unknown;
   long?: boolean;
-}
-
-export interface CodeMessage {
-  to: Recipient;
-  /** Completes "Seu código para …", with no full stop. */
-  action: string;
-  /** A further paragraph, in mail only. */
-  note?: string;
 }
 
 type StoredCode = Selectable<Tables['oneTimeCodes']>;
@@ -100,7 +77,7 @@ export function issueCode(ctx: Basics, order: CodeOrder): Promise<string> {
   });
 }
 
-async function withdrawCode(ctx: Basics, scope: CodeScope, code: string): Promise<void> {
+export async function withdrawCode(ctx: Basics, scope: CodeScope, code: string): Promise<void> {
   await withLiveCodes(ctx, scope, ({ db }, key) =>
     db
       .deleteFrom('oneTimeCodes')
@@ -108,44 +85,6 @@ async function withdrawCode(ctx: Basics, scope: CodeScope, code: string): Promis
       .where('digest', '=', keyOf(ctx, key, code))
       .execute(),
   );
-}
-
-/** Sends at once, since the job queue would store the code. */
-export async function transmitCode(
-  { mailer, sms, profile }: Basics,
-  { to, action, note }: CodeMessage,
-  code: string,
-): Promise<void> {
-  const sentence = `Seu código para ${action} é ${code.replace(/\d{4}(?=\d{4})/g, '$& ')}.`;
-  const caution = `Vale por ${CODE_MINUTES} minutos. Não informe a ninguém.`;
-  if ('mobile' in to) {
-    if (!sms) throw new Error('There is no SMS gateway');
-    return sms.send({ to: to.mobile, text: `${profile.name}: ${sentence} ${caution}` });
-  }
-  const paragraphs = [sentence, caution, note, 'Se não foi você que pediu, ignore esta mensagem.'];
-  return mailer.send({
-    to: to.email,
-    subject: `Seu código para ${action}`,
-    text: signedText(profile, paragraphs),
-  });
-}
-
-/** Each SMS costs the distributor money. */
-export function smsCounter({ purpose, subject }: CodeScope): Counter {
-  return [{ name: `${purpose}-sms`, max: 10, windowMs: DAY_MS }, subject];
-}
-
-/** A code that could not be sent is withdrawn, so that it takes up none of the quota. */
-export async function sendCode(ctx: Basics, order: CodeOrder & CodeMessage): Promise<void> {
-  if ('mobile' in order.to) await spendAttempt(ctx, ...smsCounter(order));
-  const code = await issueCode(ctx, order);
-  try {
-    await transmitCode(ctx, order, code);
-  } catch (error) {
-    ctx.log.warn({ err: error, purpose: order.purpose }, 'A code could not be sent');
-    await withdrawCode(ctx, order, code);
-    throw codeNotSent();
-  }
 }
 
 /** Gives the code's payload, and ends all of the scope's codes. A wrong one costs each a try. */

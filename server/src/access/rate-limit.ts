@@ -1,11 +1,10 @@
-import { createHmac } from 'node:crypto';
-
 import { rateLimited } from '@minha-luz/core/api/refusals';
 import { addMs } from '@minha-luz/core/time/days';
 import { sql } from 'kysely';
 
 import type { Basics } from '../context';
 import { anyOf } from '../db/database';
+import { keyOf } from './key-of';
 
 export interface RateLimit {
   name: string;
@@ -14,12 +13,6 @@ export interface RateLimit {
 }
 
 export type Counter = [limit: RateLimit, subject: string];
-
-/** Stands for a secret or for personal data, in a table that has no need to keep it. */
-export function keyOf({ settings }: Basics, name: string, subject: string): string {
-  const hmac = createHmac('sha256', settings.signingKey).update(`${name}:${subject}`);
-  return hmac.digest('base64url');
-}
 
 export function retryAfter(now: Date, when: Date): { retryAfterSeconds: number } {
   return { retryAfterSeconds: Math.ceil((when.getTime() - now.getTime()) / 1000) };

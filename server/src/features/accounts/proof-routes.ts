@@ -1,7 +1,8 @@
 import { notFound } from '@minha-luz/core/api/refusals';
 import { proveIdentity, requestProofCode } from '@minha-luz/core/api/sessions';
 
-import { type CodeScope, redeemCode, sendCode } from '../../access/one-time-codes';
+import { type CodeScope, redeemCode } from '../../access/one-time-codes';
+import { sendCode } from '../../access/send-code';
 import type { Caller } from '../../access/sessions';
 import type { Api } from '../../http/api';
 import type { Entrance } from './entrance';

@@ -2,14 +2,9 @@ import { addressOf, type Recipient, wrongCode } from '@minha-luz/core/api/codes'
 import type { signIn } from '@minha-luz/core/api/sessions';
 import type { ParsedInput } from '@minha-luz/core/http/route';
 
-import {
-  type CodeScope,
-  issueCode,
-  redeemCode,
-  smsCounter,
-  transmitCode,
-} from '../../access/one-time-codes';
+import { type CodeScope, issueCode, redeemCode } from '../../access/one-time-codes';
 import { countAttempt } from '../../access/rate-limit';
+import { smsCounter, transmitCode } from '../../access/send-code';
 import { type Admitted, type Entrance, needsLongCode } from './entrance';
 import { wrongPasswordCounters } from './limits';
 import { finishSignUp } from './sign-up';

@@ -2,8 +2,9 @@ import type { SignUp } from '@minha-luz/core/api/accounts';
 import { wrongCode } from '@minha-luz/core/api/codes';
 import * as v from 'valibot';
 
-import { type CodeScope, redeemCode, sendCode } from '../../access/one-time-codes';
+import { type CodeScope, redeemCode } from '../../access/one-time-codes';
 import { spendAttempt } from '../../access/rate-limit';
+import { sendCode } from '../../access/send-code';
 import { type Admitted, type Entrance, needsLongCode } from './entrance';
 import { SIGN_UPS_FROM_NETWORK } from './limits';
 import { findUser } from './users';

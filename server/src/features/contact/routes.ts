@@ -12,8 +12,9 @@ import { HOUR_MS } from '@minha-luz/core/time/days';
 import { agentDeadline } from '@minha-luz/core/rules/deadlines';
 import { notFound } from '@minha-luz/core/api/refusals';
 
-import { type CodeScope, redeemCode, sendCode } from '../../access/one-time-codes';
+import { type CodeScope, redeemCode } from '../../access/one-time-codes';
 import { type RateLimit, spendAttempt } from '../../access/rate-limit';
+import { sendCode } from '../../access/send-code';
 import type { Caller } from '../../access/sessions';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';

@@ -11,13 +11,10 @@ import { registerFollows } from './follows';
 import { readHistory } from './history';
 import { serveSocket } from './live/serve-socket';
 import { newestNoticeId, storeNotices } from './queries';
+import { indexAffectedUnits } from './raise/affected-units';
 import { debtDrafts, remindOfOverdueBills } from './raise/debt-notices';
 import { protocolDrafts } from './raise/protocol-notices';
-import {
-  announceImminentShutdowns,
-  indexAffectedUnits,
-  shutdownDrafts,
-} from './raise/shutdown-notices';
+import { announceImminentShutdowns, shutdownDrafts } from './raise/shutdown-notices';
 
 function declareBackgroundWork(ctx: Context): void {
   const { copy, background, now, today } = ctx;

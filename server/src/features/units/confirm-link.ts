@@ -1,8 +1,9 @@
 import { type Channel, noContactOnFile } from '@minha-luz/core/api/units';
 import { DAY_MS } from '@minha-luz/core/time/days';
 
-import { type CodeScope, redeemCode, sendCode } from '../../access/one-time-codes';
+import { type CodeScope, redeemCode } from '../../access/one-time-codes';
 import { type RateLimit, spendAttempt } from '../../access/rate-limit';
+import { sendCode } from '../../access/send-code';
 import type { UnitAccess } from '../../access/units';
 import type { Context } from '../../context';
 import type { Reaction } from '../../copy/reactions';

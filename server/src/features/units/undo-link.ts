@@ -2,11 +2,11 @@ import { hash, randomBytes } from 'node:crypto';
 
 import { addMs, DAY_MS } from '@minha-luz/core/time/days';
 
+import { keyOf } from '../../access/key-of';
 import type { Basics } from '../../context';
+import { readUser } from '../accounts/users';
 import { changeAccess } from './queries';
 import type { LinkKey } from './tables';
-import { readUser } from '../accounts/users';
-import { keyOf } from '../../access/rate-limit';
 
 export const UNDO_PATH = '/p/desfazer';
 export const UNDO_DAYS = 90;

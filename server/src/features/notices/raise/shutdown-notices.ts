@@ -7,6 +7,7 @@ import type { Transition, Transitions } from '../../../copy/store-changes';
 import { anyOf, type Db } from '../../../db/database';
 import { type Draft, type ShutdownFacts, topicOf } from '../notice';
 import { storeNotices } from '../queries';
+import { namedOnlyBy } from './affected-units';
 
 const AREAS_NAMED = 2;
 
@@ -56,37 +57,6 @@ function newsOf({ before, after }: Transition<Shutdown>, now: Date): Draft[] {
   if (isImminent(after, now)) return [draftOf('scheduled', after)];
   const kind = before && sequelOf(before, after, now);
   return kind ? [draftOf(kind, after)] : [];
-}
-
-interface Membership {
-  shutdownId: string;
-  unit: Unit;
-}
-
-/** The shutdowns that one state of a unit names and another does not. */
-function namedOnlyBy(unit: Unit | null, other: Unit | null): Membership[] {
-  if (!unit) return [];
-  return unit.shutdownIds
-    .filter((id) => !other?.shutdownIds.includes(id))
-    .map((shutdownId) => ({ shutdownId, unit }));
-}
-
-export async function indexAffectedUnits(trx: Db, { units }: Transitions): Promise<void> {
-  const joined = units.flatMap(({ before, after }) => namedOnlyBy(after, before));
-  const left = units.flatMap(({ before, after }) => namedOnlyBy(before, after));
-  const [joinedRows, leftRows] = [joined, left].map(
-    (memberships) => sql`select * from unnest(
-      ${memberships.map(({ shutdownId }) => shutdownId)}::text[],
-      ${memberships.map(({ unit }) => unit.id)}::text[])`,
-  );
-  if (joined.length > 0) {
-    await sql`insert into affected_units ${joinedRows} on conflict do nothing`.execute(trx);
-  }
-  if (left.length > 0) {
-    await sql`delete from affected_units where (shutdown_id, unit_id) in (${leftRows})`.execute(
-      trx,
-    );
-  }
 }
 
 /**
