@@ -19,8 +19,8 @@ export class Inbox extends EventEmitter<{ message: [Message] }> {
   readonly messages: Message[] = [];
   /** While set, the mail server and the SMS gateway turn everything away. */
   refusing = false;
-  /** Addresses that the mail server turns away, each with its SMTP code. */
-  readonly bouncing = new Map<string, number>();
+  /** Addresses and mobiles that are turned away, each with the reply: "550 5.1.1 No such user". */
+  readonly bouncing = new Map<string, string>();
 
   to(recipient: string): Message[] {
     return this.messages.filter(({ to }) => to === recipient);
@@ -42,6 +42,11 @@ export interface Sink {
   stop: () => Promise<void>;
 }
 
+function bounceOf(inbox: Inbox, to: string): { code: number; text: string } | undefined {
+  const reply = inbox.bouncing.get(to);
+  return reply ? { code: parseInt(reply), text: `${reply.slice(4)} <${to}>` } : undefined;
+}
+
 /** A real SMTP server on loopback. */
 export async function startMailbox(inbox: Inbox): Promise<Sink> {
   async function receive(
@@ -61,10 +66,8 @@ export async function startMailbox(inbox: Inbox): Promise<Sink> {
       done(inbox.refusing ? Object.assign(new Error('Try later'), { responseCode: 451 }) : null);
     },
     onRcptTo({ address }, _session, done) {
-      const responseCode = inbox.bouncing.get(address);
-      done(
-        responseCode ? Object.assign(new Error(`<${address}>: refused`), { responseCode }) : null,
-      );
+      const bounce = bounceOf(inbox, address);
+      done(bounce && Object.assign(new Error(bounce.text), { responseCode: bounce.code }));
     },
     onData(source, { envelope }, done) {
       receive(source, envelope.rcptTo).then(() => {
@@ -92,12 +95,10 @@ export async function startSmsSink(inbox: Inbox): Promise<Sink> {
     '/cgi-bin/sendsms',
     ({ query }, reply) => {
       if (inbox.refusing) return reply.code(503).send('Temporal failure, try again later.');
-      inbox.receive({
-        channel: 'sms',
-        to: query.to.replace('+55', ''),
-        subject: '',
-        text: query.text,
-      });
+      const to = query.to.replace('+55', '');
+      const bounce = bounceOf(inbox, to);
+      if (bounce) return reply.code(bounce.code).send(bounce.text);
+      inbox.receive({ channel: 'sms', to, subject: '', text: query.text });
       return reply.code(202).send('0: Accepted for delivery');
     },
   );

@@ -9,6 +9,7 @@ import { createUtility, type UtilityAddress } from './gateways/utility';
 
 const REQUEST_CONNECTIONS = 12;
 const WORKER_CONNECTIONS = 12;
+const BULK_MAIL_CONNECTIONS = 5;
 
 export interface Addresses {
   databaseUrl: string;
@@ -27,8 +28,8 @@ export function connect(addresses: Addresses, profile: Profile, log: Logger): Cl
     pool: createPool(addresses.databaseUrl, REQUEST_CONNECTIONS, log),
     workerPool: createPool(addresses.databaseUrl, WORKER_CONNECTIONS, log),
     utility: createUtility(addresses.utility),
-    mailer: createMailer(addresses.smtpUrl, sender),
-    bulkMailer: createMailer(addresses.smtpUrl, sender),
+    mailer: createMailer(addresses.smtpUrl, sender, 5),
+    bulkMailer: createMailer(addresses.smtpUrl, sender, BULK_MAIL_CONNECTIONS),
     sms: addresses.smsUrl ? createKannelSms(addresses.smsUrl) : undefined,
   };
 }

@@ -8,7 +8,8 @@ import { createSessions, type Sessions } from './access/sessions';
 import { Background, type Enqueue } from './background/background';
 import { Copy } from './copy/copy';
 import { createDb, type Db } from './db/database';
-import { type Mail, type Mailer, sendOrDrop } from './gateways/mailer';
+import { sendOrDrop } from './gateways/delivery';
+import type { Mail, Mailer } from './gateways/mailer';
 import type { Sms, TextMessage } from './gateways/sms';
 import type { Utility } from './gateways/utility';
 import { type CommitRequest, createCommitRequest } from './requests/commit-request';
@@ -93,7 +94,8 @@ export function createContext(dependencies: Dependencies): Context {
     sessions,
     copy: new Copy(basics),
     commitRequest: createCommitRequest(basics, sessions),
-    queueMail: background.job('send-mail', (mail: Mail) => sendOrDrop(bulkMailer, mail)),
-    queueSms: sms && background.job('send-sms', sms.send),
+    queueMail: background.job('send-mail', (mail: Mail) => sendOrDrop(bulkMailer, mail, log)),
+    queueSms:
+      sms && background.job('send-sms', (message: TextMessage) => sendOrDrop(sms, message, log)),
   };
 }

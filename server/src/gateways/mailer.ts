@@ -1,6 +1,14 @@
 import type { Profile } from '@minha-luz/core/profile';
 import { createTransport } from 'nodemailer';
 
+import { type Gateway, MessageRefused, RecipientRefused } from './delivery';
+
+/**
+ * RFC 3463's statuses for a mailbox that is unknown, moved, disabled or full for good. The reply
+ * code alone cannot tell: a relay that will not serve us also answers 550 or 554, for everyone.
+ */
+const DEAD_MAILBOX = ['5.1.1', '5.1.2', '5.1.3', '5.1.6', '5.1.10', '5.2.1', '5.2.2'];
+
 /** Plain text only, so that nothing a customer typed can become markup. */
 export interface Mail {
   to: string;
@@ -8,8 +16,7 @@ export interface Mail {
   text: string;
 }
 
-export interface Mailer {
-  send: (mail: Mail) => Promise<void>;
+export interface Mailer extends Gateway<Mail> {
   close: () => void;
 }
 
@@ -18,22 +25,25 @@ export function signedText({ name }: Profile, paragraphs: (string | undefined)[]
   return [...paragraphs, name].filter(Boolean).join('\n\n');
 }
 
-/** The mail server is up, and turned this one mail away. Its own words would quote the address. */
-export class MailRefused extends Error {
-  /** It will never take mail for this recipient, so trying again is useless. */
-  readonly forGood: boolean;
-
-  constructor(command: string, responseCode: number) {
-    super(`The mail server answered ${responseCode} to ${command}`);
-    this.forGood = command === 'RCPT TO' && responseCode >= 500;
-  }
+function refusalIn(error: unknown): MessageRefused | undefined {
+  const { command, response = '' } = error as { command?: string; response?: string };
+  const [codes, status = ''] = /^\d{3}(?:[ -](\d\.\d+\.\d+))?/.exec(response) ?? [];
+  if (!codes || (command !== 'RCPT TO' && command !== 'DATA')) return undefined;
+  const reason = `The mail server answered ${codes} to ${command}`;
+  const forGood = command === 'RCPT TO' && DEAD_MAILBOX.includes(status);
+  return forGood ? new RecipientRefused(reason) : new MessageRefused(reason);
 }
 
 /** Each mailer has its own connections, so one's backlog never delays another's mail. */
-export function createMailer(smtpUrl: string, from: { name: string; address: string }): Mailer {
+export function createMailer(
+  smtpUrl: string,
+  from: { name: string; address: string },
+  maxConnections: number,
+): Mailer {
   const transport = createTransport({
     url: smtpUrl,
     pool: true,
+    maxConnections,
     connectionTimeout: 10_000,
     greetingTimeout: 10_000,
     socketTimeout: 30_000,
@@ -43,22 +53,11 @@ export function createMailer(smtpUrl: string, from: { name: string; address: str
       try {
         await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
       } catch (error) {
-        const { command, responseCode } = error as { command?: string; responseCode?: number };
-        const aboutThisMail = command === 'RCPT TO' || command === 'DATA';
-        throw aboutThisMail && responseCode ? new MailRefused(command, responseCode) : error;
+        throw refusalIn(error) ?? error;
       }
     },
     close() {
       transport.close();
     },
   };
-}
-
-/** For mail that is retried when it fails. One to an address that does not exist is dropped. */
-export async function sendOrDrop(mailer: Mailer, mail: Mail): Promise<void> {
-  try {
-    await mailer.send(mail);
-  } catch (error) {
-    if (!(error instanceof MailRefused && error.forGood)) throw error;
-  }
 }

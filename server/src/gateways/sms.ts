@@ -1,5 +1,7 @@
 import { fetch } from 'undici';
 
+import { type Gateway, MessageRefused, RecipientRefused } from './delivery';
+
 export interface TextMessage {
   /** Eleven digits, with the area code. */
   to: string;
@@ -8,9 +10,7 @@ export interface TextMessage {
   bulk?: boolean;
 }
 
-export interface Sms {
-  send: (message: TextMessage) => Promise<void>;
-}
+export type Sms = Gateway<TextMessage>;
 
 /**
  * The GSM alphabet has "é" and lacks most other Portuguese accents, which Kannel would send as "?".
@@ -18,6 +18,13 @@ export interface Sms {
  */
 function inGsmAlphabet(text: string): string {
   return text.replace(/[^é]+/g, (run) => run.normalize('NFKD').replace(/\p{M}/gu, ''));
+}
+
+/** Only Kannel's lists are about the number. "Not routable" may be a lost route, for everyone. */
+function failureOf(status: number, answer: string): Error {
+  const reason = `The SMS gateway answered ${status}`;
+  if (answer.includes('denied by white- and/or black-lists')) return new RecipientRefused(reason);
+  return status < 500 ? new MessageRefused(reason) : new Error(reason);
 }
 
 /** `sendsmsUrl` is Kannel's, with the user name, the password and the sender in its query. */
@@ -30,8 +37,8 @@ export function createKannelSms(sendsmsUrl: string): Sms {
       url.searchParams.set('priority', bulk ? '0' : '1');
       url.searchParams.set('charset', 'UTF-8');
       const response = await fetch(url, { signal: AbortSignal.timeout(10_000) });
-      await response.arrayBuffer();
-      if (!response.ok) throw new Error(`The SMS gateway answered ${response.status}`);
+      const answer = await response.text();
+      if (!response.ok) throw failureOf(response.status, answer);
     },
   };
 }

@@ -7,7 +7,8 @@ import { sql } from 'kysely';
 import type { Loop } from '../../background/loops';
 import type { Context } from '../../context';
 import type { RequestState } from '../../db/tables';
-import { type Mail, MailRefused, signedText } from '../../gateways/mailer';
+import { sendBatch } from '../../gateways/delivery';
+import { type Mail, signedText } from '../../gateways/mailer';
 
 const BATCH_SIZE = 25;
 
@@ -69,29 +70,20 @@ function receiptMail({ profile, settings }: Context, to: string, receipt: DueRec
 
 /** E-mails each new protocol (art. 403), at a pace that leaves a storm's CPU to the reports. */
 export function receiptMailer(ctx: Context): Loop {
-  const { db, bulkMailer } = ctx;
+  const { db, bulkMailer, log } = ctx;
 
-  /** A refused mail moves to the job queue, or a few full mailboxes would hold back all the rest. */
-  async function mail(message: Mail): Promise<void> {
-    try {
-      await bulkMailer.send(message);
-    } catch (error) {
-      if (!(error instanceof MailRefused)) throw error;
-      if (!error.forGood) await ctx.queueMail(db, message);
-    }
-  }
-
-  async function send(receipt: DueReceipt): Promise<void> {
-    if (receipt.email && receipt.news) await mail(receiptMail(ctx, receipt.email, receipt));
+  /** A request that was refused while its receipt was on the way is still owed the reason. */
+  async function markSent({ userId, requestId, state }: DueReceipt): Promise<void> {
     await db
       .updateTable('requests')
       .set({ receiptDue: false })
-      .where('userId', '=', receipt.userId)
-      .where('requestId', '=', receipt.requestId)
+      .where('userId', '=', userId)
+      .where('requestId', '=', requestId)
+      .where('state', 'in', [state, 'accepted'])
       .execute();
   }
 
-  async function step(): Promise<boolean> {
+  async function step(stopping: AbortSignal): Promise<boolean> {
     const due = await db
       .selectFrom('requests')
       .innerJoin('protocols', 'number', 'protocolNumber')
@@ -120,9 +112,13 @@ export function receiptMailer(ctx: Context): Loop {
       .orderBy('requests.createdAt')
       .limit(BATCH_SIZE)
       .execute();
-    const results = await Promise.allSettled(due.map(send));
-    const failed = results.find((result) => result.status === 'rejected');
-    if (failed) throw failed.reason;
+    const mails = due.flatMap((receipt) =>
+      receipt.email && receipt.news ? receiptMail(ctx, receipt.email, receipt) : [],
+    );
+    for (const mail of await sendBatch(bulkMailer, mails, { log, stopping })) {
+      await ctx.queueMail(db, mail);
+    }
+    for (const receipt of due) await markSent(receipt);
     return false;
   }
 

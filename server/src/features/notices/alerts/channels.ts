@@ -2,7 +2,8 @@ import type { PushMessage } from '@minha-luz/core/api/notices';
 import { screenOfNotice } from '@minha-luz/core/rules/notice-screen';
 
 import type { Context } from '../../../context';
-import { sendOrDrop, signedText } from '../../../gateways/mailer';
+import type { Gateway } from '../../../gateways/delivery';
+import { signedText } from '../../../gateways/mailer';
 import type { Sms } from '../../../gateways/sms';
 import { messageOf } from '../words/messages';
 import type { Lane, Recipient } from './recipients';
@@ -17,12 +18,16 @@ const OUTAGE_KINDS: Lane['kinds'] = [
 ];
 const OVERDUE_KINDS: Lane['kinds'] = ['overdue', 'cutNotice'];
 
-export interface Channel {
+export interface Alert {
+  to: string;
+  recipient: Recipient;
+}
+
+export interface Channel extends Gateway<Alert> {
   name: string;
   /** The more urgent first. */
   lanes: Lane[];
   addressOf: (recipient: Recipient) => string | null;
-  send: (to: string, recipient: Recipient) => Promise<void>;
 }
 
 function inPortuguese({ profile }: Context, recipient: Recipient): PushMessage {
@@ -38,7 +43,7 @@ function smsChannel(ctx: Context, sms: Sms): Channel {
       { name: 'overdueSms', kinds: OVERDUE_KINDS },
     ],
     addressOf: ({ mobile }) => mobile,
-    send(to, recipient) {
+    send({ to, recipient }) {
       const { title, body } = inPortuguese(ctx, recipient).notification;
       return sms.send({ to, text: `${ctx.profile.name}: ${title}. ${body}`, bulk: true });
     },
@@ -54,14 +59,14 @@ function mailChannel(ctx: Context): Channel {
       { name: 'overdueEmail', kinds: OVERDUE_KINDS },
     ],
     addressOf: ({ email }) => email,
-    send(to, recipient) {
+    send({ to, recipient }) {
       const { notification, data } = inPortuguese(ctx, recipient);
       const text = signedText(profile, [
         notification.body,
         `Veja em ${settings.publicUrl}${screenOfNotice(data)}`,
         `Para não receber estes avisos, desligue-os em ${settings.publicUrl}/settings`,
       ]);
-      return sendOrDrop(bulkMailer, { to, subject: notification.title, text });
+      return bulkMailer.send({ to, subject: notification.title, text });
     },
   };
 }

@@ -1,8 +1,8 @@
 import type { Loop } from '../../../background/loops';
 import type { Context } from '../../../context';
-import type { Channel } from './channels';
+import { sendBatch, sendOrDrop } from '../../../gateways/delivery';
+import type { Alert, Channel } from './channels';
 import { type Lane, lookAhead, readRecipients, type Recipient, type Stop } from './recipients';
-import { MailRefused } from '../../../gateways/mailer';
 
 const DEFAULT_ALERTS_PER_SECOND = 50;
 const SECOND_MS = 1000;
@@ -17,37 +17,27 @@ type Retry = Stop & { lane: Lane['name']; userId: string };
  * only remembers how far it has come through the notices and their units.
  */
 export function alertSender(ctx: Context, channel: Channel): Loop {
-  const { db, now } = ctx;
+  const { db, now, log } = ctx;
   const alertMs = SECOND_MS / (ctx.settings.alertsPerSecond ?? DEFAULT_ALERTS_PER_SECOND);
   const laneNames = channel.lanes.map(({ name }) => name);
 
-  async function addressed(lane: Lane['name'], stops: Stop[]): Promise<[string, Recipient][]> {
+  async function addressed(lane: Lane['name'], stops: Stop[]): Promise<Alert[]> {
     return (await readRecipients(ctx, lane, stops)).flatMap((recipient) => {
-      const address = channel.addressOf(recipient);
-      return address ? [[address, recipient]] : [];
+      const to = channel.addressOf(recipient);
+      return to ? { to, recipient } : [];
     });
   }
 
   const retryLater = ctx.background.job(`retry-${channel.name}-alert`, async (retry: Retry) => {
-    for (const [address, recipient] of await addressed(retry.lane, [retry])) {
-      if (recipient.userId === retry.userId) await channel.send(address, recipient);
+    for (const alert of await addressed(retry.lane, [retry])) {
+      if (alert.recipient.userId === retry.userId) await sendOrDrop(channel, alert, log);
     }
   });
 
-  /** Gives the number tried. If the gateway is down, it throws and the lane stays put. */
-  async function send(lane: Lane['name'], stops: Stop[]): Promise<number> {
+  /** Gives the number tried. If the gateway takes none, it throws and the lane stays put. */
+  async function send(lane: Lane['name'], stops: Stop[], stopping: AbortSignal): Promise<number> {
     const alerts = await addressed(lane, stops);
-    const failures: { recipient: Recipient; error: unknown }[] = [];
-    await Promise.all(
-      alerts.map(([address, recipient]) =>
-        channel
-          .send(address, recipient)
-          .catch((error: unknown) => failures.push({ recipient, error })),
-      ),
-    );
-    const unanswered = failures.filter(({ error }) => !(error instanceof MailRefused));
-    if (unanswered[0] && unanswered.length === alerts.length) throw unanswered[0].error;
-    for (const { recipient } of failures) {
+    for (const { recipient } of await sendBatch(channel, alerts, { log, stopping })) {
       const { id: noticeId, unitId, userId } = recipient;
       await retryLater(db, { lane, noticeId, unitId, userId });
     }
@@ -55,7 +45,10 @@ export function alertSender(ctx: Context, channel: Channel): Loop {
   }
 
   /** Each alert books its share of a second in the table, so the rate holds across copies. */
-  async function advance(lane: Lane): Promise<'moved' | 'ended' | 'throttled'> {
+  async function advance(
+    lane: Lane,
+    stopping: AbortSignal,
+  ): Promise<'moved' | 'ended' | 'throttled'> {
     const { busyUntil, ...from } = await db
       .selectFrom('alertLanes')
       .select(['noticeId', 'unitId', 'busyUntil'])
@@ -69,7 +62,7 @@ export function alertSender(ctx: Context, channel: Channel): Loop {
     const allowed = Math.min(MAX_STOPS_PER_STEP, Math.ceil(freeMs / alertMs));
     const ahead = await lookAhead(ctx, lane, from, allowed);
     if (!ahead) return 'ended';
-    const sent = await send(lane.name, ahead.stops);
+    const sent = await send(lane.name, ahead.stops, stopping);
 
     const booked = { busyUntil: new Date(freeFromMs + sent * alertMs) };
     await db.updateTable('alertLanes').set(ahead.reached).where('name', '=', lane.name).execute();
@@ -77,9 +70,9 @@ export function alertSender(ctx: Context, channel: Channel): Loop {
     return 'moved';
   }
 
-  async function step(): Promise<boolean> {
+  async function step(stopping: AbortSignal): Promise<boolean> {
     for (const lane of channel.lanes) {
-      const outcome = await advance(lane);
+      const outcome = await advance(lane, stopping);
       if (outcome !== 'ended') return outcome === 'moved';
     }
     return false;
