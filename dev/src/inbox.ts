@@ -21,6 +21,8 @@ export class Inbox extends EventEmitter<{ message: [Message] }> {
   refusing = false;
   /** Addresses and mobiles that are turned away, each with the reply: "550 5.1.1 No such user". */
   readonly bouncing = new Map<string, string>();
+  /** The mail server waits for this before it accepts each mail. */
+  admitMail = (): Promise<void> => Promise.resolve();
 
   to(recipient: string): Message[] {
     return this.messages.filter(({ to }) => to === recipient);
@@ -54,6 +56,7 @@ export async function startMailbox(inbox: Inbox): Promise<Sink> {
     recipients: { address: string }[],
   ): Promise<void> {
     const { subject = '', text = '' } = await PostalMime.parse(await buffer(source));
+    await inbox.admitMail();
     for (const { address } of recipients)
       inbox.receive({ channel: 'mail', to: address, subject, text });
   }

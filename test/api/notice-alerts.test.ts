@@ -2,6 +2,8 @@ import { changeAlertSettings, getAlertSettings } from '@minha-luz/core/api/notic
 import { CURITIBA } from '@minha-luz/dev/demo/profile';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
+import { retryJobsNow } from '../support/jobs';
+import { holdMail } from '../support/stalls';
 import { useWorld } from '../support/use-world';
 
 const world = await useWorld({ settings: { alertsPerSecond: 10 } });
@@ -72,7 +74,7 @@ test('each channel has its switch, for outages and for the reminder', async () =
   expect(subjects(ana)).toEqual(['Falta de energia na sua unidade']);
 });
 
-test('two copies together keep to the rate, outages go first, and nobody is told twice', async () => {
+test('two copies together keep to the rate, and outages go first', async () => {
   const customers = await Promise.all(Array.from({ length: 25 }, withMobile));
   const debtor = await withMobile();
   const other = await world.addServer();
@@ -89,6 +91,54 @@ test('two copies together keep to the rate, outages go first, and nobody is told
   }
   expect(sent.map(String)).toEqual(['10,0', '20,0', '25,1', '25,1']);
   expect(customers.every((customer) => subjects(customer).length === 1)).toBe(true);
+});
+
+test('while one copy is in the middle of sending, another tells nobody again', async () => {
+  const ana = await world.customer();
+  const other = await world.addServer();
+  onTestFinished(other.close);
+  outage([ana]);
+
+  const mail = holdMail(inbox, 1);
+  const sending = world.drain();
+  await mail.arrived;
+  await other.ctx.background.drain();
+  mail.release();
+  await sending;
+  expect(subjects(ana)).toEqual(['Falta de energia na sua unidade']);
+});
+
+test('at night an outage is told at once, and a debt waits for the morning', async () => {
+  const ana = await withMobile();
+  clock.set('2027-01-08T03:00:00-03:00');
+  office.makeOverdue(ana.bills[0].id, 3);
+  office.sendCutNotice(ana.unit.id);
+  outage([ana]);
+  await world.drain();
+  clock.set('2027-01-08T07:59:00-03:00');
+  await world.drain();
+  expect(texts(ana)).toEqual([expect.stringContaining('Falta de energia')]);
+  expect(subjects(ana)).toEqual(['Falta de energia na sua unidade']);
+
+  clock.set('2027-01-08T08:00:00-03:00');
+  await world.drain();
+  expect(texts(ana)).toHaveLength(3);
+  expect(subjects(ana).slice(1)).toEqual(['Lembrete de conta em atraso', 'Aviso de corte']);
+});
+
+test('a cut notice that failed by day is not tried again at night', async () => {
+  const ana = await withMobile();
+  inbox.bouncing.set(ana.mobile, '403 Not routable. Do not try again.');
+  office.sendCutNotice(ana.unit.id);
+  await world.drain();
+
+  inbox.bouncing.clear();
+  clock.set('2027-01-07T21:00:00-03:00');
+  await retryJobsNow(world);
+  expect(texts(ana)).toEqual([]);
+  clock.set('2027-01-08T08:00:00-03:00');
+  await retryJobsNow(world);
+  expect(texts(ana)).toEqual([expect.stringContaining('Aviso de corte')]);
 });
 
 test('what waited for a gateway goes out when it is back, unless it is no longer wanted', async () => {

@@ -57,6 +57,17 @@ describe('the overdue reminder', () => {
     expect(typesOf(await ana.poll())).toEqual(['overdue']);
   });
 
+  test('never comes for a bill that is too small to collect', async () => {
+    const [byTime, byFeed] = [await withBillDue('2027-01-20'), await withBillDue('2027-01-20')];
+    for (const { bill } of [byTime, byFeed]) {
+      const noCode = { barcode: null, pixCode: null, noCodeReason: 'too_small' };
+      await seen(office.ledger.update('bill', bill.id, noCode));
+    }
+    await seen(office.makeOverdue(byFeed.bill.id, 3));
+    await runWorkerAt('2027-01-23T12:00:00-03:00');
+    expect([await byTime.poll(), await byFeed.poll()]).toEqual([[], []]);
+  });
+
   test('and the cut notice follow their toggle, and lapse once there is no debt', async () => {
     const customers = [
       await withPhone(),

@@ -40,7 +40,7 @@ function smsChannel(ctx: Context, sms: Sms): Channel {
     name: 'sms',
     lanes: [
       { name: 'outageSms', kinds: OUTAGE_KINDS },
-      { name: 'overdueSms', kinds: OVERDUE_KINDS },
+      { name: 'overdueSms', kinds: OVERDUE_KINDS, keepsQuietHours: true },
     ],
     addressOf: ({ mobile }) => mobile,
     send({ to, recipient }) {
@@ -56,7 +56,7 @@ function mailChannel(ctx: Context): Channel {
     name: 'mail',
     lanes: [
       { name: 'outageEmail', kinds: OUTAGE_KINDS },
-      { name: 'overdueEmail', kinds: OVERDUE_KINDS },
+      { name: 'overdueEmail', kinds: OVERDUE_KINDS, keepsQuietHours: true },
     ],
     addressOf: ({ email }) => email,
     send({ to, recipient }) {

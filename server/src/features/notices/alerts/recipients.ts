@@ -11,6 +11,7 @@ const NOTICES_PER_LOOK = 500;
 export interface Lane {
   name: keyof AlertSwitches;
   kinds: Facts['kind'][];
+  keepsQuietHours?: boolean;
 }
 
 /** One of the units that a notice concerns. A lane passes its stops in this order. */

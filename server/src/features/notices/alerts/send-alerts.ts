@@ -2,6 +2,7 @@ import type { Loop } from '../../../background/loops';
 import type { Context } from '../../../context';
 import { sendBatch, sendOrDrop } from '../../../gateways/delivery';
 import type { Alert, Channel } from './channels';
+import { isQuietHour } from './quiet-hours';
 import { type Lane, lookAhead, readRecipients, type Recipient, type Stop } from './recipients';
 
 const DEFAULT_ALERTS_PER_SECOND = 50;
@@ -21,6 +22,10 @@ export function alertSender(ctx: Context, channel: Channel): Loop {
   const alertMs = SECOND_MS / (ctx.settings.alertsPerSecond ?? DEFAULT_ALERTS_PER_SECOND);
   const laneNames = channel.lanes.map(({ name }) => name);
 
+  function openLanes(): Lane[] {
+    return channel.lanes.filter(({ keepsQuietHours }) => !(keepsQuietHours && isQuietHour(ctx)));
+  }
+
   async function addressed(lane: Lane['name'], stops: Stop[]): Promise<Alert[]> {
     return (await readRecipients(ctx, lane, stops)).flatMap((recipient) => {
       const to = channel.addressOf(recipient);
@@ -29,6 +34,8 @@ export function alertSender(ctx: Context, channel: Channel): Loop {
   }
 
   const retryLater = ctx.background.job(`retry-${channel.name}-alert`, async (retry: Retry) => {
+    const open = openLanes().some(({ name }) => name === retry.lane);
+    if (!open) throw new Error('This alert must wait for the morning');
     for (const alert of await addressed(retry.lane, [retry])) {
       if (alert.recipient.userId === retry.userId) await sendOrDrop(channel, alert, log);
     }
@@ -71,7 +78,7 @@ export function alertSender(ctx: Context, channel: Channel): Loop {
   }
 
   async function step(stopping: AbortSignal): Promise<boolean> {
-    for (const lane of channel.lanes) {
+    for (const lane of openLanes()) {
       const outcome = await advance(lane, stopping);
       if (outcome !== 'ended') return outcome === 'moved';
     }

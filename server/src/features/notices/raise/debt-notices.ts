@@ -1,19 +1,19 @@
 import { isReminderDue, REMINDER_AFTER_DAYS } from '@minha-luz/core/rules/notice-timing';
 import { addDays } from '@minha-luz/core/time/days';
-import { wallClock } from '@minha-luz/core/time/wall-clock';
 import type { Bill } from '@minha-luz/core/utility/records';
 import { sql } from 'kysely';
 
 import type { Context } from '../../../context';
 import type { Transitions } from '../../../copy/store-changes';
 import { anyOf, type Db } from '../../../db/database';
+import { isQuietHour } from '../alerts/quiet-hours';
 import { type Draft, topicOf } from '../notice';
 import { storeNotices } from '../queries';
 
 const PAGE_SIZE = 1000;
 
-/** A bill is no reason to wake anyone. */
-const REMINDER_HOURS = { from: '08:00', until: '21:00' };
+/** A bill that is too small to collect cannot be paid: it is added to a later one. */
+const AWAITS_PAYMENT = sql<boolean>`not paid and record->>'noCodeReason' is distinct from 'too_small'`;
 
 /** Marks the bills as reminded of, and gives a reminder for each that was not yet. */
 async function claimReminders(trx: Db, bills: Bill[]): Promise<Draft[]> {
@@ -22,7 +22,7 @@ async function claimReminders(trx: Db, bills: Bill[]): Promise<Draft[]> {
     .selectFrom('bills')
     .select('id')
     .where('id', '=', anyOf(bills.map(({ id }) => id)))
-    .where('paid', '=', false);
+    .where(AWAITS_PAYMENT);
   const claimed = await trx
     .insertInto('remindedBills')
     .expression(unpaid)
@@ -57,7 +57,7 @@ export async function debtDrafts(trx: Db, changed: Transitions, today: string): 
 async function readUnreminded(db: Db, dueBy: string, after: Bill | undefined): Promise<Bill[]> {
   const { rows } = await sql<{ record: Bill }>`
     select record from bills
-    where not paid and due_date <= ${dueBy}
+    where ${AWAITS_PAYMENT} and due_date <= ${dueBy}
       and (due_date, id) > (${after?.dueDate ?? ''}, ${after?.id ?? ''})
       and not exists (select from reminded_bills where bill_id = bills.id)
     order by due_date, id limit ${PAGE_SIZE}`.execute(db);
@@ -65,10 +65,11 @@ async function readUnreminded(db: Db, dueBy: string, after: Bill | undefined): P
 }
 
 /** For the bills that time alone has made due for their reminder. */
-export async function remindOfOverdueBills({ db, copy, now, profile }: Context): Promise<void> {
-  const { day, time } = wallClock(now(), profile.timeZone);
-  if (time < REMINDER_HOURS.from || time >= REMINDER_HOURS.until) return;
+export async function remindOfOverdueBills(ctx: Context): Promise<void> {
+  if (isQuietHour(ctx)) return;
 
+  const { db, copy, now } = ctx;
+  const day = ctx.today();
   let page: Bill[] = [];
   do {
     page = await readUnreminded(db, addDays(day, -REMINDER_AFTER_DAYS), page.at(-1));
