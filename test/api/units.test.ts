@@ -72,11 +72,16 @@ describe('linking', () => {
     expect((await link(ana, ana.unit.id)).id).toBe(ana.unit.id);
   });
 
-  test('more accounts under one tax number buy no more than thirty misses', async () => {
-    const { taxId } = await world.account();
-    for (let count = 0; count < 3; count++) await miss(await world.account({ taxId }), 10);
-    const fourth = await world.account({ taxId });
-    expect(await refusalOf(link(fourth, '1'))).toMatchObject({ code: 'rate_limited' });
+  test('more accounts under one tax number buy thirty misses, and never lock its holder out', async () => {
+    const ana = await holderWithoutLink();
+    const stranger = () => world.account({ taxId: ana.taxId });
+    for (let count = 0; count < 3; count++) await miss(await stranger(), 10);
+
+    const fourth = await stranger();
+    const limited = { status: 429, code: 'rate_limited', retryAfterSeconds: 3600 };
+    expect(await refusalOf(link(fourth, '1'))).toEqual(limited);
+    expect(await refusalOf(link(fourth, ana.unit.id))).toEqual(limited);
+    expect(await link(ana, ana.unit.id)).toMatchObject({ id: ana.unit.id, confirmed: true });
   });
 
   test('neither successes nor a utility that is down count as misses', async () => {

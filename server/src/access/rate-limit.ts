@@ -46,8 +46,8 @@ export async function spendAttempt(ctx: Basics, limit: RateLimit, subject: strin
   if (!allowed) throw rateLimited(retryAfter(ctx.now(), resetsAt));
 }
 
-/** For limits that count only failures: refuses once any is used up, and counts nothing. */
-export async function requireAttemptsLeft(ctx: Basics, counters: Counter[]): Promise<void> {
+/** When the last of the counters that are used up starts afresh, if any is. */
+async function spentUntil(ctx: Basics, counters: Counter[]): Promise<Date | undefined> {
   const maxOf = new Map(
     counters.map(([{ name, max }, subject]) => [keyOf(ctx, name, subject), max]),
   );
@@ -58,8 +58,17 @@ export async function requireAttemptsLeft(ctx: Basics, counters: Counter[]): Pro
     .where('resetsAt', '>', ctx.now())
     .orderBy('resetsAt', 'desc')
     .execute();
-  const spent = running.find(({ key, count }) => count >= (maxOf.get(key) ?? 0));
-  if (spent) throw rateLimited(retryAfter(ctx.now(), spent.resetsAt));
+  return running.find(({ key, count }) => count >= (maxOf.get(key) ?? 0))?.resetsAt;
+}
+
+export async function hasAttemptsLeft(ctx: Basics, counter: Counter): Promise<boolean> {
+  return (await spentUntil(ctx, [counter])) === undefined;
+}
+
+/** For limits that count only failures: refuses once any is used up, and counts nothing. */
+export async function requireAttemptsLeft(ctx: Basics, counters: Counter[]): Promise<void> {
+  const resetsAt = await spentUntil(ctx, counters);
+  if (resetsAt) throw rateLimited(retryAfter(ctx.now(), resetsAt));
 }
 
 export async function forgetAttempts(ctx: Basics, counters: Counter[]): Promise<void> {

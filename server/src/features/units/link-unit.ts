@@ -5,17 +5,18 @@ import { unitNotMatched, utilityContract } from '@minha-luz/core/utility/contrac
 
 import {
   type Counter,
+  hasAttemptsLeft,
   type RateLimit,
   requireAttemptsLeft,
   spendAttempt,
 } from '../../access/rate-limit';
 import { findAccess } from '../../access/units';
 import type { Context } from '../../context';
-import { startsConfirmed } from './contact-on-file';
+import type { User } from '../accounts/users';
+import { isContactOnFile, startsConfirmed } from './contact-on-file';
 import { changeAccess, deleteLink, requireRoomForUnit } from './queries';
 import { tellHolder } from './tell-holder';
 import { isUndone } from './undo-link';
-import type { User } from '../accounts/users';
 
 const MISSES_OF_ACCOUNT: RateLimit = { name: 'link-miss-account', max: 10, windowMs: HOUR_MS };
 // Anyone can open many accounts under someone else's tax number, and guess from each of them.
@@ -38,21 +39,29 @@ async function matchUnit(
   }
 }
 
-/** Only a miss stays counted: a landlord links hundreds, and a storm calls for many retries. */
-async function matchWithinLimits(ctx: Context, account: User, typed: UnitNumbers): Promise<string> {
-  const misses: Counter[] = [
-    [MISSES_OF_ACCOUNT, account.id],
-    [MISSES_OF_TAX_ID, account.taxId],
-  ];
-  await requireAttemptsLeft(ctx, misses);
+async function isHolderOnFile({ db }: Context, account: User, unitId: string): Promise<boolean> {
+  const unit = await db.selectFrom('units').select('record').where('id', '=', unitId).executeTakeFirst();
+  return unit !== undefined && isContactOnFile(account, unit.record.holder);
+}
+
+/**
+ * Only a miss stays counted: a landlord links hundreds, and a storm calls for many retries. Once a
+ * tax number's misses are used up, the right unit is a miss too, but for the holder on file.
+ */
+async function findWithinLimits(ctx: Context, account: User, typed: UnitNumbers): Promise<string> {
+  const own: Counter = [MISSES_OF_ACCOUNT, account.id];
+  const shared: Counter = [MISSES_OF_TAX_ID, account.taxId];
+  await requireAttemptsLeft(ctx, [own]);
   const unitId = await matchUnit(ctx, account, typed);
-  if (unitId === null) {
-    for (const counter of misses) await spendAttempt(ctx, ...counter);
-    throw unitNotFound();
+  if (unitId !== null) {
+    await ctx.copy.watchUnit(unitId);
+    // Again, since guesses that were sent all at once have all passed the first check.
+    await requireAttemptsLeft(ctx, [own]);
+    if (await hasAttemptsLeft(ctx, shared)) return unitId;
+    if (await isHolderOnFile(ctx, account, unitId)) return unitId;
   }
-  // Again, since guesses that were sent all at once have all passed the first check.
-  await requireAttemptsLeft(ctx, misses);
-  return unitId;
+  for (const counter of [own, shared]) await spendAttempt(ctx, ...counter);
+  throw unitNotFound();
 }
 
 function storeLink(ctx: Context, account: User, unitId: string): Promise<void> {
@@ -91,8 +100,7 @@ export async function linkAsHolder(
   account: User,
   typed: UnitNumbers,
 ): Promise<string> {
-  const unitId = await matchWithinLimits(ctx, account, typed);
-  await ctx.copy.watchUnit(unitId);
+  const unitId = await findWithinLimits(ctx, account, typed);
   await storeLink(ctx, account, unitId);
   return unitId;
 }
