@@ -1,6 +1,7 @@
 import type { Profile } from '@minha-luz/core/profile';
 import type { Logger } from 'pino';
 
+import { CODE_MAIL_CONNECTIONS } from './access/code-mailer';
 import type { Dependencies } from './context';
 import { createPool } from './db/database';
 import { createMailer } from './gateways/mailer';
@@ -28,7 +29,7 @@ export function connect(addresses: Addresses, profile: Profile, log: Logger): Cl
     pool: createPool(addresses.databaseUrl, REQUEST_CONNECTIONS, log),
     workerPool: createPool(addresses.databaseUrl, WORKER_CONNECTIONS, log),
     utility: createUtility(addresses.utility),
-    mailer: createMailer(addresses.smtpUrl, sender, 5),
+    mailer: createMailer(addresses.smtpUrl, sender, CODE_MAIL_CONNECTIONS),
     bulkMailer: createMailer(addresses.smtpUrl, sender, BULK_MAIL_CONNECTIONS),
     sms: addresses.smsUrl ? createKannelSms(addresses.smsUrl) : undefined,
   };

@@ -4,11 +4,12 @@ import { wallClock } from '@minha-luz/core/time/wall-clock';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 
+import { createCodeMailer } from './access/code-mailer';
 import { createSessions, type Sessions } from './access/sessions';
 import { Background, type Enqueue } from './background/background';
 import { Copy } from './copy/copy';
 import { createDb, type Db } from './db/database';
-import { sendOrDrop } from './gateways/delivery';
+import { type Gateway, sendOrDrop } from './gateways/delivery';
 import type { Mail, Mailer } from './gateways/mailer';
 import type { Sms, TextMessage } from './gateways/sms';
 import type { Utility } from './gateways/utility';
@@ -62,6 +63,8 @@ export interface Context extends Basics {
   sessions: Sessions;
   copy: Copy;
   commitRequest: CommitRequest;
+  /** Sends soon or fails, and stores nothing. */
+  codeMailer: Gateway<Mail>;
   /** Stored until it is sent, so not for one-time codes. */
   queueMail: Enqueue<Mail>;
   /** Absent where the distributor has no SMS gateway. */
@@ -80,7 +83,7 @@ function createToday({ now, profile }: Dependencies): () => string {
 }
 
 export function createContext(dependencies: Dependencies): Context {
-  const { pool, workerPool, bulkMailer, sms, log } = dependencies;
+  const { pool, workerPool, mailer, bulkMailer, sms, now, log } = dependencies;
   const background = new Background(workerPool, log);
   const basics = {
     ...dependencies,
@@ -94,6 +97,7 @@ export function createContext(dependencies: Dependencies): Context {
     sessions,
     copy: new Copy(basics),
     commitRequest: createCommitRequest(basics, sessions),
+    codeMailer: createCodeMailer(mailer, now),
     queueMail: background.job('send-mail', (mail: Mail) => sendOrDrop(bulkMailer, mail, log)),
     queueSms:
       sms && background.job('send-sms', (message: TextMessage) => sendOrDrop(sms, message, log)),

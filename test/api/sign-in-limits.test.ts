@@ -15,6 +15,7 @@ import {
   WITH_PASSWORD,
 } from '../support/accounts';
 import { refusalOf } from '../support/client';
+import { holdMail, whileLocked } from '../support/stalls';
 import { useWorld } from '../support/use-world';
 
 const world = await useWorld({ settings: { trustedProxies: ['127.0.0.1'] } });
@@ -144,25 +145,62 @@ test('sixty right passwords at once all pass', async () => {
   expect(await tally(60, () => world.visitor(signIn, { body }))).toEqual({ ok: 60 });
 });
 
-test('a flood of sign-ins is turned away, while an outage report goes through', async () => {
-  const ana = await world.customer();
-  const { fastify } = world.server.api;
-  const flood = Array.from({ length: 100 }, () =>
-    fastify.inject({
-      method: 'POST',
-      url: '/api/sessions',
-      body: { email: newEmail(), password: 'a guess' },
-    }),
-  );
-  const report = ana.call(reportOutage, {
-    params: { id: ana.unit.id },
-    body: { requestId: crypto.randomUUID(), kind: 'house' },
+describe('an outage report goes through in the middle of', () => {
+  const post = (url, body) => world.server.api.fastify.inject({ method: 'POST', url, body });
+
+  async function expectReportFrom({ call, unit }) {
+    const body = { requestId: crypto.randomUUID(), kind: 'house' };
+    expect(await call(reportOutage, { params: { id: unit.id }, body })).toHaveProperty('protocol');
+  }
+
+  test('a flood of sign-ins, whose excess is turned away', async () => {
+    const ana = await world.customer();
+    const guess = () => post('/api/sessions', { email: newEmail(), password: 'a guess' });
+    const flood = await whileLocked(world, 'rate_limits', async () => {
+      const guesses = Array.from({ length: 70 }, guess);
+      const turnedAway = await Promise.race(guesses);
+      expect(turnedAway.json()).toMatchObject({ status: 503, code: 'overloaded' });
+      expect(turnedAway.headers['retry-after']).toBe('2');
+      await expectReportFrom(ana);
+      return guesses;
+    });
+    await Promise.all(flood);
   });
 
-  const turnedAway = (await Promise.all(flood)).filter(({ statusCode }) => statusCode === 503);
-  expect(turnedAway[0].json()).toMatchObject({ code: 'overloaded' });
-  expect(turnedAway[0].headers['retry-after']).toBe('2');
-  expect(await report).toHaveProperty('protocol.number');
+  test('a flood of sign-ups, which holds three connections', async () => {
+    const ana = await world.customer();
+    const signUp = () => post('/api/accounts', { email: newEmail(), taxId: ana.taxId });
+    const flood = await whileLocked(world, 'one_time_codes', async (countHanging) => {
+      const signUps = Array.from({ length: 15 }, signUp);
+      await expect.poll(countHanging, { timeout: 30_000 }).toBeGreaterThanOrEqual(3);
+      await expectReportFrom(ana);
+      expect(await countHanging()).toBe(3);
+      return signUps;
+    });
+    await Promise.all(flood);
+  });
+});
+
+describe('behind a slow mail server', () => {
+  const signUp = (email = newEmail()) =>
+    world.visitor(createAccount, { body: { email, taxId: '12345678909' } });
+  const queueCodes = (count) =>
+    tally(count, () => world.ctx.codeMailer.send({ to: newEmail(), subject: 'Código', text: '' }));
+
+  test('two hundred codes wait at most, and none that waited long goes ahead of a fresh one', async () => {
+    await world.drain();
+    const mail = holdMail(world.inbox, Infinity);
+    const queued = queueCodes(210);
+    await mail.arrived;
+    expect(await refusalOf(signUp())).toMatchObject({ code: 'code_not_sent' });
+
+    world.clock.advance(MINUTE_MS);
+    mail.release();
+    expect(await queued).toEqual({ ok: 10, 'The mail server is too far behind': 200 });
+    const email = newEmail();
+    await signUp(email);
+    await expectEntry({ email, code: await world.codeSentTo(email) });
+  });
 });
 
 test('expired codes, counters and sessions are cleared away, and live ones stay', async () => {

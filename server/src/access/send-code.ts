@@ -1,7 +1,7 @@
 import { CODE_MINUTES, codeNotSent, type Recipient } from '@minha-luz/core/api/codes';
 import { DAY_MS } from '@minha-luz/core/time/days';
 
-import type { Basics } from '../context';
+import type { Context } from '../context';
 import { signedText } from '../gateways/mailer';
 import { type CodeOrder, type CodeScope, issueCode, withdrawCode } from './one-time-codes';
 import { type Counter, spendAttempt } from './rate-limit';
@@ -16,7 +16,7 @@ export interface CodeMessage {
 
 /** Sends at once, since the job queue would store the code. */
 export async function transmitCode(
-  { mailer, sms, profile }: Basics,
+  { codeMailer, sms, profile }: Context,
   { to, action, note }: CodeMessage,
   code: string,
 ): Promise<void> {
@@ -27,7 +27,7 @@ export async function transmitCode(
     return sms.send({ to: to.mobile, text: `${profile.name}: ${sentence} ${caution}` });
   }
   const paragraphs = [sentence, caution, note, 'Se não foi você que pediu, ignore esta mensagem.'];
-  return mailer.send({
+  return codeMailer.send({
     to: to.email,
     subject: `Seu código para ${action}`,
     text: signedText(profile, paragraphs),
@@ -40,9 +40,11 @@ export function smsCounter({ purpose, subject }: CodeScope): Counter {
 }
 
 /** A code that could not be sent is withdrawn, so that it takes up none of the quota. */
-export async function sendCode(ctx: Basics, order: CodeOrder & CodeMessage): Promise<void> {
-  if ('mobile' in order.to) await spendAttempt(ctx, ...smsCounter(order));
-  const code = await issueCode(ctx, order);
+export async function sendIssuedCode(
+  ctx: Context,
+  order: CodeScope & CodeMessage,
+  code: string,
+): Promise<void> {
   try {
     await transmitCode(ctx, order, code);
   } catch (error) {
@@ -50,4 +52,9 @@ export async function sendCode(ctx: Basics, order: CodeOrder & CodeMessage): Pro
     await withdrawCode(ctx, order, code);
     throw codeNotSent();
   }
+}
+
+export async function sendCode(ctx: Context, order: CodeOrder & CodeMessage): Promise<void> {
+  if ('mobile' in order.to) await spendAttempt(ctx, ...smsCounter(order));
+  await sendIssuedCode(ctx, order, await issueCode(ctx, order));
 }

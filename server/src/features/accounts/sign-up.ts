@@ -2,9 +2,9 @@ import type { SignUp } from '@minha-luz/core/api/accounts';
 import { wrongCode } from '@minha-luz/core/api/codes';
 import * as v from 'valibot';
 
-import { type CodeScope, redeemCode } from '../../access/one-time-codes';
+import { type CodeScope, issueCode, redeemCode } from '../../access/one-time-codes';
 import { spendAttempt } from '../../access/rate-limit';
-import { sendCode } from '../../access/send-code';
+import { sendIssuedCode } from '../../access/send-code';
 import { type Admitted, type Entrance, needsLongCode } from './entrance';
 import { SIGN_UPS_FROM_NETWORK } from './limits';
 import { findUser } from './users';
@@ -32,17 +32,14 @@ export async function prepareAccount(
 /** Does the same work whether or not the address has an account. Only its mail tells which. */
 export async function startSignUp(ctx: Entrance, signUp: SignUp, network: string): Promise<void> {
   const to = { email: signUp.email };
+  const scope = scopeOf(to.email);
   const { long, user } = await ctx.codeGate(async () => {
     await spendAttempt(ctx, SIGN_UPS_FROM_NETWORK, network);
     return { long: await needsLongCode(ctx, network), user: await findUser(ctx.db, to) };
   });
-  await sendCode(ctx, {
-    ...scopeOf(to.email),
-    ...(user ? FOR_CUSTOMER : FOR_NEWCOMER),
-    to,
-    long,
-    payload: await prepareAccount(ctx, signUp),
-  });
+  const payload = await prepareAccount(ctx, signUp);
+  const code = await ctx.codeGate(() => issueCode(ctx, { ...scope, long, payload }));
+  await sendIssuedCode(ctx, { ...scope, ...(user ? FOR_CUSTOMER : FOR_NEWCOMER), to }, code);
 }
 
 /**
