@@ -5,6 +5,8 @@ import type { UtilityAddress } from './gateways/utility';
 const MIN_SECRET_LENGTH = 32;
 const MIN_DISTINCT_CHARACTERS = 10;
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+/** Where a load balancer usually is. Were it not believed, all customers would be one network. */
+const PRIVATE_RANGES = '127.0.0.0/8, ::1, 10.0.0.0/8, 172.16.0.0/12, 192.168.0.0/16, fc00::/7';
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error'] as const;
 
 /** Its message names each faulty setting and quotes none, since most of them hold a secret. */
@@ -67,6 +69,15 @@ const AddressRange = v.pipe(
   ),
 );
 
+const TrustedProxies = v.lazy((text) =>
+  text === 'none'
+    ? v.pipe(
+        v.string(),
+        v.transform((): string[] => []),
+      )
+    : listOf(AddressRange),
+);
+
 /** Each command asks only for the settings that it uses. docs/operating.md explains them. */
 export const Settings = v.object({
   DATABASE_URL: address('postgres', 'postgresql'),
@@ -80,7 +91,7 @@ export const Settings = v.object({
   SMS_URL: v.optional(address('https', 'http')),
   HOST: v.optional(v.string(), '0.0.0.0'),
   PORT: v.optional(wholeNumber(0, 65_535), '3000'),
-  TRUSTED_PROXIES: v.optional(listOf(AddressRange)),
+  TRUSTED_PROXIES: v.optional(TrustedProxies, PRIVATE_RANGES),
   APP_ORIGINS: v.optional(listOf(Origin)),
   METRICS_TOKEN: v.optional(Secret),
   UTILITY_TIMEOUT_MS: v.optional(wholeNumber(100, 10_000)),

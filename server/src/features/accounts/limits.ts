@@ -32,12 +32,11 @@ export const SHORT_CODES_FOR_NETWORK: RateLimit = {
   windowMs: 6 * HOUR_MS,
 };
 
-/** Each sign-up e-mails an address of the caller's choosing. */
-export const SIGN_UPS_FROM_NETWORK: RateLimit = {
-  name: 'sign-up',
-  max: 3000,
-  windowMs: 10 * MINUTE_MS,
-};
+/**
+ * Each sign-up e-mails an address of the caller's choosing. The window is short because a storm's
+ * newcomers need an account to report, and must not wait long for what others have used up.
+ */
+export const SIGN_UPS_FROM_NETWORK: RateLimit = { name: 'sign-up', max: 100, windowMs: 5000 };
 
 /** Counted by session, out of any stranger's reach. */
 export const WRONG_PROOFS: RateLimit = { name: 'password-proof', max: 10, windowMs: HOUR_MS };
