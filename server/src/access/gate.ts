@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import { overloaded } from '@minha-luz/core/api/refusals';
 import pLimit from 'p-limit';
 
@@ -10,4 +12,13 @@ export function createGate({ atOnce, waiting }: { atOnce: number; waiting: numbe
     limit.pendingCount < waiting
       ? limit(work)
       : Promise.reject(overloaded({ retryAfterSeconds: 2 }));
+}
+
+/**
+ * For work that keeps the processor to itself. Each piece waits for a turn of the event loop of its
+ * own, or a burst would run back to back, with no other request answered in between.
+ */
+export function createProcessorGate(): Gate {
+  const gate = createGate({ atOnce: 1, waiting: 32 });
+  return (work) => gate(() => nextTurn().then(work));
 }

@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import { municipalityName, type Profile } from '@minha-luz/core/profile';
 import { daysBilled } from '@minha-luz/core/rules/bill-charges';
 import { billStatus } from '@minha-luz/core/rules/bill-status';
@@ -10,7 +12,11 @@ import type { BilledUnit } from './queries';
 /** Without it, Excel reads the accents as Windows-1252. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-type Columns = Record<string, (row: BilledUnit) => string | number | null>;
+/** A landlord has 24,000 bills, and other requests must be answered while they are written. */
+const ROWS_PER_TURN = 500;
+
+type Cell = string | number | null;
+type Columns = Record<string, (row: BilledUnit) => Cell>;
 
 /** Excel would drop a leading zero, and show twelve digits or more as "1,35E+12". */
 function unitNumberCell(id: string): string {
@@ -44,12 +50,25 @@ function columnsFor(profile: Profile, today: string): Columns {
   };
 }
 
-/** One row a bill, as an Excel set to Brazil expects it. */
-export function billsCsv(rows: BilledUnit[], profile: Profile, today: string): Uint8Array {
-  const columns = columnsFor(profile, today);
-  const cells = Object.values(columns);
-  const table = [Object.keys(columns), ...rows.map((row) => cells.map((cell) => cell(row)))];
+function linesOf(table: Cell[][]): Buffer {
   // The library's own pattern for formulas misses those that run over several lines.
   const csv = Papa.unparse(table, { delimiter: ';', escapeFormulae: /^\s*[=+@-]/ });
-  return Buffer.from(`${BYTE_ORDER_MARK}${csv}\r\n`);
+  return Buffer.from(`${csv}\r\n`);
+}
+
+/** One row a bill, as an Excel set to Brazil expects it. */
+export async function billsCsv(
+  rows: BilledUnit[],
+  profile: Profile,
+  today: string,
+): Promise<Uint8Array> {
+  const columns = columnsFor(profile, today);
+  const cells = Object.values(columns);
+  const parts = [Buffer.from(BYTE_ORDER_MARK), linesOf([Object.keys(columns)])];
+  for (let start = 0; start < rows.length; start += ROWS_PER_TURN) {
+    await nextTurn();
+    const some = rows.slice(start, start + ROWS_PER_TURN);
+    parts.push(linesOf(some.map((row) => cells.map((cell) => cell(row)))));
+  }
+  return Buffer.concat(parts);
 }

@@ -1,6 +1,7 @@
 import { notFound } from '@minha-luz/core/api/refusals';
 import { utilityContract } from '@minha-luz/core/utility/contract';
 
+import type { Gate } from '../../access/gate';
 import type { UnitAccess } from '../../access/units';
 import type { Basics } from '../../context';
 import { isWholePdf } from './pdf/is-whole-pdf';
@@ -28,6 +29,7 @@ export async function duplicatePdf(
   basics: Basics,
   access: UnitAccess,
   billId: string,
+  renderGate: Gate,
 ): Promise<Uint8Array> {
   const bills = await findBills(basics, access);
   const bill = bills.find(({ id }) => id === billId);
@@ -36,9 +38,9 @@ export async function duplicatePdf(
   // The official one may still carry the codes of a paid bill, where ours has a stamp.
   const official =
     bill.hasOfficialPdf && !bill.payment ? await fetchOfficialPdf(basics, bill.id) : null;
+  if (official) return official;
+
   const { profile, today } = basics;
-  return (
-    official ??
-    renderBill({ profile, unit: access.unit, bill, bills, today: today(), note: COPY_NOTE })
-  );
+  const content = { profile, unit: access.unit, bill, bills, today: today(), note: COPY_NOTE };
+  return renderGate(() => renderBill(content));
 }

@@ -2,6 +2,7 @@ import { checkPaymentCode } from '@minha-luz/core/api/bill-check';
 import { exportBills, getBillPdf, listBills } from '@minha-luz/core/api/bills';
 import { HOUR_MS } from '@minha-luz/core/time/days';
 
+import { createProcessorGate } from '../../access/gate';
 import { type RateLimit, spendAttempt } from '../../access/rate-limit';
 import { requireUnit } from '../../access/units';
 import type { Context } from '../../context';
@@ -18,6 +19,10 @@ const CHECKS: RateLimit = { name: 'code-check', max: 600, windowMs: HOUR_MS };
 const EXPORTS: RateLimit = { name: 'bill-export', max: 20, windowMs: HOUR_MS };
 
 export function registerBills(api: Api, ctx: Context): void {
+  // Two, so that nobody's bill waits behind a landlord's spreadsheets.
+  const pdfGate = createProcessorGate();
+  const csvGate = createProcessorGate();
+
   api.handle(listBills, async ({ caller, params }) => {
     const bills = await findBills(ctx, await requireUnit(ctx.db, caller, params.id, 'linked'));
     return {
@@ -29,13 +34,15 @@ export function registerBills(api: Api, ctx: Context): void {
   api.handle(getBillPdf, async ({ caller, params }) => {
     const access = await requireUnit(ctx.db, caller, params.id, 'linked');
     await spendAttempt(ctx, PDFS, caller.userId);
-    return duplicatePdf(ctx, access, params.billId);
+    return duplicatePdf(ctx, access, params.billId, pdfGate);
   });
 
   api.handle(exportBills, async ({ caller, reply }) => {
     await spendAttempt(ctx, EXPORTS, caller.userId);
     reply.type(`${exportBills.file}; charset=utf-8`);
-    return billsCsv(await findBillsOfAllUnits(ctx, caller.userId), ctx.profile, ctx.today());
+    return csvGate(async () =>
+      billsCsv(await findBillsOfAllUnits(ctx, caller.userId), ctx.profile, ctx.today()),
+    );
   });
 
   api.handle(checkPaymentCode, async ({ caller, body }) => {

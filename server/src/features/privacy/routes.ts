@@ -1,6 +1,7 @@
 import { deleteAccount, exportData } from '@minha-luz/core/api/privacy';
 import { HOUR_MS } from '@minha-luz/core/time/days';
 
+import { createProcessorGate } from '../../access/gate';
 import { type RateLimit, spendAttempt } from '../../access/rate-limit';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
@@ -12,11 +13,15 @@ import { eraseAccount, forgetAccountsWithoutProtocols } from './erase-account';
 const EXPORTS: RateLimit = { name: 'export', max: 10, windowMs: HOUR_MS };
 
 export function registerPrivacy(api: Api, ctx: Context): void {
+  const exportGate = createProcessorGate();
+
   api.handle(exportData, async ({ caller }) => {
     await spendAttempt(ctx, EXPORTS, caller.userId);
-    const data = await collectData(ctx.db, await readUser(ctx.db, caller));
-    const file = { controller: ctx.profile.legalName, exportedAt: ctx.now(), ...data };
-    return Buffer.from(JSON.stringify(file, null, 2));
+    return exportGate(async () => {
+      const data = await collectData(ctx.db, await readUser(ctx.db, caller));
+      const file = { controller: ctx.profile.legalName, exportedAt: ctx.now(), ...data };
+      return Buffer.from(JSON.stringify(file, null, 2));
+    });
   });
 
   api.handle(deleteAccount, async ({ caller }) => {
