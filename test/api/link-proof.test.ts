@@ -5,8 +5,10 @@ import {
   unlinkUnit,
 } from '@minha-luz/core/api/units';
 import { DAY_MS } from '@minha-luz/core/time/days';
-import { describe, expect, test } from 'vitest';
-import { isUndone } from '@minha-luz/server/features/units/undo-link';
+import { environmentOf } from '@minha-luz/dev/environment';
+import { runAdmin } from '@minha-luz/server/admin/run-admin';
+import { isBarred } from '@minha-luz/server/features/units/link-bars';
+import { describe, expect, test, vi } from 'vitest';
 
 import { refusalOf } from '../support/client';
 import { link, relativeOf, strangerAt, undoUrlIn, unitsOf } from '../support/units';
@@ -76,8 +78,8 @@ describe("the holder's undo", () => {
     const { id: userId, unit } = await linkedByNumbers();
     await pressUndo(await undoUrlSentTo(unit.holder.email));
     const undone = { userId, unitId: unit.id, contractId: unit.contractId };
-    expect(await isUndone(world.ctx, undone)).toBe(true);
-    expect(await isUndone({ ...world.ctx, settings: { signingKey: 'another' } }, undone)).toBe(
+    expect(await isBarred(world.ctx, undone)).toBe(true);
+    expect(await isBarred({ ...world.ctx, settings: { signingKey: 'another' } }, undone)).toBe(
       false,
     );
   });
@@ -110,6 +112,48 @@ describe("the holder's undo", () => {
     world.clock.advance(90 * DAY_MS);
     expect(await (await pressUndo(url)).text()).toContain('Este link não vale mais');
     expect(await unitsOf(await world.signIn(eve))).toHaveLength(1);
+  });
+});
+
+describe('the operator, with lift-bar,', () => {
+  async function liftBar(unit, email) {
+    const spies = [vi.spyOn(console, 'log'), vi.spyOn(console, 'error')];
+    let said;
+    for (const spy of spies) spy.mockImplementation((line) => (said = line));
+    const code = await runAdmin(
+      ['lift-bar', '--unit', unit, '--email', email],
+      environmentOf(world),
+    );
+    for (const spy of spies) spy.mockRestore();
+    return [code, said];
+  }
+
+  test('lets back a holder who undid their own link, and nobody else', async () => {
+    const ana = await world.account();
+    const { unit } = world.unitOf(ana);
+    await link(ana, unit.id);
+    await pressUndo(await undoUrlSentTo(ana.email));
+    const eve = await strangerAt(world, { ...ana, unit });
+    await pressUndo(await undoUrlSentTo(ana.email));
+    // By the next day the unit has left the copy.
+    world.clock.advance(DAY_MS);
+    await world.ctx.background.runSchedules();
+
+    expect(await liftBar(unit.id, ana.email.toUpperCase())).toEqual([
+      0,
+      `${ana.email} may link unit ${unit.id} again.`,
+    ]);
+    expect((await link(ana, unit.id)).id).toBe(unit.id);
+    expect((await refusalOf(link(eve, unit.id))).code).toBe('link_undone');
+  });
+
+  test('is told why there was nothing to lift', async () => {
+    const { email, unit } = await world.customer();
+    const failure = (cause) => [1, expect.stringContaining(cause)];
+    expect(await liftBar(unit.id, email)).toEqual(failure('is not barred'));
+    expect(await liftBar('1', email)).toEqual(failure('has no unit 1'));
+    expect(await liftBar(unit.id, `outra.${email}`)).toEqual(failure('No account'));
+    expect(await liftBar(email, unit.id)).toEqual(failure('Usage'));
   });
 });
 

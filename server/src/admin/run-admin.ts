@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
-import { createDb, createPool } from '../db/database';
+import { createDb, createPool, type Db } from '../db/database';
 import { migrate } from '../db/migrate';
+import { createUtility } from '../gateways/utility';
 import { IMPORT_USAGE, importCommand } from '../imports/import-command';
 import { ImportError } from '../imports/import-error';
 import { createLog } from '../log';
@@ -15,26 +16,43 @@ import {
   UtilitySettings,
 } from '../settings';
 import { checkUtility } from './check-utility/check-utility';
+import { LIFT_BAR_USAGE, liftBarCommand, LiftBarError } from './lift-bar';
 
 const USAGE = `Commands:
   ${IMPORT_USAGE}
-  check-utility [--unit NUMBER --tax-id NUMBER] [--cursor CURSOR] [--write]`;
+  check-utility [--unit NUMBER --tax-id NUMBER] [--cursor CURSOR] [--write]
+  ${LIFT_BAR_USAGE}`;
+
+/** Their messages are written for the operator, who has no use for a stack. */
+const EXPLAINED = [SettingsError, ImportError, LiftBarError];
 
 /** Resolves to the exit code. */
 type Command = (args: string[], environment: NodeJS.ProcessEnv) => Promise<number>;
 
-const runImport: Command = async (args, environment) => {
-  const env = readSettings(v.pick(Settings, ['DATABASE_URL', 'PROFILE_FILE']), environment);
-  const profile = await blaming('PROFILE_FILE', readProfile(env.PROFILE_FILE));
-  const pool = createPool(env.DATABASE_URL, 3, createLog('error'));
+async function withDatabase(url: string, work: (db: Db) => Promise<void>): Promise<void> {
+  const pool = createPool(url, 3, createLog('error'));
   try {
     await blaming('DATABASE_URL', pool.query('select'));
     await migrate(pool);
-    await importCommand(args, { db: createDb(pool), profile });
-    return 0;
+    await work(createDb(pool));
   } finally {
     await pool.end();
   }
+}
+
+const runImport: Command = async (args, environment) => {
+  const env = readSettings(v.pick(Settings, ['DATABASE_URL', 'PROFILE_FILE']), environment);
+  const profile = await blaming('PROFILE_FILE', readProfile(env.PROFILE_FILE));
+  await withDatabase(env.DATABASE_URL, (db) => importCommand(args, { db, profile }));
+  return 0;
+};
+
+const runLiftBar: Command = async (args, environment) => {
+  const env = readSettings(v.pick(Settings, ['DATABASE_URL', 'SIGNING_KEY']), environment);
+  const utility = createUtility(utilityAddressOf(readSettings(UtilitySettings, environment)));
+  const settings = { signingKey: env.SIGNING_KEY };
+  await withDatabase(env.DATABASE_URL, (db) => liftBarCommand(args, { db, settings, utility }));
+  return 0;
 };
 
 const runCheckUtility: Command = async (args, environment) => {
@@ -47,6 +65,7 @@ const runCheckUtility: Command = async (args, environment) => {
 const COMMANDS = new Map([
   ['import', runImport],
   ['check-utility', runCheckUtility],
+  ['lift-bar', runLiftBar],
 ]);
 
 export const runAdmin: Command = async ([name = '', ...args], environment) => {
@@ -57,7 +76,7 @@ export const runAdmin: Command = async ([name = '', ...args], environment) => {
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
     if (code?.startsWith('ERR_PARSE_ARGS')) console.error(`${message}\n${USAGE}`);
-    else if (error instanceof SettingsError || error instanceof ImportError) console.error(message);
+    else if (EXPLAINED.some((kind) => error instanceof kind)) console.error(message);
     else console.error(error);
   }
   return 1;

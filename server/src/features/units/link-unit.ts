@@ -14,9 +14,9 @@ import { findAccess } from '../../access/units';
 import type { Context } from '../../context';
 import type { User } from '../accounts/users';
 import { isContactOnFile, startsConfirmed } from './contact-on-file';
+import { isBarred } from './link-bars';
 import { changeAccess, deleteLink, requireRoomForUnit } from './queries';
 import { tellHolder } from './tell-holder';
-import { isUndone } from './undo-link';
 
 const MISSES_OF_ACCOUNT: RateLimit = { name: 'link-miss-account', max: 10, windowMs: HOUR_MS };
 // Anyone can open many accounts under someone else's tax number, and guess from each of them.
@@ -25,8 +25,8 @@ const MISSES_OF_TAX_ID: RateLimit = { name: 'link-miss-tax-id', max: 30, windowM
 const NEW_LINKS: RateLimit = { name: 'new-link', max: 5, windowMs: DAY_MS };
 
 /** The unit's id, or null unless the typed, the account's and the holder's tax numbers agree. */
-async function matchUnit(
-  { utility }: Context,
+export async function matchUnit(
+  { utility }: Pick<Context, 'utility'>,
   account: User,
   { unitId: unitNumber, taxId }: UnitNumbers,
 ): Promise<string | null> {
@@ -40,7 +40,11 @@ async function matchUnit(
 }
 
 async function isHolderOnFile({ db }: Context, account: User, unitId: string): Promise<boolean> {
-  const unit = await db.selectFrom('units').select('record').where('id', '=', unitId).executeTakeFirst();
+  const unit = await db
+    .selectFrom('units')
+    .select('record')
+    .where('id', '=', unitId)
+    .executeTakeFirst();
   return unit !== undefined && isContactOnFile(account, unit.record.holder);
 }
 
@@ -74,7 +78,7 @@ function storeLink(ctx: Context, account: User, unitId: string): Promise<void> {
     if (earlier?.role === 'holder') return;
 
     const link = { userId: account.id, unitId, contractId: unit.contractId };
-    if (await isUndone({ ...ctx, db: trx }, link)) throw linkUndone();
+    if (await isBarred({ ...ctx, db: trx }, link)) throw linkUndone();
     await requireRoomForUnit(trx, account.id, unitId);
     await spendAttempt({ ...ctx, db: trx }, NEW_LINKS, `${account.id}/${unitId}`);
 

@@ -2,9 +2,8 @@ import { hash, randomBytes } from 'node:crypto';
 
 import { addMs, DAY_MS } from '@minha-luz/core/time/days';
 
-import { keyOf } from '../../access/key-of';
 import type { Basics } from '../../context';
-import { readUser } from '../accounts/users';
+import { barLink } from './link-bars';
 import { changeAccess } from './queries';
 import type { LinkKey } from './tables';
 
@@ -30,33 +29,11 @@ export function findLinkToUndo(ctx: Basics, token: string): Promise<LinkKey | un
     .executeTakeFirst();
 }
 
-/** Two, so that neither a new e-mail nor a new account on the same e-mail gets back in. */
-async function digestsOf(ctx: Basics, { userId, unitId, contractId }: LinkKey): Promise<string[]> {
-  const { id, email } = await readUser(ctx.db, { userId });
-  return [id, email].map((identity) =>
-    keyOf(ctx, 'undone-link', `${unitId}/${contractId}/${identity}`),
-  );
-}
-
-export async function isUndone(ctx: Basics, link: LinkKey): Promise<boolean> {
-  const undone = await ctx.db
-    .selectFrom('undoneLinks')
-    .select('digest')
-    .where('digest', 'in', await digestsOf(ctx, link))
-    .executeTakeFirst();
-  return undone !== undefined;
-}
-
 /** Ends a link, and keeps the account from making it again for as long as the contract lasts. */
 export async function undoLink(ctx: Basics, link: LinkKey): Promise<void> {
   const { userId, unitId, contractId } = link;
-  const digests = await digestsOf(ctx, link);
   await changeAccess(ctx.db, unitId, async (trx) => {
-    await trx
-      .insertInto('undoneLinks')
-      .values(digests.map((digest) => ({ digest })))
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    await barLink({ ...ctx, db: trx }, link);
     await trx
       .deleteFrom('unitLinks')
       .where((where) => where.and({ userId, unitId, contractId }))

@@ -5,9 +5,10 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../../context';
 import { HTML, renderPage } from '../../http/page';
-import { emailHint } from './contact-on-file';
 import { readUser } from '../accounts/users';
-import { findLinkToUndo, isUndone, UNDO_PATH, undoLink } from './undo-link';
+import { emailHint } from './contact-on-file';
+import { isBarred } from './link-bars';
+import { findLinkToUndo, UNDO_PATH, undoLink } from './undo-link';
 
 function questionPage(profile: Profile, unitId: string, email: string): string {
   return renderPage(
@@ -34,7 +35,10 @@ function undonePage(profile: Profile, unitId: string): string {
     'Vínculo desfeito',
     html`<section>
       <p>Esse cadastro perdeu o acesso à unidade <b>${unitId}</b> e não pode vinculá-la de novo.</p>
-      <p>Para saber se algum pedido foi feito em seu nome, ligue para ${profile.phones.service}.</p>
+      <p>
+        Se foi engano, ou para saber se algum pedido foi feito em seu nome, ligue para
+        ${profile.phones.service}.
+      </p>
     </section>`,
   );
 }
@@ -67,7 +71,7 @@ export async function serveUndoPage(fastify: FastifyInstance, ctx: Context): Pro
       if (!link) return reply.code(404).send(expiredPage(profile));
 
       if (method === 'POST') await undoLink(ctx, link);
-      if (await isUndone(ctx, link)) return undonePage(profile, link.unitId);
+      if (await isBarred(ctx, link)) return undonePage(profile, link.unitId);
       return questionPage(profile, link.unitId, (await readUser(db, link)).email);
     },
   });
