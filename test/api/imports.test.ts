@@ -72,6 +72,14 @@ describe('a refusal names the line, the column and the cause', () => {
     await expect(load(kind, samplesOf(kind)[0].replace(good, bad))).rejects.toThrow(message);
   });
 
+  test.each([
+    ['-25.4285', 'line 2, column "start_lat": the cell is empty, and its longitude is not'],
+    ['-49.2936', 'line 3, column "end_lng": the cell is empty, and its latitude is not'],
+  ])('a block without the %s of one of its ends', async (half, message) => {
+    const [, blocks] = samplesOf('streets');
+    await expect(load('streets', blocks.replace(half, ''))).rejects.toThrow(message);
+  });
+
   test('counting the title, empty rows and breaks inside cells', async () => {
     await expect(load('centres', SPREADSHEET.replace('-23,4205', 'x'))).rejects.toThrow(
       'line 7, column "Latitude"',

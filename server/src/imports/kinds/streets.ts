@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 
 import { TypedInteger } from '@minha-luz/core/formats/numbers';
+import type { Coordinates } from '@minha-luz/core/profile';
 import { sql } from 'kysely';
 import * as v from 'valibot';
 
@@ -52,9 +53,21 @@ const COLUMNS = {
   endLng: optional(LongitudeCell, 'end_lng'),
 };
 
-function readBlock(row: Row<typeof COLUMNS & { municipality: Column<string> }>): StreetBlock {
-  const lat = row.read('lat');
-  const lng = row.read('lng');
+type BlockRow = Row<typeof COLUMNS & { municipality: Column<string> }>;
+
+/** Half a position, completed from the block's middle, would be a point off the street. */
+function readTip(row: BlockRow, tip: 'start' | 'end'): Coordinates | undefined {
+  const [lat, lng] = [row.read(`${tip}Lat`), row.read(`${tip}Lng`)];
+  if (lat === null && lng === null) return undefined;
+  if (lat === null) throw row.refusal(`${tip}Lat`, 'is empty, and its longitude is not');
+  if (lng === null) throw row.refusal(`${tip}Lng`, 'is empty, and its latitude is not');
+  return { lat, lng };
+}
+
+function readBlock(row: BlockRow): StreetBlock {
+  const middle = { lat: row.read('lat'), lng: row.read('lng') };
+  const start = readTip(row, 'start') ?? middle;
+  const end = readTip(row, 'end') ?? middle;
   return {
     municipalityId: row.read('municipality'),
     street: row.read('street'),
@@ -65,12 +78,11 @@ function readBlock(row: Row<typeof COLUMNS & { municipality: Column<string> }>):
     neighbourhoodRight: row.read('neighbourhoodRight'),
     cepLeft: row.read('cepLeft'),
     cepRight: row.read('cepRight'),
-    lat,
-    lng,
-    startLat: row.read('startLat') ?? lat,
-    startLng: row.read('startLng') ?? lng,
-    endLat: row.read('endLat') ?? lat,
-    endLng: row.read('endLng') ?? lng,
+    ...middle,
+    startLat: start.lat,
+    startLng: start.lng,
+    endLat: end.lat,
+    endLng: end.lng,
   };
 }
 
