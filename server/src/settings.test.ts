@@ -41,6 +41,7 @@ test.each([
   ['APP_ORIGINS', 'https://luz.example,hidden'],
   ['TRUSTED_PROXIES', 'hidden'],
   ['TRUSTED_PROXIES', '0.0.0.0/0'],
+  ['TRUSTED_PROXIES', 'none,10.0.0.0/8'],
   ['PORT', '70000'],
   ['LOG_LEVEL', 'hidden'],
 ])('%s=%s is refused by name, and is not quoted', (name, value) => {
