@@ -10,7 +10,8 @@ import { createUtility, type UtilityAddress } from './gateways/utility';
 
 const REQUEST_CONNECTIONS = 12;
 const WORKER_CONNECTIONS = 12;
-const BULK_MAIL_CONNECTIONS = 5;
+/** A connection carries one mail at a time, so at 20 ms each these carry 2,000 a second. */
+const BULK_MAIL_CONNECTIONS = 40;
 
 export interface Addresses {
   databaseUrl: string;

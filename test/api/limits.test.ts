@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { createAccount } from '@minha-luz/core/api/accounts';
 import { exportBills, getBillPdf } from '@minha-luz/core/api/bills';
@@ -7,14 +8,16 @@ import { reportOutage } from '@minha-luz/core/api/outages';
 import { exportData } from '@minha-luz/core/api/privacy';
 import { submitReading } from '@minha-luz/core/api/self-reading';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@minha-luz/core/time/days';
+import { CURITIBA } from '@minha-luz/dev/demo/profile';
 import { environmentOf } from '@minha-luz/dev/environment';
 import { keyOf } from '@minha-luz/server/access/key-of';
 import { networkOf } from '@minha-luz/server/access/network';
+import { billsCsv } from '@minha-luz/server/features/bills/bills-csv';
 import { createFastify } from '@minha-luz/server/http/create-fastify';
 import { readSettings, Settings } from '@minha-luz/server/settings';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { newEmail, tally } from '../support/accounts';
+import { newEmail, newMobile, tally } from '../support/accounts';
 import { refusalOf } from '../support/client';
 import { send } from '../support/route-walk';
 import { whileLocked } from '../support/stalls';
@@ -78,6 +81,27 @@ test('an account makes 2,000 requests a day, and may still repeat the last', asy
   expect(await report(ana)).toHaveProperty('protocol');
 });
 
+test("by default, SMS go out at a pace that tells 1.4 million within the regulator's 15 minutes", async () => {
+  const crowd = await Promise.all(
+    Array.from({ length: 4 }, () => world.customer({ account: { mobile: newMobile() } })),
+  );
+  const area = { kind: 'emergency', municipalityId: CURITIBA, areas: [] };
+  world.utility.grid.open(
+    area,
+    crowd.map(({ unit }) => unit.id),
+  );
+  await world.drain();
+
+  const { busyUntil } = await ctx.db
+    .selectFrom('alertLanes')
+    .select('busyUntil')
+    .where('name', '=', 'outageSms')
+    .executeTakeFirstOrThrow();
+  const bookedMsEach = (busyUntil - clock.now()) / crowd.length;
+  expect(bookedMsEach).toBeGreaterThan(0);
+  expect(1_400_000 * bookedMsEach).toBeLessThan(15 * MINUTE_MS);
+});
+
 test.each([
   { what: 'a report', route: reportOutage, fits: 31_000, tooLong: 32_000 },
   { what: 'a reading, for its photo,', route: submitReading, fits: 4_000_000, tooLong: 4_300_000 },
@@ -124,6 +148,21 @@ describe("a burst of files leaves room for others' outage reports", () => {
     const { ok, ...refused } = await tally(80, () => pdfOf(ana));
     expect(ok).toBeGreaterThanOrEqual(33);
     expect(Object.keys(refused)).toEqual(['overloaded']);
+  });
+
+  test('a long spreadsheet is written in turns, and misses no row', async () => {
+    const { unit, bills } = await world.customer();
+    const rows = Array.from({ length: 1001 }, (_, kwh) => ({
+      ...unit,
+      bill: { ...bills[0], kwh },
+    }));
+    const writing = billsCsv(rows, ctx.profile, ctx.today());
+    expect(await Promise.race([writing, nextTurn('another request')])).toBe('another request');
+
+    const lines = String(await writing)
+      .split('\r\n')
+      .slice(1, -1);
+    expect(lines.map((line) => Number(line.split(';')[8]))).toEqual([...rows.keys()]);
   });
 
   test.each([

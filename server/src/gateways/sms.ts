@@ -1,4 +1,4 @@
-import { fetch } from 'undici';
+import { request } from 'undici';
 
 import { type Gateway, MessageRefused, RecipientRefused } from './delivery';
 
@@ -36,9 +36,9 @@ export function createKannelSms(sendsmsUrl: string): Sms {
       url.searchParams.set('text', inGsmAlphabet(text));
       url.searchParams.set('priority', bulk ? '0' : '1');
       url.searchParams.set('charset', 'UTF-8');
-      const response = await fetch(url, { signal: AbortSignal.timeout(10_000) });
-      const answer = await response.text();
-      if (!response.ok) throw failureOf(response.status, answer);
+      const { statusCode, body } = await request(url, { signal: AbortSignal.timeout(10_000) });
+      const answer = await body.text();
+      if (statusCode >= 300) throw failureOf(statusCode, answer);
     },
   };
 }

@@ -5,17 +5,18 @@ import type { Alert, Channel } from './channels';
 import { isQuietHour } from './quiet-hours';
 import { type Lane, lookAhead, readRecipients, type Recipient, type Stop } from './recipients';
 
-const DEFAULT_ALERTS_PER_SECOND = 50;
+/** REN 1.137/2025 gives 15 minutes, which for 1.4 million customers is 1,556 a second. */
+const DEFAULT_ALERTS_PER_SECOND = 2000;
 const SECOND_MS = 1000;
 
 /** Also the most that go out twice if the server dies between sending and noting it. */
-const MAX_STOPS_PER_STEP = 100;
+const MAX_STOPS_PER_STEP = 250;
 
 type Retry = Stop & { lane: Lane['name']; userId: string };
 
 /**
- * Sends a channel's alerts at a set rate. Nothing is stored for a recipient beforehand: each lane
- * only remembers how far it has come through the notices and their units.
+ * Sends a channel's alerts at a set rate, or its gateway's if that is lower. Nothing is stored for a
+ * recipient beforehand: each lane only remembers how far it has come through the notices and units.
  */
 export function alertSender(ctx: Context, channel: Channel): Loop {
   const { db, now, log } = ctx;
