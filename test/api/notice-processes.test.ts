@@ -24,7 +24,8 @@ test('with two server processes, a notice reaches the sockets of both, and its e
   expect(await nextTypes()).toEqual(['cutNotice', 'cutNotice']);
 
   // These servers have the real clock, and only an outage is e-mailed at any hour.
-  const alerts = () => world.inbox.to(ana.email).filter(({ subject }) => subject.startsWith('Falta'));
+  const alerts = () =>
+    world.inbox.to(ana.email).filter(({ subject }) => subject.startsWith('Falta'));
   await expect.poll(alerts, { timeout: 30_000 }).not.toEqual([]);
   await Promise.all(servers.map((server) => server.stop()));
   expect(alerts()).toHaveLength(1);
