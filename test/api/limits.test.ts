@@ -10,9 +10,12 @@ import { submitReading } from '@minha-luz/core/api/self-reading';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@minha-luz/core/time/days';
 import { CURITIBA } from '@minha-luz/dev/demo/profile';
 import { environmentOf } from '@minha-luz/dev/environment';
+import { createProcessorGate } from '@minha-luz/server/access/gate';
 import { keyOf } from '@minha-luz/server/access/key-of';
 import { networkOf } from '@minha-luz/server/access/network';
+import { requireUnit } from '@minha-luz/server/access/units';
 import { billsCsv } from '@minha-luz/server/features/bills/bills-csv';
+import { duplicatePdf } from '@minha-luz/server/features/bills/duplicate-pdf';
 import { createFastify } from '@minha-luz/server/http/create-fastify';
 import { readSettings, Settings } from '@minha-luz/server/settings';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -143,11 +146,19 @@ test.each([
 );
 
 describe("a burst of files leaves room for others' outage reports", () => {
-  test('PDFs past the queue are turned away', async () => {
-    const ana = await world.customer();
-    const { ok, ...refused } = await tally(80, () => pdfOf(ana));
-    expect(ok).toBeGreaterThanOrEqual(33);
-    expect(Object.keys(refused)).toEqual(['overloaded']);
+  test("past the queue our own PDF is turned away, and the utility's still comes", async () => {
+    const { id: userId, unit, bills } = await world.customer({ billing: { unpaid: 2 } });
+    const [official, ours] = [true, false].map((hasOfficialPdf, index) =>
+      world.utility.ledger.update('bill', bills[index].id, { hasOfficialPdf }),
+    );
+    await world.drain();
+    const access = await requireUnit(ctx.db, { userId }, unit.id, 'linked');
+    const fullGate = createProcessorGate();
+    for (let count = 0; count < 33; count++) void fullGate(() => new Promise(() => undefined));
+
+    const pdf = ({ id }) => duplicatePdf(ctx, access, id, fullGate);
+    expect(await refusalOf(pdf(ours))).toMatchObject({ status: 503, code: 'overloaded' });
+    expect(Buffer.from(await pdf(official)).toString()).toMatch(/^%PDF/);
   });
 
   test('a long spreadsheet is written in turns, and misses no row', async () => {

@@ -3,7 +3,7 @@ import type { Context } from '../../../context';
 import { sendBatch, sendOrDrop } from '../../../gateways/delivery';
 import type { Alert, Channel } from './channels';
 import { isQuietHour } from './quiet-hours';
-import { type Lane, lookAhead, readRecipients, type Recipient, type Stop } from './recipients';
+import { type Lane, lookAhead, readRecipients, type Stop } from './recipients';
 
 /** REN 1.137/2025 gives 15 minutes, which for 1.4 million customers is 1,556 a second. */
 const DEFAULT_ALERTS_PER_SECOND = 2000;
