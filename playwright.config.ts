@@ -19,7 +19,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'whole', testMatch: WHOLE_BROWSER, use: { launchOptions: chromiumOptions() } },
+    {
+      name: 'whole',
+      testMatch: WHOLE_BROWSER,
+      workers: 1,
+      use: { launchOptions: chromiumOptions() },
+    },
     {
       name: 'pages',
       testIgnore: WHOLE_BROWSER,
