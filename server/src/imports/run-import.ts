@@ -29,6 +29,8 @@ export async function runImport(
   settings: ImportSettings,
 ): Promise<string> {
   return settings.db.transaction().execute(async (db) => {
+    // Reading a large file may keep the transaction waiting for longer than the server's ever do.
+    await sql`set local idle_in_transaction_session_timeout = '1h'`.execute(db);
     // Two at once would each miss the other's rows when clearing away the old ones.
     await sql`select pg_advisory_xact_lock(hashtext(${`import ${kind}`}))`.execute(db);
     return IMPORTERS[kind](decode(bytes), { ...settings, db });
