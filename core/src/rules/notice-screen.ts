@@ -1,5 +1,6 @@
 import type { NoticeData } from '../api/notices';
 import { screenOfBill } from './bill-screen';
+import { screenOfProtocol } from './protocol-screen';
 
 /** The address in the app that a notice leads to, from a tap or from a link in an e-mail. */
 export function screenOfNotice(notice: NoticeData): string {
@@ -12,7 +13,7 @@ export function screenOfNotice(notice: NoticeData): string {
     case 'cutNotice':
       return '/bills';
     case 'protocol':
-      return `/protocols/${protocolNumber}`;
+      return screenOfProtocol(protocolNumber);
     default:
       return `/shutdowns/${shutdownId}`;
   }

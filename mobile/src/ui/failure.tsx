@@ -12,6 +12,7 @@ import {
 } from '@minha-luz/core/api/refusals';
 import { formatProtocolNumber } from '@minha-luz/core/formats/ids';
 import { Refusal } from '@minha-luz/core/http/refusal';
+import { screenOfProtocol } from '@minha-luz/core/rules/protocol-screen';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -56,7 +57,7 @@ export function Failure({ error, word }: { error: unknown; word?: WordFailure })
   const failureText = useFailureText();
   if (!error) return null;
   const openProtocol = requestInProgress.matches(error)
-    ? () => router.push(`/protocols/${error.data.protocolNumber}`)
+    ? () => router.push(screenOfProtocol(error.data.protocolNumber))
     : undefined;
   return (
     <Banner

@@ -2,8 +2,9 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { daysBetween, formatDay, MINUTE_MS } from '@minha-luz/core/time/days';
 import { formatTime, wallClock } from '@minha-luz/core/time/wall-clock';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
+import { useNow } from '../device/clock';
 import { useProfile } from '../runtime/runtime';
 
 type When = string | number | Date;
@@ -31,11 +32,7 @@ export function capitalise(text: string): string {
 export function useTime(): Time {
   const { t, i18n } = useLingui();
   const { timeZone } = useProfile();
-  const [now, setNow] = useState(() => new Date());
-  useEffect(() => {
-    const ticking = setInterval(() => setNow(new Date()), MINUTE_MS / 2);
-    return () => clearInterval(ticking);
-  }, []);
+  const now = useNow();
   const today = useMemo(() => wallClock(now, timeZone).day, [now, timeZone]);
 
   const nameMonth = (month: string, year?: 'numeric'): string =>

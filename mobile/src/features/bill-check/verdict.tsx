@@ -16,7 +16,7 @@ import type { Tone } from '../../ui/theme';
 import { useTime } from '../../ui/use-time';
 import { BillRow } from '../bills/bill-row';
 import { DueBadge } from '../bills/due-badge';
-import { useUnitWords } from '../home/current-unit';
+import { useUnitWords } from '../units/current-unit';
 import { CodeFacts } from './code-facts';
 
 function Answer({ tone, title, detail }: { tone: Tone; title: string; detail: string }): ReactNode {

@@ -15,7 +15,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Loaded, Unloaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 import { useTime } from '../../ui/use-time';
-import { useCurrentUnit, useUnitWords } from '../home/current-unit';
+import { useCurrentUnit, useUnitWords } from '../units/current-unit';
 import { BillChange } from './bill-change';
 import { BillItems } from './bill-items';
 import { shareBillPdf } from './bill-pdfs';

@@ -18,7 +18,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
-import { UnitScreen } from '../home/unit-screen';
+import { UnitScreen } from '../units/unit-screen';
 import { BillRow } from './bill-row';
 import { DueBadge } from './due-badge';
 

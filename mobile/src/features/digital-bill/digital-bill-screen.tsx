@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { BillDelivery } from '@minha-luz/core/api/digital-bill';
 import type { HomeUnit } from '@minha-luz/core/api/home';
 import { formatProtocolNumber } from '@minha-luz/core/formats/ids';
+import { screenOfProtocol } from '@minha-luz/core/rules/protocol-screen';
 import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
@@ -12,8 +13,8 @@ import { Loaded } from '../../ui/loaded';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { useTime } from '../../ui/use-time';
-import { UnitScreen } from '../home/unit-screen';
 import { ConfirmLink } from '../units/confirm-link';
+import { UnitScreen } from '../units/unit-screen';
 import { DeliveryForm } from './delivery-form';
 
 function ConsentRow({ delivery: { email, consent } }: { delivery: BillDelivery }): ReactNode {
@@ -27,7 +28,7 @@ function ConsentRow({ delivery: { email, consent } }: { delivery: BillDelivery }
       icon={ShieldCheck}
       title={email ? t`Consent recorded` : t`Consent withdrawn`}
       detail={t`${when} · protocol ${number}`}
-      onPress={() => router.push(`/protocols/${consent.protocolNumber}`)}
+      onPress={() => router.push(screenOfProtocol(consent.protocolNumber))}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { DueDayTerms } from '@minha-luz/core/api/due-day';
 import { formatProtocolNumber } from '@minha-luz/core/formats/ids';
 import { dueDayFixedUntil } from '@minha-luz/core/rules/due-day';
+import { screenOfProtocol } from '@minha-luz/core/rules/protocol-screen';
 import { formatDay } from '@minha-luz/core/time/days';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -15,7 +16,7 @@ import { Loaded } from '../../ui/loaded';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { useTime } from '../../ui/use-time';
-import { UnitScreen } from '../home/unit-screen';
+import { UnitScreen } from '../units/unit-screen';
 import { DueDayForm } from './due-day-form';
 
 function ChangeOrWait({ terms, change }: { terms: DueDayTerms; change: ChangeDueDay }): ReactNode {
@@ -44,7 +45,7 @@ function ChangeOrWait({ terms, change }: { terms: DueDayTerms; change: ChangeDue
             icon={ClipboardList}
             title={day ? t`Your last change` : t`A change is under way`}
             detail={formatProtocolNumber(protocolNumber)}
-            onPress={() => router.push(`/protocols/${protocolNumber}`)}
+            onPress={() => router.push(screenOfProtocol(protocolNumber))}
           />
         </Rows>
       )}

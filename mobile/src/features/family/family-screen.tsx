@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
-import { UnitScreen } from '../home/unit-screen';
+import { UnitScreen } from '../units/unit-screen';
 import { FamilyAccess } from './family-access';
 
 export function FamilyScreen(): ReactNode {

@@ -18,7 +18,7 @@ import { Card } from '../../ui/card';
 import { Failure, type WordFailure } from '../../ui/failure';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
-import { useChooseUnit } from '../home/current-unit';
+import { useChooseUnit } from '../units/current-unit';
 
 function Offer({ invitation }: { invitation: ReceivedInvitation }): ReactNode {
   const { t } = useLingui();

@@ -6,7 +6,7 @@ import { useBills } from '../../api/bills';
 import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
 import { ExportBillsButton } from '../bills/export-bills-button';
-import { UnitScreen } from '../home/unit-screen';
+import { UnitScreen } from '../units/unit-screen';
 import { ConsumptionCard } from './consumption-card';
 import { Payments } from './payments';
 

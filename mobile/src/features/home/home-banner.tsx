@@ -12,7 +12,7 @@ import { Icon } from '../../ui/icon';
 import { Logo } from '../../ui/logo';
 import { Tappable } from '../../ui/tappable';
 import { Text } from '../../ui/text';
-import { useUnitWords } from './current-unit';
+import { useUnitWords } from '../units/current-unit';
 import { SupplyBadge } from './supply-badge';
 
 export function BrandBanner(): ReactNode {

@@ -12,7 +12,7 @@ import { Badge } from '../../ui/badge';
 import { Rows } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { useTime } from '../../ui/use-time';
-import { useCurrentUnit } from './current-unit';
+import { useCurrentUnit } from '../units/current-unit';
 
 /** Home is about one unit, so this keeps trouble at the others from going unseen. */
 export function OtherUnitsRow(): ReactNode {

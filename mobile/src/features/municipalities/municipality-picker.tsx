@@ -13,7 +13,7 @@ import { TextBox } from '../../ui/form/text-box';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { useCurrentUnit } from '../home/current-unit';
+import { useCurrentUnit } from '../units/current-unit';
 
 const CHOSEN_MUNICIPALITY: Preference<string | null> = {
   name: 'municipality',

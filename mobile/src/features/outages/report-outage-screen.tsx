@@ -15,8 +15,8 @@ import { useDraftForm } from '../../ui/form/use-draft-form';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { NoPowerCard } from '../home/supply-cards';
-import { UnitScreen } from '../home/unit-screen';
 import { KnownOutage } from '../shutdowns/known-outage';
+import { UnitScreen } from '../units/unit-screen';
 import { OtherChannels } from './other-channels';
 import { ReportFields } from './report-fields';
 

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Protocol } from '@minha-luz/core/api/protocols';
 import { formatProtocolNumber } from '@minha-luz/core/formats/ids';
+import { screenOfProtocol } from '@minha-luz/core/rules/protocol-screen';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -26,7 +27,7 @@ export function ProtocolRow({ protocol, title, onPress, children }: ProtocolRowP
     <Row
       title={title ?? t(TYPE_NAMES[protocol.type])}
       detail={`${formatProtocolNumber(number)} · ${time.moment(protocol.createdAt)}`}
-      onPress={onPress ?? (() => router.push(`/protocols/${number}`))}
+      onPress={onPress ?? (() => router.push(screenOfProtocol(number)))}
     >
       {id !== null && <Text variant="caption">{t`Unit ${id}`}</Text>}
       <ProtocolBadges protocol={protocol} />

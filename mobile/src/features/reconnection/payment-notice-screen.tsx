@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { useSendPaymentNotice } from '../../api/reconnection';
-import { UnitScreen } from '../home/unit-screen';
+import { UnitScreen } from '../units/unit-screen';
 import { CutForDebt } from './cut-for-debt';
 import { PaymentNoticeForm } from './payment-notice-form';
 

@@ -13,7 +13,7 @@ import { Card, Rows } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { useTime } from '../../ui/use-time';
-import { UnitScreen } from '../home/unit-screen';
+import { UnitScreen } from '../units/unit-screen';
 import { CutForDebt } from './cut-for-debt';
 import { DebtsInTheWay } from './debts-in-the-way';
 import { ReconnectionForm } from './reconnection-form';

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Receipt } from '@minha-luz/core/api/protocols';
+import { screenOfProtocol } from '@minha-luz/core/rules/protocol-screen';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
@@ -55,7 +56,7 @@ export function UnderWay({
       <Button
         variant="tinted"
         label={t`See protocol`}
-        onPress={() => router.push(`/protocols/${protocol.number}`)}
+        onPress={() => router.push(screenOfProtocol(protocol.number))}
       />
     </Card>
   );

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReadingTerms } from '@minha-luz/core/api/self-reading';
 import { formatInteger } from '@minha-luz/core/formats/numbers';
+import { screenOfProtocol } from '@minha-luz/core/rules/protocol-screen';
 import { type ReadingWindow, readingWindows } from '@minha-luz/core/rules/self-reading';
 import { formatDay } from '@minha-luz/core/time/days';
 import { router } from 'expo-router';
@@ -16,7 +17,7 @@ import { Loaded } from '../../ui/loaded';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { useTime } from '../../ui/use-time';
-import { UnitScreen } from '../home/unit-screen';
+import { UnitScreen } from '../units/unit-screen';
 import { ReadingForm } from './reading-form';
 
 function NextWindow({ window }: { window: ReadingWindow }): ReactNode {
@@ -40,7 +41,7 @@ function SentReading({ sent }: { sent: NonNullable<ReadingTerms['sent']> }): Rea
       icon={CircleCheck}
       title={t`You have sent the reading ${value}`}
       detail={t`If it was wrong, send another to replace it.`}
-      onPress={() => router.push(`/protocols/${sent.protocolNumber}`)}
+      onPress={() => router.push(screenOfProtocol(sent.protocolNumber))}
     />
   );
 }

@@ -24,7 +24,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 import { ReceivedInvitations } from '../family/received-invitations';
-import { useChooseUnit } from '../home/current-unit';
+import { useChooseUnit } from './current-unit';
 
 function useLinkFailureText(): WordFailure {
   const { t } = useLingui();

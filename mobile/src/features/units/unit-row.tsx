@@ -18,8 +18,8 @@ import { goBack } from '../../ui/screen-frame';
 import { Tappable } from '../../ui/tappable';
 import { Text } from '../../ui/text';
 import { useColours } from '../../ui/theme';
-import { useChooseUnit, useUnitWords } from '../home/current-unit';
 import { SupplyBadge } from '../home/supply-badge';
+import { useChooseUnit, useUnitWords } from './current-unit';
 
 interface UnitRowProps {
   unit: HomeUnit;

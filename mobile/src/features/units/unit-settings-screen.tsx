@@ -17,8 +17,8 @@ import { goBack } from '../../ui/screen-frame';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 import { FamilyAccess } from '../family/family-access';
-import { useUnitWords } from '../home/current-unit';
 import { SupplyBadge } from '../home/supply-badge';
+import { useUnitWords } from './current-unit';
 import { NicknameForm } from './nickname-form';
 
 function Identity({ unit }: { unit: HomeUnit }): ReactNode {

@@ -18,8 +18,8 @@ import { ListScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTime } from '../../ui/use-time';
 import { ExportBillsButton } from '../bills/export-bills-button';
-import { useCurrentUnit } from '../home/current-unit';
 import { LinkPrompt } from '../home/link-prompt';
+import { useCurrentUnit } from './current-unit';
 import { UnitRow } from './unit-row';
 
 /** Fewer than this are all on screen at once. */

@@ -10,8 +10,8 @@ import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Unloaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
+import { LinkPrompt } from '../home/link-prompt';
 import { useCurrentUnit, useUnitWords } from './current-unit';
-import { LinkPrompt } from './link-prompt';
 
 interface UnitScreenProps {
   title: string;
