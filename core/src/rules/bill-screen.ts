@@ -2,3 +2,7 @@
 export function screenOfBill(unitId: string, billId: string): string {
   return `/bills/${billId}?unit=${unitId}`;
 }
+
+export function screenOfDebts(unitId: string): string {
+  return `/bills?unit=${unitId}`;
+}

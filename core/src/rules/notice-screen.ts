@@ -1,5 +1,5 @@
 import type { NoticeData } from '../api/notices';
-import { screenOfBill } from './bill-screen';
+import { screenOfBill, screenOfDebts } from './bill-screen';
 import { screenOfProtocol } from './protocol-screen';
 
 /** The address in the app that a notice leads to, from a tap or from a link in an e-mail. */
@@ -11,7 +11,7 @@ export function screenOfNotice(notice: NoticeData): string {
     case 'overdue':
       return screenOfBill(unitId ?? '', billId);
     case 'cutNotice':
-      return '/bills';
+      return screenOfDebts(unitId ?? '');
     case 'protocol':
       return screenOfProtocol(protocolNumber);
     default:

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { HomeUnit } from '@minha-luz/core/api/home';
 import { municipalityName } from '@minha-luz/core/profile';
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { useHome } from '../../api/home';
 import { useProfile } from '../../runtime/runtime';
@@ -18,10 +19,13 @@ export function useCurrentUnit(): HomeUnit | undefined {
 
 export function useChooseUnit(): (unitId: string) => void {
   const queryClient = useQueryClient();
-  return (unitId) => {
-    queryClient.setQueryDefaults(CHOICE.queryKey, CHOICE);
-    queryClient.setQueryData(CHOICE.queryKey, unitId);
-  };
+  return useCallback(
+    (unitId) => {
+      queryClient.setQueryDefaults(CHOICE.queryKey, CHOICE);
+      queryClient.setQueryData(CHOICE.queryKey, unitId);
+    },
+    [queryClient],
+  );
 }
 
 interface UnitWords {

@@ -1,17 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
 import type { HomeUnit } from '@minha-luz/core/api/home';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Lock from 'lucide-react-native/icons/lock';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, type ReactNode, useEffect } from 'react';
 
 import { useHome } from '../../api/home';
 import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Unloaded } from '../../ui/loaded';
+import { Loaded, Unloaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 import { LinkPrompt } from '../home/link-prompt';
 import { useCurrentUnit, useUnitWords } from './current-unit';
+import { NotLinked } from './not-linked';
 
 interface UnitScreenProps {
   title: string;
@@ -23,6 +24,22 @@ interface UnitScreenProps {
   children: (unit: HomeUnit) => ReactNode;
 }
 
+/** A unit that a link names becomes the current one. It then leaves the address, to allow a switch. */
+function useAddressedUnit(): HomeUnit | undefined {
+  const { unit: namedId } = useLocalSearchParams<{ unit?: string }>();
+  const navigation = useNavigation<{ setParams: (params: { unit: undefined }) => void }>();
+  const chooseUnit = useChooseUnit();
+  const current = useCurrentUnit();
+  const named = useHome().data?.units.find(({ id }) => id === namedId);
+
+  useEffect(() => {
+    if (!named) return;
+    chooseUnit(named.id);
+    navigation.setParams({ unit: undefined });
+  }, [named, chooseUnit, navigation]);
+  return namedId ? named : current;
+}
+
 /** A screen about the current unit, which names it and lets the customer switch to another. */
 export function UnitScreen({
   holderOnly,
@@ -32,12 +49,14 @@ export function UnitScreen({
 }: UnitScreenProps): ReactNode {
   const { t } = useLingui();
   const home = useHome();
-  const unit = useCurrentUnit();
+  const unit = useAddressedUnit();
   const wordsOf = useUnitWords();
 
   function renderContent(): ReactNode {
     if (!home.data) return <Unloaded query={home} />;
-    if (!unit) return withoutUnit;
+    if (home.data.units.length === 0) return withoutUnit;
+    // The units on the device may be older than the link.
+    if (!unit) return <Loaded query={home}>{() => <NotLinked />}</Loaded>;
     if (holderOnly && unit.role !== 'holder') {
       const detail = t`You were invited to follow this unit. Ask its holder to make this request.`;
       return <EmptyState icon={Lock} tone="muted" title={t`Only for the holder`} detail={detail} />;
@@ -45,7 +64,7 @@ export function UnitScreen({
     return <Fragment key={unit.id}>{children(unit)}</Fragment>;
   }
 
-  const action = home.data && home.data.units.length > 1 && (
+  const action = unit && home.data && home.data.units.length > 1 && (
     <IconButton
       label={t`Switch unit`}
       icon={ArrowLeftRight}

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { HomeUnit } from '@minha-luz/core/api/home';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { Fragment, type ReactNode, useState } from 'react';
 
@@ -20,6 +20,7 @@ import { FamilyAccess } from '../family/family-access';
 import { SupplyBadge } from '../home/supply-badge';
 import { useUnitWords } from './current-unit';
 import { NicknameForm } from './nickname-form';
+import { NotLinked } from './not-linked';
 
 function Identity({ unit }: { unit: HomeUnit }): ReactNode {
   const { nameAndNumber, place } = useUnitWords()(unit);
@@ -67,20 +68,6 @@ function UnlinkButton({ unit, unlink }: { unit: HomeUnit; unlink: Change }): Rea
         />
       )}
     </>
-  );
-}
-
-function NotLinked(): ReactNode {
-  const { t } = useLingui();
-  return (
-    <EmptyState
-      icon={Unlink}
-      tone="muted"
-      title={t`This unit is not in your account`}
-      detail={t`It was unlinked, or your access to it has ended.`}
-    >
-      <Button variant="tinted" label={t`My units`} onPress={() => router.dismissTo('/units')} />
-    </EmptyState>
   );
 }
 
