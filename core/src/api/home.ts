@@ -8,7 +8,7 @@ import { Role } from './access';
 
 export const UnpaidBill = v.object({
   ...v.pick(Bill, ['id', 'refMonth', 'amountCents', 'dueDate', 'payableUntil']).entries,
-  ...v.pick(Bill, ['barcode', 'pixCode']).entries,
+  ...v.pick(Bill, ['barcode', 'pixCode', 'noCodeReason']).entries,
   status: BillStatus,
 });
 export type UnpaidBill = v.InferOutput<typeof UnpaidBill>;

@@ -1,12 +1,21 @@
 import type { HomeUnit } from '../api/home';
 import { sumCents } from '../formats/numbers';
-import { billStatus } from './bill-status';
+import { billStatus, isCarriedOver } from './bill-status';
 
 /** Most urgent first. */
 const URGENCIES = ['cut', 'cutNotice', 'outage', 'overdue', 'none'] as const;
 type Urgency = (typeof URGENCIES)[number];
 
 type Situation = Pick<HomeUnit, 'supplyStatus' | 'cutNoticeDate' | 'unpaidBills'>;
+
+export function billsToPay({ unpaidBills }: Situation): HomeUnit['unpaidBills'] {
+  return unpaidBills.filter((bill) => !isCarriedOver(bill));
+}
+
+/** The day from which the power may be cut. The notice outlasts the cut, and then warns of nothing. */
+export function comingCutDate({ supplyStatus, cutNoticeDate }: Situation): string | null {
+  return supplyStatus === 'cut' ? null : cutNoticeDate;
+}
 
 export function overdueBills({ unpaidBills }: Situation, today: string): HomeUnit['unpaidBills'] {
   return unpaidBills.filter((bill) => billStatus(bill, today) === 'overdue');
@@ -29,7 +38,7 @@ export function totalOwed(
   today: string,
 ): { owedCents: number; overdueCents: number } {
   return {
-    owedCents: sumCents(units.flatMap(({ unpaidBills }) => unpaidBills)),
+    owedCents: sumCents(units.flatMap(billsToPay)),
     overdueCents: sumCents(units.flatMap((unit) => overdueBills(unit, today))),
   };
 }

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { UnpaidBill } from '@minha-luz/core/api/home';
 import { formatInteger, formatMoney } from '@minha-luz/core/formats/numbers';
-import { billStatus } from '@minha-luz/core/rules/bill-status';
+import { billStatus, isCarriedOver } from '@minha-luz/core/rules/bill-status';
 import { formatDay } from '@minha-luz/core/time/days';
 import type { ReactNode } from 'react';
 
@@ -16,8 +16,8 @@ export function BillSummary({ bill, kwh }: { bill: UnpaidBill; kwh?: number }): 
   const { today } = useTime();
   const day = formatDay(bill.dueDate);
   const use = kwh === undefined ? '' : ` · ${formatInteger(kwh)}\u00a0kWh`;
-  const lastDay =
-    bill.payableUntil && billStatus(bill, today) === 'open' ? formatDay(bill.payableUntil) : null;
+  const payable = billStatus(bill, today) === 'open' && !isCarriedOver(bill);
+  const lastDay = payable && bill.payableUntil ? formatDay(bill.payableUntil) : null;
   return (
     <Card accessible>
       <DueBadge bill={bill} />

@@ -2,6 +2,8 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { HomeUnit, UnpaidBill } from '@minha-luz/core/api/home';
 import { formatMoney, sumCents } from '@minha-luz/core/formats/numbers';
+import { isCarriedOver } from '@minha-luz/core/rules/bill-status';
+import { billsToPay, comingCutDate } from '@minha-luz/core/rules/unit-urgency';
 import { formatDay } from '@minha-luz/core/time/days';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -26,38 +28,47 @@ function DebtRow({ bill, unitId }: { bill: UnpaidBill; unitId: string }): ReactN
   const { t } = useLingui();
   const day = formatDay(bill.dueDate);
   return (
-    <BillRow bill={{ ...bill, unitId }} detail={t`Due on ${day}`}>
+    <BillRow bill={{ ...bill, unitId }} detail={isCarriedOver(bill) ? undefined : t`Due on ${day}`}>
       <DueBadge bill={bill} />
     </BillRow>
   );
 }
 
-function UnpaidBills({ unit }: { unit: HomeUnit }): ReactNode {
+function AmountOwed({ unit }: { unit: HomeUnit }): ReactNode {
   const { t } = useLingui();
-  const count = unit.unpaidBills.length;
+  const bills = billsToPay(unit);
+  const count = bills.length;
   if (count === 0) {
     const detail = t`The next one will appear here as soon as it is issued.`;
     return <EmptyState icon={CircleCheck} title={t`No bills to pay`} detail={detail} />;
   }
 
-  const cutDay = unit.cutNoticeDate && !unit.cut ? formatDay(unit.cutNoticeDate) : null;
+  return (
+    <Card accessible>
+      <Text colour="muted">{t`${plural(count, { one: '# bill', other: '# bills' })} to pay`}</Text>
+      <Text variant="figure">{formatMoney(sumCents(bills))}</Text>
+      <Text variant="caption">{t`A payment can take up to 1 business day to show here.`}</Text>
+    </Card>
+  );
+}
+
+function UnpaidBills({ unit }: { unit: HomeUnit }): ReactNode {
+  const { t } = useLingui();
+  const cutDate = comingCutDate(unit);
+  const cutDay = cutDate && formatDay(cutDate);
   return (
     <>
-      <Card accessible>
-        <Text colour="muted">
-          {t`${plural(count, { one: '# bill', other: '# bills' })} to pay`}
-        </Text>
-        <Text variant="figure">{formatMoney(sumCents(unit.unpaidBills))}</Text>
-        <Text variant="caption">{t`A payment can take up to 1 business day to show here.`}</Text>
-      </Card>
-      {cutDay !== null && (
+      <AmountOwed unit={unit} />
+      {cutDay !== null && billsToPay(unit).length > 0 && (
         <Banner tone="danger" title={t`To avoid a cut, pay what is overdue before ${cutDay}.`} />
       )}
-      <Rows>
-        {unit.unpaidBills.map((bill) => (
-          <DebtRow key={bill.id} bill={bill} unitId={unit.id} />
-        ))}
-      </Rows>
+      {unit.unpaidBills.length > 0 && (
+        <Rows>
+          {unit.unpaidBills.map((bill) => (
+            <DebtRow key={bill.id} bill={bill} unitId={unit.id} />
+          ))}
+        </Rows>
+      )}
     </>
   );
 }

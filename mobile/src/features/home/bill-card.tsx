@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { HomeUnit } from '@minha-luz/core/api/home';
 import { formatMoney, sumCents } from '@minha-luz/core/formats/numbers';
-import { overdueBills } from '@minha-luz/core/rules/unit-urgency';
+import { billsToPay, comingCutDate, overdueBills } from '@minha-luz/core/rules/unit-urgency';
 import { formatDay } from '@minha-luz/core/time/days';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -23,13 +23,13 @@ import { CopyBarcodeButton, CopyPixButton } from '../bills/copy-buttons';
 export function BillCard({ unit }: { unit: HomeUnit }): ReactNode {
   const { t } = useLingui();
   const time = useTime();
-  const [bill] = unit.unpaidBills;
+  const [bill] = billsToPay(unit);
   if (!bill) {
     return (
       <Rows>
         <Row
           icon={CircleCheck}
-          title={t`All bills are paid`}
+          title={unit.unpaidBills.length === 0 ? t`All bills are paid` : t`No bills to pay`}
           detail={t`See your history`}
           onPress={() => router.push('/bills/history')}
         />
@@ -39,7 +39,8 @@ export function BillCard({ unit }: { unit: HomeUnit }): ReactNode {
 
   const { pixCode, barcode } = bill;
   const month = time.month(bill.refMonth);
-  const cutDay = unit.cutNoticeDate && !unit.cut ? formatDay(unit.cutNoticeDate) : null;
+  const cutDate = comingCutDate(unit);
+  const cutDay = cutDate && formatDay(cutDate);
   return (
     <Card>
       <View style={styles.heading}>

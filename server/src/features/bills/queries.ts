@@ -61,7 +61,7 @@ export async function findBillByCode(
   return row?.record;
 }
 
-/** The user's unpaid bill of this amount, since a fake tends to copy one, or else their oldest. */
+/** The user's payable bill of this amount, since a fake tends to copy one, or else their oldest. */
 export async function findBillToPay(
   basics: Basics,
   userId: string,
@@ -70,6 +70,7 @@ export async function findBillToPay(
   const row = await billsOfUser(basics, userId)
     .select('record')
     .where('paid', '=', false)
+    .where(sql`record->>'noCodeReason'`, 'is distinct from', 'too_small')
     .orderBy(sql`(record->'amountCents')::bigint = ${amountCents}`, 'desc')
     .orderBy('dueDate')
     .orderBy('bills.id')

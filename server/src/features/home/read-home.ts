@@ -19,6 +19,7 @@ const BILL_FIELDS = [
   'payableUntil',
   'barcode',
   'pixCode',
+  'noCodeReason',
 ];
 const SHUTDOWN_FIELDS = ['id', 'kind', 'status', 'start', 'end', 'estimate'];
 
