@@ -1,22 +1,13 @@
-import { overloaded } from '@minha-luz/core/api/refusals';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { retryDelayMs } from '@minha-luz/core/rules/back-off';
 import { QueryClient } from '@tanstack/react-query';
-import {
-  persistQueryClientRestore,
-  persistQueryClientSubscribe,
-} from '@tanstack/react-query-persist-client';
 
 import type { Folder } from '../device/folder';
-import { isTransient } from './client';
+import { keepInFile } from './cache-file';
+import { isCustomersOwn } from './keys';
+import { createQueryCache, deservesRetry } from './setbacks';
 
-const FRESH_MS = 10_000;
-const MAX_RETRIES = 2;
-
-/** Doubles each time, and is spread out, so that phones that failed together retry apart. */
-function retryDelayMs(failures: number, error: unknown): number {
-  const askedMs = overloaded.matches(error) ? error.data.retryAfterSeconds * 1000 : 0;
-  return Math.max(askedMs, 500 * 2 ** failures) * (1 + Math.random());
-}
+/** A screen that opens asks again for whatever is older than this. */
+export const FRESH_MS = 10_000;
 
 export interface Cache {
   queryClient: QueryClient;
@@ -26,40 +17,30 @@ export interface Cache {
 /** A session's cache, filled from its folder. Only queries marked `offline` reach the disk. */
 export async function openCache(folder: Folder): Promise<Cache> {
   const queryClient = new QueryClient({
+    queryCache: createQueryCache(),
     defaultOptions: {
       queries: {
         staleTime: FRESH_MS,
-        retry: (failures, error) => failures < MAX_RETRIES && isTransient(error),
-        retryDelay: retryDelayMs,
+        retry: deservesRetry,
+        retryDelay: (retries, error) =>
+          retryDelayMs({ failures: retries + 1, error, chance: Math.random() }),
       },
       // A write is never held back to fire later, when the customer no longer expects it.
       mutations: { networkMode: 'always' },
       hydrate: { queries: { gcTime: Infinity } },
     },
   });
-  const persister = createAsyncStoragePersister({
-    key: 'answers.json',
-    throttleTime: 200,
-    storage: { getItem: folder.readText, setItem: folder.write, removeItem: folder.remove },
-  });
-
-  // An unreadable cache is discarded by the library, and the app starts without it.
-  await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }).catch(
-    () => undefined,
-  );
+  // Two files, so that a keystroke does not rewrite every bill.
+  const stops = await Promise.all([
+    keepInFile(queryClient, folder, 'answers.json', (key) => !isCustomersOwn(key)),
+    keepInFile(queryClient, folder, 'drafts.json', isCustomersOwn),
+  ]);
   await queryClient.invalidateQueries();
-  const stopSaving = persistQueryClientSubscribe({
-    queryClient,
-    persister,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) => meta?.offline === true && state.data !== undefined,
-    },
-  });
 
   return {
     queryClient,
     close() {
-      stopSaving();
+      for (const stop of stops) stop();
       queryClient.clear();
     },
   };

@@ -20,6 +20,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useSession } from '../runtime/runtime';
+import { keyOf } from './keys';
 import { useApiQuery } from './use-api-query';
 import { usePagedQuery } from './use-paged-query';
 
@@ -42,7 +43,7 @@ export function useChangeAlerts(): UseMutationResult<AlertSettings, Error, Parti
   return useMutation({
     scope: { id: changeAlertSettings.path },
     mutationFn: (body) => call(changeAlertSettings, { body }),
-    onSuccess: (settings) => queryClient.setQueryData([getAlertSettings.path, {}], settings),
+    onSuccess: (settings) => queryClient.setQueryData(keyOf(getAlertSettings, {}), settings),
   });
 }
 
@@ -55,6 +56,6 @@ export function useFollow(shutdownId: string): UseMutationResult<Followed, Error
   const input = { params: { shutdownId } };
   return useMutation({
     mutationFn: (on) => (on ? call(followShutdown, input) : call(unfollowShutdown, input)),
-    onSuccess: (followed) => queryClient.setQueryData([listFollowed.path, {}], followed),
+    onSuccess: (followed) => queryClient.setQueryData(keyOf(listFollowed, {}), followed),
   });
 }

@@ -4,6 +4,8 @@ import {
   requestReconnection,
   sendPaymentNotice,
 } from '@minha-luz/core/api/reconnection';
+import { cutRefusal } from '@minha-luz/core/rules/reconnection';
+import { MINUTE_MS } from '@minha-luz/core/time/days';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useApiQuery } from './use-api-query';
@@ -27,6 +29,13 @@ export function useReconnectionTerms(
   id: string,
   request: Attempt,
 ): UseQueryResult<ReconnectionTerms> {
-  const options = { offline: true, everyMs: PAYMENT_WATCH_MS, enabled: !isUnanswered(request) };
-  return useApiQuery(getReconnectionTerms, { params: { id } }, options);
+  return useApiQuery(
+    getReconnectionTerms,
+    { params: { id } },
+    {
+      offline: true,
+      everyMs: (terms) => (terms && cutRefusal(terms.unit) ? MINUTE_MS : PAYMENT_WATCH_MS),
+      enabled: !isUnanswered(request),
+    },
+  );
 }

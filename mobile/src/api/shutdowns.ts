@@ -19,6 +19,7 @@ import {
 
 import { useSession } from '../runtime/runtime';
 import { useHome } from './home';
+import { keyOf } from './keys';
 import { useApiQuery, useReadOptions } from './use-api-query';
 import { pagesOf, usePagedQuery } from './use-paged-query';
 import { dropIfMisshapen } from './cached-shape';
@@ -56,7 +57,7 @@ export function useShutdowns(
 
 /** The shutdown as the latest list on this device has it, and when that list was read. */
 function findListed(cache: QueryClient, id: string): { data: OneShutdown; at: number } | undefined {
-  const lists = { queryKey: [listShutdowns.path] };
+  const lists = { queryKey: keyOf(listShutdowns) };
   for (const [key] of cache.getQueriesData(lists))
     dropIfMisshapen(cache, key, pagesOf(listShutdowns));
 
@@ -74,12 +75,8 @@ function findListed(cache: QueryClient, id: string): { data: OneShutdown; at: nu
 export function useShutdown(id: string): UseQueryResult<OneShutdown> {
   const { call, queryClient } = useSession();
   const input = { params: { id } };
-  const queryKey = [getShutdown.path, input];
-  dropIfMisshapen(queryClient, queryKey, getShutdown.response);
-
   return useQuery({
-    ...useReadOptions(LIVE),
-    queryKey,
+    ...useReadOptions(keyOf(getShutdown, input), getShutdown.response, LIVE),
     queryFn: () => call(getShutdown, input),
     initialData: () => findListed(queryClient, id)?.data,
     initialDataUpdatedAt: () => findListed(queryClient, id)?.at,

@@ -3,12 +3,13 @@ import { HOUR_MS } from '@minha-luz/core/time/days';
 import { useQuery } from '@tanstack/react-query';
 
 import { useSession } from '../runtime/runtime';
+import { keyOf } from './keys';
 
 /** Undefined until the server has been heard. Every screen asks, so the answer is kept for long. */
 export function useMinimumVersion(): string | undefined {
   const { call, queryClient } = useSession();
   const query = {
-    queryKey: [getMinimumVersion.path],
+    queryKey: keyOf(getMinimumVersion),
     queryFn: () => call(getMinimumVersion),
     staleTime: HOUR_MS,
     meta: { offline: true },

@@ -7,7 +7,7 @@ import {
 import * as v from 'valibot';
 
 import { useSession } from '../runtime/runtime';
-import { dropIfMisshapen } from './cached-shape';
+import { keyOf } from './keys';
 import { type JsonRoute, type ReadOptions, useReadOptions } from './use-api-query';
 
 type Filter<R extends JsonRoute> =
@@ -19,21 +19,16 @@ export function pagesOf({ response }: JsonRoute): v.GenericSchema {
   return v.object({ pages: v.array(response) });
 }
 
-/** Reads a route that is paged by a cursor, under the key `[route.path, filter]`. */
+/** Reads a route that is paged by a cursor. */
 export function usePagedQuery<R extends JsonRoute, Joined>(
   route: R,
   filter: Filter<R>,
   join: (data: InfiniteData<Page<R>>) => Joined,
   options: ReadOptions,
 ): UseInfiniteQueryResult<Joined> {
-  const session = useSession();
-  const call = session.call as (route: JsonRoute, input: object) => Promise<unknown>;
-  const queryKey = [route.path, filter];
-  dropIfMisshapen(session.queryClient, queryKey, pagesOf(route));
-
+  const call = useSession().call as (route: JsonRoute, input: object) => Promise<unknown>;
   return useInfiniteQuery({
-    ...useReadOptions(options),
-    queryKey,
+    ...useReadOptions(keyOf(route, filter), pagesOf(route), options),
     queryFn: ({ pageParam: cursor }) =>
       call(route, { query: { ...filter, cursor } }) as Promise<Page<R>>,
     initialPageParam: null as string | null,

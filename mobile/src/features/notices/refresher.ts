@@ -1,27 +1,41 @@
 import { getHome } from '@minha-luz/core/api/home';
-import { listNotices, type NoticeData } from '@minha-luz/core/api/notices';
-import type { Query, QueryClient } from '@tanstack/react-query';
+import { listFollowed, listNotices, type NoticeData } from '@minha-luz/core/api/notices';
+import {
+  getShutdown,
+  getShutdownTotals,
+  listShutdowns,
+  listUnitShutdowns,
+} from '@minha-luz/core/api/shutdowns';
+import type { QueryClient, QueryFilters } from '@tanstack/react-query';
+
+import { readsOf } from '../../api/keys';
 
 /** Public lists of shutdowns are cached for this long, so asking sooner may get the old one. */
 const CACHED_MS = 2000;
 
 interface Reach {
-  /** Whether it outdates the reads of this route. */
-  outdates: (path: string) => boolean;
+  outdated: QueryFilters;
   delayMs: () => number;
 }
 
-const aboutShutdowns = (path: string): boolean =>
-  path.includes('shutdown') || path === listNotices.path;
+const ABOUT_SHUTDOWNS = [
+  listShutdowns,
+  getShutdown,
+  getShutdownTotals,
+  listUnitShutdowns,
+  listFollowed,
+  listNotices,
+];
+const EVERY_READ: QueryFilters = {};
 
 // The more phones get a notice at the same instant, the wider they spread their reads.
-const ONE_CUSTOMER: Reach = { outdates: (path) => path.startsWith('/'), delayMs: () => 0 };
+const ONE_CUSTOMER: Reach = { outdated: EVERY_READ, delayMs: () => 0 };
 const ONE_SHUTDOWN: Reach = {
-  outdates: (path) => aboutShutdowns(path) || path === getHome.path,
+  outdated: readsOf(...ABOUT_SHUTDOWNS, getHome),
   delayMs: () => CACHED_MS + Math.random() * 6000,
 };
 const MUNICIPALITY: Reach = {
-  outdates: aboutShutdowns,
+  outdated: readsOf(...ABOUT_SHUTDOWNS),
   delayMs: () => CACHED_MS + Math.random() * 60_000,
 };
 
@@ -41,12 +55,11 @@ export function createRefresher(queryClient: QueryClient): Refresher {
   return {
     refreshFor(notice) {
       const reach = reachOf(notice);
-      const predicate = ({ queryKey }: Query): boolean => reach.outdates(String(queryKey[0]));
-      void queryClient.invalidateQueries({ predicate, refetchType: 'none' });
+      void queryClient.invalidateQueries({ ...reach.outdated, refetchType: 'none' });
       if (waiting.has(reach)) return;
       const refresh = (): void => {
         waiting.delete(reach);
-        void queryClient.invalidateQueries({ predicate });
+        void queryClient.invalidateQueries(reach.outdated);
       };
       waiting.set(reach, setTimeout(refresh, reach.delayMs()));
     },

@@ -5,10 +5,11 @@ import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { useHome } from '../../api/home';
+import { CURRENT_UNIT } from '../../api/keys';
 import { useProfile } from '../../runtime/runtime';
 
 // Kept in the session's cache, so that the choice survives a restart and ends with the session.
-const CHOICE = { queryKey: ['current-unit'], gcTime: Infinity, meta: { offline: true } };
+const CHOICE = { queryKey: [CURRENT_UNIT], gcTime: Infinity, meta: { offline: true } };
 
 /** The unit that the screens are about: the one last chosen, or else the first. */
 export function useCurrentUnit(): HomeUnit | undefined {
