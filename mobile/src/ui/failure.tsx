@@ -15,7 +15,9 @@ import { Refusal } from '@minha-luz/core/http/refusal';
 import { screenOfProtocol } from '@minha-luz/core/rules/protocol-screen';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { isValiError } from 'valibot';
 
+import { NoAnswer } from '../api/client';
 import { Banner } from './banner';
 
 /** Words the refusals that are particular to a screen, and leaves the rest undefined. */
@@ -35,8 +37,13 @@ export function useFailureText(): (error: unknown) => string {
     }
     if (refusedByUtility.matches(error))
       return error.data.reason ?? t`The utility refused this request.`;
-    if (!(error instanceof Refusal))
+    if (error instanceof NoAnswer)
       return t`The server did not answer. Check your connection and try again.`;
+
+    const ourFault = t`Something went wrong on our side. Try again in a moment.`;
+    if (isValiError(error)) return ourFault;
+    if (!(error instanceof Refusal))
+      return t`This did not work on this device. Check that it has free space and lets the app store data.`;
 
     const texts = {
       [utilityUnavailable.code]: t`The utility's systems are taking too long. Try again in a moment.`,
@@ -48,7 +55,7 @@ export function useFailureText(): (error: unknown) => string {
       [tooLarge.code]: t`This is too large to send.`,
       [invalidInput.code]: t`Something here is not valid. Check it and try again.`,
     };
-    return texts[error.code] ?? t`Something went wrong on our side. Try again in a moment.`;
+    return texts[error.code] ?? ourFault;
   };
 }
 

@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { overloaded } from '@minha-luz/core/api/refusals';
+import { internalError } from '@minha-luz/core/api/refusals';
 import { inAppPath } from '@minha-luz/core/rules/in-app-path';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 
-import { isTransient } from '../../api/client';
+import { NoAnswer } from '../../api/client';
 import { useSession } from '../../runtime/runtime';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -23,7 +23,7 @@ export function useEntranceFailure(): WordFailure {
   const { t } = useLingui();
   const sendingFailure = useSendingFailure();
   return (error) => {
-    const unreachable = isTransient(error) && !overloaded.matches(error);
+    const unreachable = error instanceof NoAnswer || internalError.matches(error);
     return sendingFailure(error) ?? (unreachable ? t`Sign-in unavailable, try later` : undefined);
   };
 }
