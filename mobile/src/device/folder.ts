@@ -55,3 +55,11 @@ export function removeFoldersExcept(name: string): Promise<void> {
   }
   return Promise.resolve();
 }
+
+/** True only once after the app is installed. */
+export function noteFirstStart(): boolean {
+  const root = new Directory(Paths.document, ROOT);
+  if (root.exists) return false;
+  root.create();
+  return true;
+}

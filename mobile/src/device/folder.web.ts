@@ -17,3 +17,8 @@ export function openFolder(name: string): Folder {
 export async function removeFoldersExcept(name: string): Promise<void> {
   await delMany((await keys<string>()).filter((key) => !key.startsWith(`${name}/`)));
 }
+
+/** A browser clears a site's secrets together with its files, so a first start finds nothing. */
+export function noteFirstStart(): boolean {
+  return false;
+}

@@ -12,3 +12,7 @@ export function writeSecret(name: string, value: string | null): Promise<void> {
     ? SecureStore.deleteItemAsync(name, OPTIONS)
     : SecureStore.setItemAsync(name, value, OPTIONS);
 }
+
+/** Nothing else writes to a phone app's keychain. */
+export const onSecretsChangedElsewhere: (listener: () => void) => () => void = () => () =>
+  undefined;

@@ -1,6 +1,6 @@
 import { createApiClient } from '../api/client';
 import { defineBackgroundPoll } from '../device/background-poll';
-import { readStoredSession } from '../runtime/sessions';
+import { readStoredSession } from '../runtime/stored-session';
 import { poll } from './poll';
 import { showOnce } from './show-once';
 import { storedCursor } from './stored';

@@ -14,9 +14,14 @@ export interface Preference<Value> {
 /** Each preference's stored JSON, by name. */
 export type Preferences = StoreApi<Record<string, string | null>>;
 
-export async function restorePreferences(): Promise<Preferences> {
+async function readEntries(): Promise<readonly (readonly [string, string | null])[]> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
-  const entries = await AsyncStorage.multiGet(keys);
+  return AsyncStorage.multiGet(keys);
+}
+
+/** Where storage fails, preferences start afresh and last until the app closes. */
+export async function restorePreferences(): Promise<Preferences> {
+  const entries = await readEntries().catch(() => []);
   return createStore(() =>
     Object.fromEntries(entries.map(([key, json]) => [key.slice(PREFIX.length), json])),
   );
@@ -37,5 +42,5 @@ export function savePreference<Value>(
 ): Promise<void> {
   const json = JSON.stringify(value);
   preferences.setState({ [name]: json });
-  return AsyncStorage.setItem(PREFIX + name, json);
+  return AsyncStorage.setItem(PREFIX + name, json).catch(() => undefined);
 }

@@ -34,7 +34,8 @@ async function restoreRuntime(services: Services): Promise<Runtime> {
   const [sessions, preferences] = await Promise.all([
     restoreSessions(services.serverUrl),
     restorePreferences(),
-    watchConnection(),
+    // A network whose state cannot be read is taken to be there.
+    watchConnection().catch(() => undefined),
   ]);
   return { ...services, sessions, preferences };
 }
@@ -48,6 +49,7 @@ export function RuntimeProvider({
 }): ReactNode {
   const [runtime, setRuntime] = useState<Runtime | null>(null);
   useEffect(() => void restoreRuntime(services).then(setRuntime), [services]);
+  useEffect(() => runtime?.sessions.stop, [runtime]);
   return runtime && <RuntimeContext value={runtime}>{children}</RuntimeContext>;
 }
 

@@ -1,24 +1,25 @@
-import { signOut as signOutRoute } from '@minha-luz/core/api/sessions';
 import type { Call } from '@minha-luz/core/http/client';
-import { onlineManager } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 
 import { type Cache, openCache } from '../api/cache';
-import { createApiClient, isTransient } from '../api/client';
-import { type Folder, openFolder, removeFoldersExcept } from '../device/folder';
-import { readSecret, writeSecret } from '../device/secrets';
-
-const TOKEN = 'session-token';
-const TOKENS_TO_REVOKE = 'tokens-to-revoke';
+import { createApiClient } from '../api/client';
+import { noteFirstStart, removeFoldersExcept } from '../device/folder';
+import { onSecretsChangedElsewhere } from '../device/secrets';
+import { retireToken, startRevoker } from './revocations';
+import {
+  readStoredSession,
+  readToken,
+  sessionOf,
+  type StoredSession,
+  storeToken,
+} from './stored-session';
 
 /**
  * One sign-in, or a visitor's stay. Each has its own client, cache and folder, so an answer that
  * arrives late has no way into the next person's screens.
  */
-export interface Session extends Cache {
-  token: string | null;
+export interface Session extends StoredSession, Cache {
   call: Call;
-  folder: Folder;
 }
 
 export interface Sessions {
@@ -26,63 +27,64 @@ export interface Sessions {
   signIn: (token: string) => Promise<void>;
   /** Works offline: the server is told when it can next be reached. */
   signOut: () => Promise<void>;
+  stop: () => void;
 }
 
-/** The stored sign-in, for work that runs with no screen. */
-export async function readStoredSession(): Promise<Pick<Session, 'token' | 'folder'>> {
-  const token = await readSecret(TOKEN);
-  // The signature's tail tells sessions apart, and is far too little of it to sign in with.
-  return { token, folder: openFolder(token?.slice(-12) ?? 'visitor') };
-}
-
-async function readTokensToRevoke(): Promise<string[]> {
-  return (await readSecret(TOKENS_TO_REVOKE))?.split(' ') ?? [];
-}
-
-async function revokeEndedSessions(serverUrl: string): Promise<void> {
-  for (const token of await readTokensToRevoke()) {
-    try {
-      await createApiClient(serverUrl, token)(signOutRoute);
-    } catch (error) {
-      if (isTransient(error)) return;
-    }
-    const others = (await readTokensToRevoke()).filter((other) => other !== token);
-    await writeSecret(TOKENS_TO_REVOKE, others.join(' ') || null);
+/** The stored session, once the device is clear of all others. */
+async function takeOverDevice(): Promise<StoredSession> {
+  let stored = sessionOf(null);
+  try {
+    // iOS keeps the keychain when an app is removed, and whoever removed it meant to leave.
+    if (noteFirstStart()) await retireToken();
+    stored = await readStoredSession();
+    await removeFoldersExcept(stored.folder.name);
+  } catch {
+    // Storage may be blocked or damaged. The app must still open, if only for a visitor.
   }
+  return stored;
 }
 
 export async function restoreSessions(serverUrl: string): Promise<Sessions> {
-  async function open(): Promise<Session> {
-    const { token, folder } = await readStoredSession();
-    await removeFoldersExcept(folder.name);
+  async function open({ token, folder }: StoredSession): Promise<Session> {
     const call = createApiClient(serverUrl, token, () => {
-      if (current.getState().token === token) void switchTo(null);
+      void change(async () => {
+        // By now the stored token may be the next person's.
+        if ((await readToken()) === token) await storeToken(null);
+      });
     });
     return { token, folder, call, ...(await openCache(folder)) };
   }
 
-  async function switchTo(token: string | null): Promise<void> {
-    await writeSecret(TOKEN, token);
-    const next = await open();
+  async function followStoredToken(): Promise<void> {
+    const stored = await takeOverDevice();
     const previous = current.getState();
-    current.setState(next, true);
+    if (stored.token === previous.token) return;
+    current.setState(await open(stored), true);
     previous.close();
   }
 
-  const first = await open();
+  let turn: Promise<unknown> = Promise.resolve();
+
+  /** The stored token says who is signed in. Changes to it take turns, and the app follows each. */
+  function change(changeToken?: () => Promise<void>): Promise<void> {
+    const done = turn.then(changeToken).then(followStoredToken);
+    turn = done.catch(() => undefined);
+    return done;
+  }
+
+  const first = await open(await takeOverDevice());
   const current = createStore(() => first);
-  const revoke = (): void => void revokeEndedSessions(serverUrl);
-  onlineManager.subscribe(revoke);
-  revoke();
+  const revoker = startRevoker(serverUrl);
+  const stopFollowing = onSecretsChangedElsewhere(() => void change());
 
   return {
     current,
-    signIn: switchTo,
-    async signOut() {
-      const ended = [...(await readTokensToRevoke()), current.getState().token];
-      await writeSecret(TOKENS_TO_REVOKE, ended.join(' '));
-      await switchTo(null);
-      revoke();
+    signIn: (token) => change(() => storeToken(token)),
+    signOut: () => change(retireToken).then(revoker.wake),
+    stop() {
+      stopFollowing();
+      revoker.stop();
+      current.getState().close();
     },
   };
 }
