@@ -1,5 +1,6 @@
 import { createApiClient } from '../api/client';
 import { defineBackgroundPoll } from '../device/background-poll';
+import { readPermission } from '../device/notifications';
 import { readStoredSession } from '../runtime/stored-session';
 import { poll } from './poll';
 import { showOnce } from './show-once';
@@ -9,11 +10,13 @@ import { storedCursor } from './stored';
 export function pollWhileClosed(serverUrl: string): void {
   defineBackgroundPoll(async () => {
     const { token, folder } = await readStoredSession();
-    if (!token) return;
+    // With no way to show them, the notices are left for the open app.
+    if (!token || (await readPermission()) !== 'granted') return;
     const { messages, cursor } = await poll({ call: createApiClient(serverUrl, token), folder });
     const signedOutMeanwhile = (await readStoredSession()).token !== token;
     if (signedOutMeanwhile) return;
-    for (const message of messages) await showOnce(folder, message);
-    await storedCursor.write(folder, cursor);
+    const showings = await Promise.allSettled(messages.map((message) => showOnce(folder, message)));
+    if (showings.every(({ status }) => status === 'fulfilled'))
+      await storedCursor.write(folder, cursor);
   });
 }

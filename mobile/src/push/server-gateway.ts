@@ -14,14 +14,17 @@ function stayConnected(session: PushSession, handle: MessageHandler): () => void
   let failures = 0;
 
   async function deliver({ messages, cursor }: NoticeBatch, signal: AbortSignal): Promise<void> {
-    for (const message of messages) if (!signal.aborted) await handle(message);
+    for (const message of messages) {
+      // A notice that cannot be shown must not hold up the next. The app's list still has it.
+      if (!signal.aborted) await handle(message).catch(() => undefined);
+    }
     if (!signal.aborted) await storedCursor.write(session.folder, cursor);
   }
 
   async function connect(signal: AbortSignal): Promise<number | undefined> {
     let delivering = Promise.resolve();
     const receive = (batch: NoticeBatch): void => {
-      // A notice that cannot be shown must not hold up the next. The app's list still has it.
+      // A cursor that cannot be stored only brings the same notices again.
       delivering = delivering.then(() => deliver(batch, signal)).catch(() => undefined);
     };
 
