@@ -1,33 +1,44 @@
 import { DAY_MS } from '@minha-luz/core/time/days';
+import type { QueryKey } from '@tanstack/react-query';
 import { useRoute } from 'expo-router';
-import { useMemo } from 'react';
+import { createContext, use, useMemo } from 'react';
 
 import { useSession } from '../runtime/runtime';
+import { DRAFT } from './keys';
 
-const KEPT_MS = DAY_MS;
+/** The id of the unit that the forms inside are about. Each unit has its own drafts. */
+export const DraftUnit = createContext<string | null>(null);
 
-interface Draft<Values> {
-  read: () => Values | undefined;
-  keep: (values: Values) => void;
+export function keyOfDrafts(unitId: string | null): QueryKey {
+  return unitId === null ? [DRAFT] : [DRAFT, { unitId }];
+}
+
+interface Draft<Value> {
+  read: () => Value | undefined;
+  keep: (value: Value) => void;
   forget: () => void;
 }
 
-/** What was typed on this screen and not sent. It outlives a restart, and ends with the session. */
-export function useDraft<Values>(): Draft<Values> {
+/**
+ * What was typed on this screen and not sent, or another `part` of that unfinished work. It
+ * outlives a restart, and ends with the session.
+ */
+export function useDraft<Value>(part?: string, keptMs = DAY_MS): Draft<Value> {
   const { queryClient } = useSession();
   const { name } = useRoute();
+  const unitId = use(DraftUnit);
   return useMemo(() => {
-    const queryKey = ['draft', name];
+    const queryKey = [...keyOfDrafts(unitId), part ? `${name}#${part}` : name];
     return {
       read() {
-        const kept = queryClient.getQueryState<Values>(queryKey);
-        return kept && Date.now() - kept.dataUpdatedAt < KEPT_MS ? kept.data : undefined;
+        const kept = queryClient.getQueryState<Value>(queryKey);
+        return kept && Date.now() - kept.dataUpdatedAt < keptMs ? kept.data : undefined;
       },
-      keep(values) {
-        queryClient.setQueryDefaults(queryKey, { gcTime: Infinity, meta: { offline: true } });
-        queryClient.setQueryData(queryKey, values);
+      keep(value) {
+        queryClient.setQueryDefaults([DRAFT], { gcTime: Infinity, meta: { offline: true } });
+        queryClient.setQueryData(queryKey, value);
       },
       forget: () => queryClient.removeQueries({ queryKey }),
     };
-  }, [queryClient, name]);
+  }, [queryClient, unitId, name, part, keptMs]);
 }

@@ -1,12 +1,11 @@
-import type { Receipt } from '@minha-luz/core/api/protocols';
+import { type Receipt, requestIdReused } from '@minha-luz/core/api/protocols';
 import type { Call } from '@minha-luz/core/http/client';
 import type { Route, RouteInput } from '@minha-luz/core/http/route';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { router, useNavigation } from 'expo-router';
-import { useRef } from 'react';
 
 import { useSession } from '../runtime/runtime';
+import { useOutcome } from '../ui/use-outcome';
 import { isTransient } from './client';
 import { useDraft } from './drafts';
 
@@ -27,33 +26,46 @@ export function isUnanswered({ isPending, error }: Attempt): boolean {
 }
 
 /**
- * Sends a request that makes a protocol, and ends on that protocol's page. While the outcome is
- * unknown, the same input goes under the same request id, so a retry takes effect once.
+ * Sends a request that makes a protocol. Until the outcome is known its id stays with the draft,
+ * so sending it again takes effect once, after leaving the screen or a restart too.
  */
 export function useSubmission<Input>(
   send: (call: Call, input: Input & { requestId: string }) => Promise<Receipt>,
+  /** For how long the same input is the same request, if not for as long as a draft lasts. */
+  sameRequestMs?: number,
 ): Submission<Input> {
   const { call, queryClient } = useSession();
-  const navigation = useNavigation();
   const draft = useDraft();
-  const unanswered = useRef<{ input: string; requestId: string }>(null);
+  const unansweredId = useDraft<string>('request-id', sameRequestMs);
+  const outcome = useOutcome();
+
+  function sendAs(requestId: string, input: Input): Promise<Receipt> {
+    unansweredId.keep(requestId);
+    return send(call, { ...input, requestId });
+  }
 
   return useMutation({
-    mutationFn(input) {
-      const json = JSON.stringify(input);
-      if (unanswered.current?.input !== json)
-        unanswered.current = { input: json, requestId: randomUUID() };
-      return send(call, { ...input, requestId: unanswered.current.requestId });
+    async mutationFn(input) {
+      try {
+        return await sendAs(unansweredId.read() ?? randomUUID(), input);
+      } catch (error) {
+        if (!requestIdReused.matches(error)) throw error;
+        // The unanswered request did arrive, and this one says something else.
+        return sendAs(randomUUID(), input);
+      }
     },
-    onSettled(receipt, error) {
-      if (error && isTransient(error)) return;
-      unanswered.current = null;
-      if (receipt) draft.forget();
-      void queryClient.invalidateQueries({ refetchType: receipt ? 'none' : 'active' });
-      if (!receipt || !navigation.isFocused()) return;
-      router.replace(
-        `/protocols/${receipt.protocol.number}?sent=${receipt.repeated ? 'again' : 'now'}`,
-      );
+    onSuccess(receipt) {
+      unansweredId.forget();
+      draft.forget();
+      // A form that is about to give way to the protocol's page need not be read again.
+      void queryClient.invalidateQueries({ refetchType: outcome.isAwaited() ? 'none' : 'active' });
+      outcome.showReceipt(receipt);
+    },
+    onError(error) {
+      outcome.showFailure(error);
+      if (isTransient(error)) return;
+      unansweredId.forget();
+      void queryClient.invalidateQueries();
     },
   });
 }

@@ -7,7 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './text';
 import { RADIUS, useColours } from './theme';
 
-const SHOWN_MS = 4000;
+const SHORTEST_MS = 4000;
+const READING_MS_A_LETTER = 90;
 const ABOVE_NAVIGATION = 76;
 
 const ToastContext = createContext<(message: string) => void>(() => undefined);
@@ -22,7 +23,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
   useEffect(() => {
-    const hiding = setTimeout(() => setToast(null), SHOWN_MS);
+    if (!toast) return undefined;
+    const shownMs = Math.max(SHORTEST_MS, toast.message.length * READING_MS_A_LETTER);
+    const hiding = setTimeout(() => setToast(null), shownMs);
     return () => clearTimeout(hiding);
   }, [toast]);
 

@@ -8,7 +8,7 @@ import type { CodeRequest } from '../../api/use-code-request';
 import { Button } from '../../ui/button';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
-import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { useDraftForm } from '../../ui/form/use-draft-form';
 import { useToast } from '../../ui/toast';
 import { CodeSheet } from './code-sheet';
 import { EntranceScreen, useEntranceFailure, useNext } from './entrance-screen';
@@ -45,7 +45,7 @@ function Confirmation({
 export function CreateAccountScreen(): ReactNode {
   const { t } = useLingui();
   const request = useCreateAccount();
-  const form = useSchemaForm(SignUp, { email: '', taxId: '', password: '' });
+  const form = useDraftForm(SignUp, { email: '', taxId: '' }, { password: '' });
   const submit = form.handleSubmit((signUp) => request.mutate(signUp));
 
   return (

@@ -6,9 +6,10 @@ import { nextToConfirm } from '@minha-luz/core/rules/contact-change';
 import { type ReactNode, useEffect } from 'react';
 
 import { useChangeContact, useConfirmContact, useContactCode } from '../../api/contact';
+import { useDraft } from '../../api/drafts';
 import type { CodeRequest } from '../../api/use-code-request';
 import { TextField } from '../../ui/form/text-field';
-import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { useDraftForm } from '../../ui/form/use-draft-form';
 import { useSendingFailure } from '../accounts/code-form';
 import { CodeSheet, formatRecipient } from '../accounts/code-sheet';
 import { ProvenSubmitButton } from '../accounts/proven-submit-button';
@@ -48,11 +49,12 @@ export function ContactForm({ status }: { status: ContactStatus }): ReactNode {
   const { t } = useLingui();
   const request = useContactCode();
   const change = useChangeContact();
-  const { control, handleSubmit, reset } = useSchemaForm(ContactData, asTyped(status.contact));
+  const { control, handleSubmit, reset } = useDraftForm(ContactData, asTyped(status.contact));
+  const draft = useDraft<Partial<ContactData>>();
   // The form may have started from the cache, and must not send old details back.
   useEffect(
-    () => reset(asTyped(status.contact), { keepDirtyValues: true }),
-    [reset, status.contact],
+    () => reset({ ...asTyped(status.contact), ...draft.read() }),
+    [reset, status.contact, draft],
   );
 
   /** Confirms each new address in turn, and then sends the whole to the utility. */

@@ -12,13 +12,13 @@ import { Sheet } from '../../ui/sheet';
 import { useOutageKinds } from './outage-kinds';
 import { SafetyGuidance } from './safety';
 
-/** The kind and the note. Choosing a hazard shows the safety guidance before anything else. */
+/** The kind and the note. A hazard, chosen now or in a draft, shows the safety guidance first. */
 export function ReportFields(): ReactNode {
   const { t } = useLingui();
   const { control, setValue } = useFormContext<v.InferOutput<typeof OutageReport>>();
   const [kind, note] = useWatch({ control, name: ['kind', 'note'] });
   const kinds = Object.values(useOutageKinds());
-  const [warning, setWarning] = useState(false);
+  const [warning, setWarning] = useState(kind === 'hazard');
 
   const choose = (chosen: OutageKind): void => {
     setValue('kind', chosen);

@@ -28,7 +28,7 @@ import type { WordFailure } from '../../ui/failure';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
-import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { useDraftForm } from '../../ui/form/use-draft-form';
 import { Text } from '../../ui/text';
 import { useTime } from '../../ui/use-time';
 import { AttachmentField, useFileFailure } from '../attachments/attachment-field';
@@ -85,7 +85,7 @@ export function PaymentNoticeForm({ terms, notice }: PaymentNoticeFormProps): Re
   const profile = useProfile();
   const wordFailure = useNoticeFailure();
   const proof = useAttachment();
-  const { control, watch, handleSubmit, formState } = useSchemaForm(Fields, {
+  const { control, watch, handleSubmit, formState } = useDraftForm(Fields, {
     channel: 'pix',
     paidDate: formatDay(time.today),
     phone: formatPhone(terms.phone ?? ''),

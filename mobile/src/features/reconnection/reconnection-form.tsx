@@ -14,7 +14,7 @@ import type { RequestReconnection } from '../../api/reconnection';
 import { Rows } from '../../ui/card';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
-import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { useDraftForm } from '../../ui/form/use-draft-form';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 
@@ -25,7 +25,7 @@ interface ReconnectionFormProps {
 
 export function ReconnectionForm({ terms, request }: ReconnectionFormProps): ReactNode {
   const { t } = useLingui();
-  const form = useSchemaForm(Reconnection, { phone: formatPhone(terms.phone ?? '') });
+  const form = useDraftForm(Reconnection, { phone: formatPhone(terms.phone ?? '') });
   const blocked = reconnectionRefusal(terms) !== null;
   return (
     <>

@@ -16,7 +16,7 @@ import { useSubmitReading } from '../../api/self-reading';
 import type { WordFailure } from '../../ui/failure';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
-import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { useDraftForm } from '../../ui/form/use-draft-form';
 import { AttachmentField, useFileFailure } from '../attachments/attachment-field';
 import { useAttachment } from '../attachments/use-attachment';
 import { ReadingPreview } from './reading-preview';
@@ -48,7 +48,7 @@ export function ReadingForm({ unitId, terms }: { unitId: string; terms: ReadingT
   const wordFailure = useReadingFailure();
   const submission = useSubmitReading(unitId);
   const photo = useAttachment();
-  const form = useSchemaForm(Fields, { value: '' });
+  const form = useDraftForm(Fields, { value: '' });
   const [doubted, setDoubted] = useState<DoubtedReading | null>(null);
 
   const { digits } = terms.meter;

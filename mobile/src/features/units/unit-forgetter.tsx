@@ -1,19 +1,28 @@
+import { listBills } from '@minha-luz/core/api/bills';
+import { getBillDelivery } from '@minha-luz/core/api/digital-bill';
+import { getDueDayTerms } from '@minha-luz/core/api/due-day';
+import { listPeople } from '@minha-luz/core/api/family';
 import { listNotices } from '@minha-luz/core/api/notices';
-import type { Query } from '@tanstack/react-query';
+import { getReconnectionTerms } from '@minha-luz/core/api/reconnection';
+import { getReadingTerms } from '@minha-luz/core/api/self-reading';
+import { listContactsOnFile } from '@minha-luz/core/api/units';
 import { useEffect, useRef } from 'react';
-import * as v from 'valibot';
 
+import { keyOfDrafts } from '../../api/drafts';
 import { useHome } from '../../api/home';
+import { keyOf } from '../../api/keys';
 import { useSession } from '../../runtime/runtime';
 import { forgetBillPdfs } from '../bills/bill-pdfs';
 
-function isAboutUnit({ queryKey }: Query, unitId: string): boolean {
-  const UnitKey = v.looseTuple([
-    v.pipe(v.string(), v.startsWith('/units/:id')),
-    v.object({ params: v.object({ id: v.literal(unitId) }) }),
-  ]);
-  return v.is(UnitKey, queryKey);
-}
+const UNIT_READS = [
+  listBills,
+  getBillDelivery,
+  getDueDayTerms,
+  getReadingTerms,
+  getReconnectionTerms,
+  listContactsOnFile,
+  listPeople,
+];
 
 /**
  * Clears the device of each unit that leaves Home's answer, whatever screen is open and whatever
@@ -30,10 +39,12 @@ export function UnitForgetter(): null {
     const gone = earlier.current?.filter(({ id }) => !remaining.has(id)) ?? [];
     earlier.current = units;
     for (const { id } of gone) {
-      queryClient.removeQueries({ predicate: (query) => isAboutUnit(query, id) });
+      for (const route of UNIT_READS)
+        queryClient.removeQueries({ queryKey: keyOf(route, { params: { id } }) });
+      queryClient.removeQueries({ queryKey: keyOfDrafts(id) });
       void forgetBillPdfs(folder, id);
     }
-    if (gone.length > 0) void queryClient.resetQueries({ queryKey: [listNotices.path] });
+    if (gone.length > 0) void queryClient.resetQueries({ queryKey: keyOf(listNotices) });
   }, [units, queryClient, folder]);
 
   return null;

@@ -3,8 +3,9 @@ import type { HomeUnit } from '@minha-luz/core/api/home';
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Lock from 'lucide-react-native/icons/lock';
-import { Fragment, type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
+import { DraftUnit } from '../../api/drafts';
 import { useHome } from '../../api/home';
 import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -61,7 +62,11 @@ export function UnitScreen({
       const detail = t`You were invited to follow this unit. Ask its holder to make this request.`;
       return <EmptyState icon={Lock} tone="muted" title={t`Only for the holder`} detail={detail} />;
     }
-    return <Fragment key={unit.id}>{children(unit)}</Fragment>;
+    return (
+      <DraftUnit key={unit.id} value={unit.id}>
+        {children(unit)}
+      </DraftUnit>
+    );
   }
 
   const action = unit && home.data && home.data.units.length > 1 && (

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import type * as v from 'valibot';
 
@@ -6,28 +6,32 @@ import { useDraft } from '../../api/drafts';
 import { useSchemaForm } from './use-schema-form';
 
 /**
- * A form with a text worth keeping. Leaving asks nothing, since it is all there on return.
- * What is in `fresh` is never taken from the draft.
+ * A form whose changed fields are kept. Leaving asks nothing, since it is all there on return.
+ * The fields in `fresh`, such as a password, are neither stored nor taken from the draft.
  */
 export function useDraftForm<Typed extends FieldValues, Parsed>(
   schema: v.GenericSchema<Typed, Parsed>,
   blank: NoInfer<Typed>,
-  fresh?: Partial<NoInfer<Typed>>,
+  fresh: Partial<NoInfer<Typed>> = {},
 ): UseFormReturn<Typed, unknown, Parsed> {
-  const draft = useDraft<Typed>();
+  const draft = useDraft<FieldValues>();
   const form = useSchemaForm(schema, {
     ...blank,
     ...draft.read(),
     ...fresh,
   } as DefaultValues<Typed>);
   const { subscribe } = form;
+  const [unkept] = useState(() => Object.keys(fresh));
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values, name }) => name && draft.keep(values),
+        callback({ values, name }) {
+          if (!name || unkept.includes(name)) return;
+          draft.keep({ ...draft.read(), [name]: values[name] as unknown });
+        },
       }),
-    [subscribe, draft],
+    [subscribe, draft, unkept],
   );
   return form;
 }

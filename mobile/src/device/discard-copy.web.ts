@@ -1,0 +1,3 @@
+export function discardCopy(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
