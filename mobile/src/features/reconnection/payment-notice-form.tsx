@@ -93,8 +93,10 @@ export function PaymentNoticeForm({ terms, notice }: PaymentNoticeFormProps): Re
 
   const { unit } = terms;
   const { success: told, output: payment } = v.safeParse(TypedPayment, watch());
-  const verdict = told ? judgePaymentNotice(terms, payment, time.now, profile) : null;
   const asksHour = told && hourOfPaymentMatters(unit, payment, profile.timeZone);
+  // No answer is assumed: the wrong one would cost the customer the shorter deadline.
+  const lacksHour = asksHour && watch('paidBeforeCut') === undefined;
+  const verdict = told && !lacksHour ? judgePaymentNotice(terms, payment, time.now, profile) : null;
   const hour = unit.cut ? time.clock(unit.cut.at) : '';
   const hours = [
     { value: true, label: t`Before ${hour}` },
@@ -105,7 +107,7 @@ export function PaymentNoticeForm({ terms, notice }: PaymentNoticeFormProps): Re
     label: t(CHANNEL_NAMES[value]),
   }));
   const send = handleSubmit((fields) => {
-    if (proof.data && !(verdict instanceof Refusal))
+    if (proof.data && verdict && !(verdict instanceof Refusal))
       notice.mutate({ ...fields, proof: proof.data.base64 });
   });
 
@@ -130,6 +132,7 @@ export function PaymentNoticeForm({ terms, notice }: PaymentNoticeFormProps): Re
           name="paidBeforeCut"
           label={t`At what time?`}
           options={hours}
+          missing={formState.isSubmitted && lacksHour}
         />
       )}
       <TextField control={control} name="phone" kind="phone" label={t`Contact phone`} />

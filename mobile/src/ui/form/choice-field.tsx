@@ -66,14 +66,20 @@ export function Choices<Value>({
   );
 }
 
+interface ChoiceFieldProps extends Pick<ChoicesProps<unknown>, 'label' | 'options'> {
+  /** For a choice that the schema cannot require, since it is only sometimes asked for. */
+  missing?: boolean;
+}
+
 export function ChoiceField<Typed extends FieldValues, Parsed>({
   control,
   name,
+  missing = false,
   ...choices
-}: FieldProps<Typed, Parsed> & Pick<ChoicesProps<unknown>, 'label' | 'options'>): ReactNode {
+}: FieldProps<Typed, Parsed> & ChoiceFieldProps): ReactNode {
   const { t } = useLingui();
   const { field, fieldState } = useController({ control, name });
-  const error = fieldState.error && t`Choose one of the options.`;
+  const error = missing || fieldState.error ? t`Choose one of the options.` : undefined;
   return <Choices {...choices} value={field.value} onChange={field.onChange} error={error} />;
 }
 
