@@ -3,26 +3,29 @@ import { MINUTE_MS } from '@minha-luz/core/time/days';
 import type { UseQueryResult } from '@tanstack/react-query';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isTransient } from '../api/client';
+import { isStuck, type ReadProgress } from '../api/setbacks';
 import { Banner } from './banner';
 import { Button } from './button';
 import { Card } from './card';
 import { EmptyState } from './empty-state';
 import { useFailureText } from './failure';
 import { useColours } from './theme';
+import { useLasting } from './use-lasting';
 import { useTime } from './use-time';
 
-type Read<Data> = Pick<
-  UseQueryResult<Data>,
-  'data' | 'error' | 'isPaused' | 'isFetching' | 'dataUpdatedAt' | 'failureCount'
-> & {
-  refetch: () => unknown;
-};
+type Read<Data> = ReadProgress &
+  Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> & {
+    refetch: () => unknown;
+  };
 
 const STALE_AFTER_MS = 5 * MINUTE_MS;
+
+/** A good connection replaces old data sooner than this, and its age would only jolt the screen. */
+const REFRESH_MS = 1000;
 
 function Loading(): ReactNode {
   const { t } = useLingui();
@@ -41,17 +44,25 @@ function Age({ query }: { query: Read<unknown> }): ReactNode {
   const { t } = useLingui();
   const time = useTime();
   const { outdatedSince } = query.data as { outdatedSince?: string | null };
-  const stuck = query.isPaused || query.failureCount > 0;
-  const old = !query.isFetching && time.now.getTime() - query.dataUpdatedAt > STALE_AFTER_MS;
-  if (!outdatedSince && !stuck && !old) return null;
+  const old = useLasting(time.now.getTime() - query.dataUpdatedAt > STALE_AFTER_MS, REFRESH_MS);
+  if (!outdatedSince && !isStuck(query) && !old) return null;
   const age = time.age(outdatedSince ?? query.dataUpdatedAt);
   return <Banner tone="muted" icon={Clock} title={t`Updated ${age}`} />;
+}
+
+/** A read with no data forgets its error at each new attempt. The screen should not. */
+function useLastError(query: Read<unknown>): Error | null {
+  const [last, setLast] = useState(query.error);
+  const error = query.error ?? (isStuck(query) ? last : null);
+  if (error !== last) setLast(error);
+  return error;
 }
 
 /** What stands in for a read that has nothing to show: its loading, offline or error state. */
 export function Unloaded({ query }: { query: Read<unknown> }): ReactNode {
   const { t } = useLingui();
   const failureText = useFailureText();
+  const error = useLastError(query);
   if (query.isPaused) {
     const detail = t`This is not saved on this device yet. It will appear when the connection returns.`;
     return (
@@ -63,13 +74,13 @@ export function Unloaded({ query }: { query: Read<unknown> }): ReactNode {
       />
     );
   }
-  if (!query.error) return <Loading />;
+  if (!error) return <Loading />;
   return (
     <EmptyState
       icon={CloudOff}
       tone="danger"
       title={t`We could not load this`}
-      detail={failureText(query.error)}
+      detail={failureText(error)}
     >
       <Button
         label={t`Try again`}

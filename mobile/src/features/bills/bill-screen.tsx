@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useBills } from '../../api/bills';
 import { isTransient } from '../../api/client';
 import { useHome } from '../../api/home';
+import { isStuck } from '../../api/setbacks';
 import { useSession } from '../../runtime/runtime';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -60,7 +61,7 @@ function BillOfUnit({ billId, unitId }: { billId: string; unitId: string }): Rea
 
   // What Home knows of a bill is enough to pay it when the rest cannot be fetched.
   const outline = unit?.unpaidBills.find(({ id }) => id === billId);
-  const outOfReach = query.isPaused || (query.isError && isTransient(query.error));
+  const outOfReach = isStuck(query) && (!query.error || isTransient(query.error));
   // A list from the cache may be older than the bill.
   const absence = outOfReach || query.isFetching ? <Unloaded query={query} /> : <MissingBill />;
 

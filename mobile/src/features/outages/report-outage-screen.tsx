@@ -2,23 +2,31 @@ import { useLingui } from '@lingui/react/macro';
 import type { HomeUnit } from '@minha-luz/core/api/home';
 import { OutageReport, UnlinkedOutageReport } from '@minha-luz/core/api/outages';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { activeShutdown } from '@minha-luz/core/rules/shutdowns';
 
 import { useHome } from '../../api/home';
 import { useReportOutage, useReportUnlinkedOutage } from '../../api/outages';
+import { isStuck } from '../../api/setbacks';
 import { useOnline } from '../../device/connection';
+import { Button } from '../../ui/button';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
 import { useDraftForm } from '../../ui/form/use-draft-form';
+import { Unloaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useLasting } from '../../ui/use-lasting';
 import { NoPowerCard } from '../home/supply-cards';
 import { KnownOutage } from '../shutdowns/known-outage';
 import { UnitScreen } from '../units/unit-screen';
+import { EmergencyCard } from './emergency-card';
 import { OtherChannels } from './other-channels';
 import { ReportFields } from './report-fields';
+
+/** How long someone in the dark waits for their units before being asked for the number instead. */
+const PATIENCE_MS = 4000;
 
 function LinkedReport({ unit }: { unit: HomeUnit }): ReactNode {
   const { t } = useLingui();
@@ -39,7 +47,7 @@ function LinkedReport({ unit }: { unit: HomeUnit }): ReactNode {
 }
 
 /** Linking needs the utility, which a storm may have taken down. Reporting does not. */
-function UnlinkedReport(): ReactNode {
+function UnlinkedReport({ struggling = false }: { struggling?: boolean }): ReactNode {
   const { t } = useLingui();
   const online = useOnline();
   const report = useReportUnlinkedOutage();
@@ -52,7 +60,7 @@ function UnlinkedReport(): ReactNode {
   const send = form.handleSubmit((fields) => report.mutate(fields));
   return (
     <FormProvider {...form}>
-      {(!online || report.isError) && <OtherChannels unitId={form.watch('unitId')} />}
+      {(struggling || !online || report.isError) && <OtherChannels unitId={form.watch('unitId')} />}
       <Text colour="muted">{t`You can report without linking the unit. Both numbers are on the bill.`}</Text>
       <TextField control={form.control} name="unitId" kind="integer" label={t`Unit number`} />
       <TextField control={form.control} name="taxId" kind="taxId" label={t`Holder's CPF or CNPJ`} />
@@ -67,11 +75,26 @@ export function ReportOutageScreen(): ReactNode {
   const home = useHome();
   const title = t`Report outage`;
   const { by } = useLocalSearchParams<{ by?: string }>();
-  const unitsUnknown = !home.data && (home.isPaused || home.isError);
-  if (by === 'number' || unitsUnknown) {
+  const slow = useLasting(!home.data, PATIENCE_MS);
+  // It stays so when the units arrive at last, which must not take away a half-typed form.
+  const [gaveUp, setGaveUp] = useState(false);
+  if (!gaveUp && !home.data && (slow || isStuck(home))) setGaveUp(true);
+
+  if (by === 'number' || gaveUp) {
     return (
       <Screen title={title}>
-        <UnlinkedReport />
+        <UnlinkedReport struggling={gaveUp} />
+        {by !== 'number' && Boolean(home.data?.units.length) && (
+          <Button variant="tinted" label={t`Use my linked unit`} onPress={() => setGaveUp(false)} />
+        )}
+      </Screen>
+    );
+  }
+  if (!home.data) {
+    return (
+      <Screen title={title}>
+        <EmergencyCard />
+        <Unloaded query={home} />
       </Screen>
     );
   }

@@ -5,9 +5,11 @@ import { isOver } from '@minha-luz/core/rules/shutdowns';
 import type { Shutdown } from '@minha-luz/core/utility/records';
 import { router, useLocalSearchParams } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { FRESH_MS } from '../../api/cache';
 import { useHome } from '../../api/home';
+import { isStuck } from '../../api/setbacks';
 import { useShutdown, useUnitShutdowns } from '../../api/shutdowns';
 import { useProfile } from '../../runtime/runtime';
 import { Button } from '../../ui/button';
@@ -25,7 +27,7 @@ import { StillWithoutPower } from './still-without-power';
 
 /** What a shutdown means to whoever is looking. */
 interface Stake {
-  /** How many of their units it affects. Undefined for someone who has none. */
+  /** How many of their units it affects. Undefined if they have none, or if it is not known. */
   affected?: number;
   /** The current unit if it is affected, or else the first that is. */
   unit?: HomeUnit;
@@ -33,15 +35,23 @@ interface Stake {
 }
 
 function useStake(id: string): Stake {
-  const units = useHome().data?.units ?? [];
+  const home = useHome();
+  const unitShutdowns = useUnitShutdowns();
   const current = useCurrentUnit();
-  const own = useUnitShutdowns().data?.shutdowns.find(({ shutdown }) => shutdown.id === id);
+  const [openedAt] = useState(Date.now);
+  const units = home.data?.units ?? [];
+  const own = unitShutdowns.data?.shutdowns.find(({ shutdown }) => shutdown.id === id);
   // Home is already on the device, but names no shutdown that is over.
   const affected = units.filter(
     (unit) => unit.shutdowns.some((named) => named.id === id) || own?.unitIds.includes(unit.id),
   );
+  // An older answer may be from before this shutdown, so its silence proves nothing.
+  const upToDate = [home, unitShutdowns].some(
+    (read) => !isStuck(read) && read.dataUpdatedAt >= openedAt - FRESH_MS,
+  );
+  const known = affected.length > 0 || (units.length > 0 && upToDate);
   return {
-    affected: units.length > 0 ? affected.length : undefined,
+    affected: known ? affected.length : undefined,
     unit: affected.find((unit) => unit === current) ?? affected[0],
     protocolNumber: own?.protocolNumber,
   };
