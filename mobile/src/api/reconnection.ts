@@ -1,3 +1,5 @@
+import type { HomeUnit } from '@minha-luz/core/api/home';
+import type { Receipt } from '@minha-luz/core/api/protocols';
 import {
   getReconnectionTerms,
   type ReconnectionTerms,
@@ -38,4 +40,24 @@ export function useReconnectionTerms(
       enabled: !isUnanswered(request),
     },
   );
+}
+
+/** The requests that bring the power back. */
+export type WayBack = 'reconnection' | 'paymentNotice';
+
+export interface RequestUnderWay {
+  type: WayBack;
+  protocol: Receipt['protocol'];
+}
+
+/** What the holder has asked for about the present cut. Only a unit cut for debt costs a read. */
+export function useRequestUnderWay({ id, role, cut }: HomeUnit): RequestUnderWay | null {
+  const enabled = role === 'holder' && cut?.reason === 'debt';
+  const options = { offline: true, everyMs: MINUTE_MS, enabled };
+  const terms = useApiQuery(getReconnectionTerms, { params: { id } }, options).data;
+  // The device may still have the terms of an earlier cut.
+  if (!enabled || terms?.unit.cut?.at !== cut.at) return null;
+  const type = terms.reconnection ? 'reconnection' : 'paymentNotice';
+  const protocol = terms[type];
+  return protocol && { type, protocol };
 }

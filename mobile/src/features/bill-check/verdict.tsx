@@ -1,7 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { CodeCheck } from '@minha-luz/core/api/bill-check';
 import type { IssuedBill } from '@minha-luz/core/api/bills';
+import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
+import HousePlus from 'lucide-react-native/icons/house-plus';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useEffect } from 'react';
@@ -9,10 +11,13 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { useHome } from '../../api/home';
 import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
 import { Card, Rows, Section } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
 import { IconTile } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { useTime } from '../../ui/use-time';
 import { BillRow } from '../bills/bill-row';
 import { DueBadge } from '../bills/due-badge';
@@ -68,8 +73,33 @@ function Yours({ bill }: { bill: IssuedBill }): ReactNode {
   );
 }
 
+/** With no bills to compare it with, a real code is as unknown as a fake. */
+function NothingToCompare(): ReactNode {
+  const { t } = useLingui();
+  const title = t`We cannot check this bill yet`;
+  useAnnouncement(title);
+  return (
+    <EmptyState
+      icon={HousePlus}
+      title={title}
+      detail={t`We compare the code with the bills of your linked units. Link this bill's unit, and check again.`}
+    >
+      <Button label={t`Link a unit`} onPress={() => router.push('/units/link')} />
+    </EmptyState>
+  );
+}
+
 function Unknown({ contents, realBill }: Extract<CodeCheck, { verdict: 'unknown' }>): ReactNode {
   const { t } = useLingui();
+  const hasUnits = Boolean(useHome().data?.units.length);
+  if (!hasUnits && !realBill) {
+    return (
+      <>
+        <NothingToCompare />
+        <CodeFacts contents={contents} />
+      </>
+    );
+  }
   return (
     <>
       <Answer

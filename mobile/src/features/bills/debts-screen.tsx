@@ -14,6 +14,7 @@ import type { ReactNode } from 'react';
 
 import { useBills } from '../../api/bills';
 import { useHome } from '../../api/home';
+import { useRequestUnderWay } from '../../api/reconnection';
 import { Banner } from '../../ui/banner';
 import { Card, Rows } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
@@ -77,6 +78,7 @@ function Debts({ unit }: { unit: HomeUnit }): ReactNode {
   const { t } = useLingui();
   // Home has the list already. This fetches the details, to open at once and with no connection.
   useBills(unit.id);
+  const underWay = useRequestUnderWay(unit);
   return (
     <>
       <Loaded query={useHome()}>{() => <UnpaidBills unit={unit} />}</Loaded>
@@ -86,7 +88,11 @@ function Debts({ unit }: { unit: HomeUnit }): ReactNode {
             icon={PlugZap}
             tone="warning"
             title={t`Get the power back`}
-            detail={t`Ask for it once the overdue bills are paid`}
+            detail={
+              underWay
+                ? t`Your request is under way`
+                : t`Ask for it once the overdue bills are paid`
+            }
             onPress={() => router.push('/reconnection')}
           />
         )}

@@ -1,34 +1,41 @@
 import { useLingui } from '@lingui/react/macro';
 import type { HomeUnit } from '@minha-luz/core/api/home';
-import { activeShutdown, expectedBackAt } from '@minha-luz/core/rules/shutdowns';
+import { activeShutdown } from '@minha-luz/core/rules/shutdowns';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Unplug from 'lucide-react-native/icons/unplug';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import type { ReactNode } from 'react';
 
+import { useRequestUnderWay } from '../../api/reconnection';
 import { Badge } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { useTime } from '../../ui/use-time';
+import { UnderWay } from '../reconnection/under-way';
+import { ShutdownHeadline } from '../shutdowns/shutdown-headline';
 
 function OutageCard({ unit }: { unit: HomeUnit }): ReactNode {
   const { t } = useLingui();
-  const time = useTime();
   const shutdown = activeShutdown(unit);
-  const restoreAt = shutdown && expectedBackAt(shutdown);
   return (
     <Card>
       <Badge tone="warning" icon={ZapOff} label={t`Your unit has no power`} />
-      <Text colour="muted">{t`Expected back`}</Text>
-      <Text variant="figure">{restoreAt ? time.moment(restoreAt) : t`No estimate yet`}</Text>
-      {shutdown && (
-        <Button
-          label={t`Follow the repair`}
-          onPress={() => router.push(`/shutdowns/${shutdown.id}`)}
-        />
+      {shutdown ? (
+        <>
+          <ShutdownHeadline shutdown={shutdown} />
+          <Button
+            label={t`Follow the repair`}
+            onPress={() => router.push(`/shutdowns/${shutdown.id}`)}
+          />
+        </>
+      ) : (
+        <>
+          <Text colour="muted">{t`Expected back`}</Text>
+          <Text variant="figure">{t`No estimate yet`}</Text>
+        </>
       )}
     </Card>
   );
@@ -36,6 +43,9 @@ function OutageCard({ unit }: { unit: HomeUnit }): ReactNode {
 
 function CutCard({ unit }: { unit: HomeUnit }): ReactNode {
   const { t } = useLingui();
+  const underWay = useRequestUnderWay(unit);
+  if (underWay) return <UnderWay {...underWay} />;
+
   const forSafety = unit.cut?.reason === 'safety';
   return (
     <Card>

@@ -6,13 +6,13 @@ import PlugZap from 'lucide-react-native/icons/plug-zap';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 
-import { useReconnectionTerms } from '../../api/reconnection';
+import { useReconnectionTerms, type WayBack } from '../../api/reconnection';
 import type { Attempt } from '../../api/use-submission';
 import { useProfile } from '../../runtime/runtime';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
-import { UnderWay, type WayBack } from './under-way';
+import { UnderWay } from './under-way';
 import { CallButton } from '../../ui/call-button';
 
 function NotCut(): ReactNode {

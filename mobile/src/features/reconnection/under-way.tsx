@@ -1,19 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Receipt } from '@minha-luz/core/api/protocols';
 import { screenOfProtocol } from '@minha-luz/core/rules/protocol-screen';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 
+import type { RequestUnderWay } from '../../api/reconnection';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { useTime } from '../../ui/use-time';
 import { useCountdown } from '../protocols/use-countdown';
-
-/** The requests that bring the power back. */
-export type WayBack = 'reconnection' | 'paymentNotice';
 
 function DueBack({ deadline }: { deadline: string }): ReactNode {
   const { t } = useLingui();
@@ -30,13 +27,7 @@ function DueBack({ deadline }: { deadline: string }): ReactNode {
   );
 }
 
-export function UnderWay({
-  type,
-  protocol,
-}: {
-  type: WayBack;
-  protocol: Receipt['protocol'];
-}): ReactNode {
+export function UnderWay({ type, protocol }: RequestUnderWay): ReactNode {
   const { t } = useLingui();
   const { status, remark } = {
     reconnection: {
