@@ -14,9 +14,11 @@ const FIX_TIMEOUT_MS = 15_000;
 export type Fix = Coordinates | 'denied' | 'unavailable';
 
 async function readPosition(): Promise<Coordinates> {
+  // The module hands its options on to a browser, and otherwise takes a position of any age there.
+  const options = { accuracy: Accuracy.Balanced, maximumAge: RECENT_MS };
   const { coords } =
     (await getLastKnownPositionAsync({ maxAge: RECENT_MS })) ??
-    (await getCurrentPositionAsync({ accuracy: Accuracy.Balanced }));
+    (await getCurrentPositionAsync(options));
   return { lat: coords.latitude, lng: coords.longitude };
 }
 

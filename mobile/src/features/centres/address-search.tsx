@@ -11,7 +11,7 @@ import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Row } from '../../ui/row';
-import { useChosenMunicipality } from '../municipalities/municipality-picker';
+import { useChosenMunicipality } from '../municipalities/chosen-municipality';
 
 const AddressForm = v.object({ q: TypedAddress });
 

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { MunicipalitySearch, useChosenMunicipality } from '../municipalities/municipality-picker';
+import { useChosenMunicipality } from '../municipalities/chosen-municipality';
+import { MunicipalitySearch } from '../municipalities/municipality-picker';
 import { AddressSearch } from './address-search';
 import type { Origin } from './use-origin';
 

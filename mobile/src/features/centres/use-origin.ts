@@ -5,7 +5,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { locateDevice } from '../../device/location';
-import { useChosenMunicipality } from '../municipalities/municipality-picker';
+import { useChosenMunicipality } from '../municipalities/chosen-municipality';
 
 /** What the customer last asked distances to be measured from. */
 type Source = 'device' | 'municipality' | Place;

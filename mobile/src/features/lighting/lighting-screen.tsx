@@ -14,7 +14,8 @@ import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { MunicipalityPicker, useChosenMunicipality } from '../municipalities/municipality-picker';
+import { useChosenMunicipality } from '../municipalities/chosen-municipality';
+import { MunicipalityPicker } from '../municipalities/municipality-picker';
 import { LightingBodyCard } from './lighting-body-card';
 import { CallButton } from '../../ui/call-button';
 

@@ -4,34 +4,13 @@ import { createNameSearch } from '@minha-luz/core/rules/name-search';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
-import * as v from 'valibot';
 
-import type { Preference } from '../../runtime/preferences';
-import { usePreference, useProfile } from '../../runtime/runtime';
+import { useProfile } from '../../runtime/runtime';
 import { Rows } from '../../ui/card';
 import { TextBox } from '../../ui/form/text-box';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { useCurrentUnit } from '../units/current-unit';
-
-const CHOSEN_MUNICIPALITY: Preference<string | null> = {
-  name: 'municipality',
-  schema: v.string(),
-  initial: null,
-};
-
-/** The municipality last picked on any screen, or else the current unit's. */
-export function useChosenMunicipality(): [
-  Municipality | undefined,
-  (municipality: Municipality) => void,
-] {
-  const { municipalities } = useProfile();
-  const [pickedId, setPickedId] = usePreference(CHOSEN_MUNICIPALITY);
-  const unit = useCurrentUnit();
-  const chosenId = pickedId ?? unit?.municipalityId;
-  return [municipalities.find(({ id }) => id === chosenId), ({ id }) => setPickedId(id)];
-}
 
 interface MunicipalitySearchProps {
   onPick: (municipality: Municipality) => void;

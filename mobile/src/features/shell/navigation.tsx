@@ -36,6 +36,9 @@ const DESTINATIONS: Destination[] = [
   { segment: 'settings', label: msg`Settings`, icon: Settings },
 ];
 
+const SIDE_WIDTH = 240;
+const SIDE_PADDING = 12;
+
 /** Welcome and signing in, which go without the navigation. */
 const ENTRANCE_GROUP = '(entrance)';
 
@@ -74,7 +77,7 @@ function Item({ destination, current }: { destination: Destination; current: boo
 export function Navigation(): ReactNode {
   const colours = useColours();
   const wide = useWide();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom, left } = useSafeAreaInsets();
   const { app } = useProfile();
   const segments: string[] = useSegments();
   const needsUpdate = useNeedsUpdate();
@@ -87,8 +90,13 @@ export function Navigation(): ReactNode {
     borderColor: colours.line,
     paddingBottom: bottom,
   };
+  const clear = {
+    width: SIDE_WIDTH + left,
+    paddingTop: SIDE_PADDING + top,
+    paddingLeft: SIDE_PADDING + left,
+  };
   return (
-    <View role="navigation" style={[wide ? styles.side : styles.bar, ground]}>
+    <View role="navigation" style={[wide ? [styles.side, clear] : styles.bar, ground]}>
       {wide && (
         <View style={styles.brand}>
           <IconTile glyph={Logo} />
@@ -114,7 +122,7 @@ const styles = StyleSheet.create({
   barItem: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: 10 },
   barLabel: { fontSize: 12, lineHeight: 16 },
   current: { fontWeight: '700' },
-  side: { width: 240, padding: 12, borderRightWidth: 1 },
+  side: { paddingRight: SIDE_PADDING, borderRightWidth: 1 },
   sideItem: {
     flexDirection: 'row',
     alignItems: 'center',

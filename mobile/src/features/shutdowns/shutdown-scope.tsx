@@ -2,13 +2,15 @@ import { useLingui } from '@lingui/react/macro';
 import { type Municipality, municipalityName } from '@minha-luz/core/profile';
 import { router, useLocalSearchParams } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
+import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useState } from 'react';
 
 import { useHome } from '../../api/home';
 import { useProfile } from '../../runtime/runtime';
 import { Row } from '../../ui/row';
-import { MunicipalitySheet, useChosenMunicipality } from '../municipalities/municipality-picker';
+import { useChosenMunicipality } from '../municipalities/chosen-municipality';
+import { MunicipalitySheet } from '../municipalities/municipality-picker';
 
 interface Scope {
   /** The one being looked at, unless the list follows the linked units. */
@@ -36,7 +38,7 @@ export function ScopeRow({ municipality, linkedIds }: Scope): ReactNode {
   const [open, setOpen] = useState(false);
 
   const pick = (picked?: Municipality): void => {
-    if (picked) choose(picked);
+    choose(picked);
     router.setParams({ municipality: picked?.id });
     setOpen(false);
   };
@@ -49,6 +51,7 @@ export function ScopeRow({ municipality, linkedIds }: Scope): ReactNode {
         ? t`${count} municipalities`
         : linkedIds.map((id) => municipalityName(profile, id)).join(', '),
   };
+  const everywhere = { icon: MapIcon, title: t`The whole service area` };
   const other = {
     icon: MapPin,
     title: municipality?.name ?? t`Choose a municipality`,
@@ -60,7 +63,7 @@ export function ScopeRow({ municipality, linkedIds }: Scope): ReactNode {
       <Row {...(count > 0 && !municipality ? linked : other)} onPress={() => setOpen(true)} />
       {open && (
         <MunicipalitySheet onPick={pick} onClose={() => setOpen(false)}>
-          {count > 0 ? <Row {...linked} onPress={pick} /> : undefined}
+          <Row {...(count > 0 ? linked : everywhere)} onPress={() => pick()} />
         </MunicipalitySheet>
       )}
     </>
