@@ -12,7 +12,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Loaded, Unloaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 import { LinkPrompt } from '../home/link-prompt';
-import { useCurrentUnit, useUnitWords } from './current-unit';
+import { useChooseUnit, useCurrentUnit, useUnitWords } from './current-unit';
 import { NotLinked } from './not-linked';
 
 interface UnitScreenProps {
