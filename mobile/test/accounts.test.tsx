@@ -1,7 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { openApp, restartApp, world } from './support/app';
-import { httpFetch, setConnected } from './support/native/network';
+import { cached, openApp, restartApp, world } from './support/app';
+import { httpFetch, intercept, setConnected, shed } from './support/native/network';
 import { system } from './support/native/notifications';
 import { shared } from './support/native/sharing';
 import { disk, keychain } from './support/native/storage';
@@ -25,17 +26,16 @@ function askServer(path, { token }) {
   });
 }
 
-/** From now on, lists of bills are answered only once `release` is called. */
-function holdBills() {
-  const network = globalThis.fetch;
+/** From now on, calls to these addresses are answered only once `release` is called. */
+function hold(address) {
   const held = [];
-  globalThis.fetch = async (url, options) => {
-    const answer = await network(url, options);
-    if (url.endsWith('/bills')) await new Promise((resolve) => held.push(resolve));
+  const stop = intercept(address, async (pass) => {
+    const answer = await pass();
+    await new Promise((resolve) => held.push(resolve));
     return answer;
-  };
+  });
   const release = () => {
-    globalThis.fetch = network;
+    stop();
     held.forEach((resolve) => resolve());
   };
   return { held, release };
@@ -76,9 +76,11 @@ test("on a shared phone, the next person gets none of the last one's bills, PDFs
   ]);
   await world('drain');
 
-  const bills = holdBills();
-  restartApp(anasBill);
-  await waitFor(() => expect([bills.held.length, system.tray.size]).not.toContain(0));
+  const bills = hold(/\/(bills|pdf)$/);
+  restartApp(`/bills/${ana.bills[1].id}?unit=${ana.unit.id}`);
+  await press('2ª via em PDF');
+  await waitFor(() => expect(bills.held.length).toBeGreaterThan(1));
+  await waitFor(() => expect(system.tray.size).not.toBe(0));
   setConnected(false);
   await press('Ajustes', 'tab');
   await press('Sair');
@@ -96,4 +98,47 @@ test("on a shared phone, the next person gets none of the last one's bills, PDFs
     expect(JSON.stringify([...system.tray.values()])).not.toContain(ana.unit.id);
   }
   await waitFor(async () => expect((await askServer('/home', ana)).status).toBe(401));
+});
+
+test('signing out forgets the chosen municipality, and reaches a server that was busy at first', async () => {
+  const ana = await world('customer');
+  await AsyncStorage.setItem('preference/municipality', '"4113700"');
+  openApp('/lighting', ana);
+  await screen.findByText('Londrina');
+  const stop = intercept(/\/sessions\/current$/, () => shed().finally(stop));
+  await press('Ajustes', 'tab');
+  await press('Sair');
+  await waitFor(async () => expect((await askServer('/home', ana)).status).toBe(401));
+
+  restartApp('/lighting');
+  await screen.findByText('Iluminação pública');
+  expect(screen.queryByText('Londrina')).toBeNull();
+});
+
+test('a token that outlived the removal of the app is revoked, not used', async () => {
+  const ana = await world('account');
+  disk.folders.clear();
+  openApp('/', ana);
+  expect(await screen.findByText('Continuar sem cadastro')).toBeOnTheScreen();
+  await waitFor(async () => expect((await askServer('/home', ana)).status).toBe(401));
+});
+
+test('with a keychain that cannot be read, the app opens with the emergency phone and erases nothing', async () => {
+  const pdf = `${disk.documents}/sessions/someone/conta.pdf`;
+  disk.files.set(pdf, '%PDF-');
+  keychain.set('session-token', new Error('Could not decrypt the value'));
+  openApp();
+  expect(await screen.findByText(/Emergência: ligue 0800/)).toBeOnTheScreen();
+  expect(disk.files.has(pdf)).toBe(true);
+});
+
+test('a sign-up that was left keeps its e-mail, and never stores its password', async () => {
+  openApp('/create-account');
+  fireEvent.changeText(await screen.findByLabelText('Senha (opcional)'), 'café com pinhão');
+  fireEvent.changeText(screen.getByLabelText('E-mail'), 'ana@example.com');
+  await cached('ana@example.com');
+  expect([...disk.files].join()).not.toContain('pinhão');
+
+  restartApp('/create-account');
+  expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue('ana@example.com');
 });

@@ -1,10 +1,13 @@
+import { exportBills } from '@minha-luz/core/api/bills';
+import { getHome } from '@minha-luz/core/api/home';
 import { barsFromLine } from '@minha-luz/core/formats/payment-code';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createApiClient } from '../src/api/client';
 import { openFolder } from '../src/device/folder';
 import { forgetBillPdfs } from '../src/features/bills/bill-pdfs';
 import { cached, openApp, restartApp, world } from './support/app';
-import { setConnected } from './support/native/network';
+import { intercept, neverAnswer, setConnected } from './support/native/network';
 import { clipboard, shared } from './support/native/sharing';
 import { disk } from './support/native/storage';
 
@@ -102,4 +105,57 @@ test('once the camera is allowed, a scanned barcode is checked, and a partial re
   expect(camera).toBeOnTheScreen();
   fireEvent(camera, 'barcodeScanned', { type: 'itf14', data: bars });
   expect(await screen.findByText('Esta conta é sua')).toBeOnTheScreen();
+});
+
+test('with no linked unit, a real bill is not called a scam', async () => {
+  const ana = await world('account');
+  clipboard.text = (await world('unitOf', ana)).bills[0].barcode;
+  openApp('/bills/check', ana);
+  fireEvent.press(await screen.findByText('Colar código'));
+  expect(await screen.findByText('Ainda não dá para conferir esta conta')).toBeOnTheScreen();
+  expect(screen.queryByText(/golpe/)).toBeNull();
+});
+
+test('a bill that is too small to collect neither leads Home nor blocks a reconnection', async () => {
+  const ana = await world('customer', { billing: { unpaid: 2 } });
+  const tooSmall = { barcode: null, pixCode: null, noCodeReason: 'too_small' };
+  await world('utility/ledger/update', 'bill', ana.bills[1].id, tooSmall);
+  await world('utility/office/cut', ana.unit.id, 'debt');
+  await world('drain');
+  openApp('/', ana);
+  fireEvent.press(await screen.findByText('Copiar Pix'));
+  expect(clipboard.text).toBe(ana.bills[0].pixCode);
+  expect(screen.queryByText(/conta vencida|^Vencida/)).toBeNull();
+
+  fireEvent.press(screen.getByText('Débitos e 2ª via'));
+  expect(await screen.findByText('Entra em uma próxima conta')).toBeOnTheScreen();
+  expect(screen.getByText('1 conta a pagar')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Religar a energia'));
+  expect(await screen.findByRole('button', { name: 'Pedir religação' })).toBeEnabled();
+});
+
+test('a full disk is not blamed on the connection', async () => {
+  const ana = await world('customer');
+  openApp(pathOf(ana.bills[0]), ana);
+  const button = await screen.findByText('2ª via em PDF');
+  const write = jest.spyOn(disk.files, 'set').mockImplementation(() => {
+    throw new Error('No space left on device');
+  });
+  fireEvent.press(button);
+  expect(await screen.findByText(/espaço livre/)).toBeOnTheScreen();
+  write.mockRestore();
+});
+
+test('a download is still given time when an ordinary read has been called off', () => {
+  const signals = [];
+  intercept(/./, (_pass, { signal }) => {
+    signals.push(signal);
+    return neverAnswer();
+  });
+  const call = createApiClient(process.env.TEST_SERVER_URL, null);
+  jest.useFakeTimers();
+  void Promise.allSettled([call(getHome), call(exportBills)]);
+  jest.advanceTimersByTime(60_000);
+  jest.useRealTimers();
+  expect(signals.map(({ aborted }) => aborted)).toEqual([true, false]);
 });

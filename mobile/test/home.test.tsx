@@ -1,12 +1,28 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, Linking, Platform } from 'react-native';
+import { getHome } from '@minha-luz/core/api/home';
+import { getShutdown, listShutdowns } from '@minha-luz/core/api/shutdowns';
 import { screenOfBill } from '@minha-luz/core/rules/bill-screen';
+import { HOUR_MS, MINUTE_MS } from '@minha-luz/core/time/days';
+import { timeoutManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Dimensions, Linking, Platform, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { openCache } from '../src/api/cache';
+import { DRAFT, keyOf, readsOf } from '../src/api/keys';
+import { openFolder } from '../src/device/folder';
 import { cached, openApp, restartApp, world } from './support/app';
-import { reconnectUnnoticed, setConnected } from './support/native/network';
+import {
+  intercept,
+  neverAnswer,
+  reconnectUnnoticed,
+  setConnected,
+  shed,
+} from './support/native/network';
 import { clipboard } from './support/native/sharing';
 import { disk } from './support/native/storage';
 import { system, tapNotification } from './support/native/notifications';
+
+const storedAnswers = () => [...disk.files].find(([name]) => name.endsWith('answers.json'));
 
 test('money, dates and plurals render without the APIs that Hermes lacks', async () => {
   const ana = await world('customer', {
@@ -55,7 +71,7 @@ test('after an update, a stored answer of an older shape is dropped and the rest
   setConnected(false);
   screen.unmount();
 
-  const [uri, answers] = [...disk.files].find(([name]) => name.endsWith('answers.json'));
+  const [uri, answers] = storedAnswers();
   disk.files.set(uri, answers.replaceAll('"items"', '"lines"'));
   openApp(screenOfBill(ana.unit.id, ana.bills[0].id));
   expect(await screen.findByText('Copiar Pix')).toBeOnTheScreen();
@@ -94,4 +110,143 @@ test('a tapped notice about another unit opens that unit, over a sheet that was 
   await tapNotification();
   expect(await screen.findByText(`Loja · unidade ${shop.unit.id}`)).toBeOnTheScreen();
   expect(screen.queryByText('Pague com Pix', { includeHiddenElements: true })).toBeNull();
+});
+
+test('with no Home to be had, an outage is reported by phone or by number, and typing is safe', async () => {
+  let answer;
+  intercept(
+    /\/home$/,
+    (pass) => new Promise((resolve) => (answer = (how = pass) => resolve(how()))),
+  );
+  async function answerHome(how) {
+    await waitFor(() => expect(answer).toBeDefined());
+    answer(how);
+    answer = undefined;
+  }
+  const ana = await world('customer');
+  openApp('/report-outage', ana);
+  await screen.findByLabelText('Carregando');
+  expect(screen.getByText(/0800/)).toBeOnTheScreen();
+
+  await answerHome(shed);
+  const field = await screen.findByLabelText('Número da unidade');
+  expect(screen.getByText(/0800/)).toBeOnTheScreen();
+  await answerHome();
+  const linked = await screen.findByText('Usar minha unidade vinculada');
+  expect(field).toBeOnTheScreen();
+  fireEvent.press(linked);
+  expect(await screen.findByText(`Unidade ${ana.unit.id}`)).toBeOnTheScreen();
+});
+
+test('old data shows its age while the connection hangs', async () => {
+  const ana = await world('customer');
+  openApp('/', ana);
+  await cached(ana.bills[0].id);
+  screen.unmount();
+
+  const [uri, answers] = storedAnswers();
+  disk.files.set(uri, answers.replace(/(?<="dataUpdatedAt":)\d+/g, Date.now() - 3.5 * HOUR_MS));
+  intercept(/\/home$/, neverAnswer);
+  openApp();
+  expect(await screen.findByText('Atualizado há 3 h')).toBeOnTheScreen();
+});
+
+test('a shedding server gets no retry for what is on screen, and ever rarer polls', async () => {
+  const ana = await world('customer');
+  const setInterval = jest.spyOn(timeoutManager, 'setInterval');
+  const pollNow = () => act(async () => setInterval.mock.lastCall[0]());
+  const minutesToNextPoll = () => setInterval.mock.lastCall[1] / MINUTE_MS;
+  openApp('/', ana);
+  await screen.findByText('Copiar Pix');
+
+  const shedding = jest.fn(shed);
+  const recover = intercept(/\/home$/, shedding);
+  await pollNow();
+  await waitFor(() => expect(minutesToNextPoll()).toBeGreaterThanOrEqual(2));
+  expect(shedding).toHaveBeenCalledTimes(1);
+
+  recover();
+  await screen.findByText(/^Atualizado/);
+  await pollNow();
+  await waitFor(() => expect(minutesToNextPoll()).toBe(1));
+  setInterval.mockRestore();
+});
+
+test('Home says so when the estimate of a repair has passed', async () => {
+  const ana = await world('customer', { unit: { municipalityId: '4100103' } });
+  const outage = { kind: 'emergency', municipalityId: ana.unit.municipalityId, areas: ['Centro'] };
+  const { id } = await world('utility/grid/open', outage, [ana.unit.id]);
+  const past = new Date(Date.now() - HOUR_MS);
+  const estimate = { restoreAt: past, updatedAt: past, previousRestoreAt: null };
+  await world('utility/ledger/update', 'shutdown', id, { estimate });
+  await world('drain');
+  openApp('/', ana);
+  expect(
+    await screen.findByText(/^O serviço está levando mais tempo que o previsto/),
+  ).toBeOnTheScreen();
+});
+
+test('on a tablet, the side navigation is clear of the status bar and a notch', async () => {
+  const [window, usualInsets] = [
+    Dimensions.get('window'),
+    useSafeAreaInsets.getMockImplementation(),
+  ];
+  Dimensions.set({ window: { ...window, width: 1180 } });
+  useSafeAreaInsets.mockImplementation(() => ({ top: 24, left: 59, right: 0, bottom: 0 }));
+  openApp('/safety');
+  await screen.findByRole('tab', { name: 'Início' });
+  const side = StyleSheet.flatten(screen.root.findByProps({ role: 'navigation' }).props.style);
+  screen.unmount();
+  Dimensions.set({ window });
+  useSafeAreaInsets.mockImplementation(usualInsets);
+
+  expect(side.paddingTop).toBeGreaterThan(24);
+  expect(side.paddingLeft).toBeGreaterThan(59);
+});
+
+describe("the cache's files", () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  async function openWatchedCache() {
+    const folder = openFolder('ana');
+    const write = jest.spyOn(folder, 'write');
+    const { queryClient } = await openCache(folder);
+    queryClient.setQueryDefaults([], { gcTime: Infinity, meta: { offline: true } });
+    /** Gives the files that were written for it. */
+    async function store(key, data) {
+      write.mockClear();
+      queryClient.setQueryData(key, data);
+      await jest.advanceTimersByTimeAsync(1000);
+      return write.mock.calls.map(([file]) => file);
+    }
+    return { queryClient, store };
+  }
+
+  test('an unchanged answer writes nothing, and a keystroke writes only the drafts', async () => {
+    const { store } = await openWatchedCache();
+    await store(keyOf(getHome, {}), { units: [] });
+    expect(await store(keyOf(getHome, {}), { units: [] })).toEqual([]);
+    expect(await store(keyOf(getHome, {}), { units: [1] })).toEqual(['answers.json']);
+    expect(await store([DRAFT, 'letter'], { text: 'A' })).toEqual(['drafts.json']);
+  });
+
+  test("they keep a route's 20 latest answers, and a list's first page", async () => {
+    const { queryClient, store } = await openWatchedCache();
+    await store(keyOf(getHome, {}), 'home');
+    await queryClient.fetchInfiniteQuery({
+      queryKey: keyOf(listShutdowns, {}),
+      queryFn: ({ pageParam }) => pageParam,
+      initialPageParam: 1,
+      getNextPageParam: (page) => page + 1,
+      pages: 3,
+    });
+    for (let id = 1; id <= 30; id++) await store(keyOf(getShutdown, { params: { id } }), id);
+
+    const restarted = (await openWatchedCache()).queryClient;
+    const kept = restarted.getQueriesData(readsOf(getShutdown)).map(([, id]) => id);
+    expect([kept.length, Math.min(...kept)]).toEqual([20, 11]);
+    expect(restarted.getQueryData(keyOf(listShutdowns, {})).pages).toEqual([1]);
+    expect(restarted.getQueryData(keyOf(getHome, {}))).toBe('home');
+  });
 });

@@ -127,3 +127,28 @@ test('a session that is ended elsewhere clears the notifications and ends the ba
   });
   await waitFor(() => expect([system.tray.size, system.scheduledTasks.size]).toEqual([0, 0]));
 });
+
+test('without permission, a closed app leaves a notice for the open one to show', async () => {
+  pollWhileClosed(process.env.TEST_SERVER_URL);
+  const ana = await openListening();
+  screen.unmount();
+  await world('utility/office/sendCutNotice', ana.unit.id);
+  await world('drain');
+  await runBackgroundTasks();
+
+  openApp('/safety');
+  expect(await screen.findByText('Aviso de corte')).toBeOnTheScreen();
+});
+
+test('a notice that the system fails to raise does not take the rest of its batch with it', async () => {
+  Object.assign(system, { permission: 'granted', failing: OWN_OUTAGE });
+  const ana = await openListening();
+  screen.unmount();
+  await outageAt(ana);
+  await world('drain');
+  await world('utility/office/sendCutNotice', ana.unit.id);
+  await world('drain');
+
+  openApp('/safety');
+  await waitFor(() => expect(system.raised).toEqual(['Aviso de corte']));
+});

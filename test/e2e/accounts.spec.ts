@@ -1,7 +1,7 @@
 import { json } from 'node:stream/consumers';
 
 import { newEmail, newMobile, otherThan, PASSWORD, WITH_PASSWORD } from '../support/accounts';
-import { expect, test } from '../support/browser';
+import { appIn, expect, test } from '../support/browser';
 import { enterCode, signInWithPassword } from '../support/entrance';
 
 test('a newcomer creates an account, is led to link a unit, and has Home behind it', async ({
@@ -151,4 +151,22 @@ test('an account is deleted from a plain address on the web', async ({ app, worl
   await app.button('Sign in').click();
   await signInWithPassword(app, email);
   await expect(app.text('Wrong e-mail or password')).toBeVisible();
+});
+
+test('a tab that was left open follows the sign-out and the next sign-in in another', async ({
+  app,
+  context,
+  world,
+}) => {
+  const [ana, bia] = [await world.customer(), await world.customer({ account: WITH_PASSWORD })];
+  await app.open('/bills', ana);
+  await expect(app.text(ana.unit.id)).toBeVisible();
+
+  const other = appIn(await context.newPage(), world);
+  await other.open('/settings');
+  await other.button('Sign out').click();
+  await expect(app.text(ana.unit.id)).toBeHidden();
+  await other.button('Sign in').click();
+  await signInWithPassword(other, bia.email);
+  await expect(app.text(bia.unit.id)).toBeVisible();
 });

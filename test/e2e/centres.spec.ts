@@ -32,6 +32,12 @@ test('centres list from the device, then from an address, then from the municipa
 }) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: -24.96, longitude: -53.46 });
+  await page.addInitScript(() => {
+    const locate = navigator.geolocation.getCurrentPosition.bind(navigator.geolocation);
+    const lastWeek = { coords: { latitude: -23.31, longitude: -51.16 }, timestamp: 0 };
+    navigator.geolocation.getCurrentPosition = (found, failed, options) =>
+      options.maximumAge === Infinity ? found(lastWeek) : locate(found, failed, options);
+  });
   await app.open('/centres', await world.customer());
   await expect(app.heading('Nearest to you')).toBeVisible();
   await expect(nearest(page)).toHaveAccessibleName('Agência Cascavel');

@@ -1,3 +1,5 @@
+import { screenOfNotice } from '@minha-luz/core/rules/notice-screen';
+
 import { expect, test } from '../support/browser';
 
 test('acceptance 1: a new user sees the prompt to link a unit, and no bills', async ({
@@ -21,6 +23,43 @@ test('Home offers the oldest unpaid bill with its cut date, and copies its code 
   await expect(app.text('Power may be cut from 20/01/2031.')).toBeVisible();
   await app.button('Copy Pix').click();
   expect(await app.clipboard()).toBe(ana.bills[2].pixCode);
+});
+
+test("a cut notice's link opens its own unit, which can then be switched", async ({
+  app,
+  world,
+}) => {
+  const ana = await world.customer();
+  const { unit } = world.unitOf(ana, { billing: { unpaid: 2 } });
+  await world.link(ana, unit, { nickname: 'Loja' });
+  await app.open(screenOfNotice({ type: 'cutNotice', unitId: unit.id }), ana);
+  await expect(app.text(`Loja · unit ${unit.id}`)).toBeVisible();
+
+  await app.button('Switch unit').click();
+  await app.button(new RegExp(`^Unit ${ana.unit.id}`)).click();
+  await expect(app.text('1 bill to pay')).toBeVisible();
+
+  await app.open(screenOfNotice({ type: 'cutNotice', unitId: '999' }));
+  await expect(app.heading('This unit is not in your account')).toBeVisible();
+});
+
+test('with site data blocked, the app still opens with the emergency phone', async ({
+  app,
+  page,
+  world,
+}) => {
+  await page.addInitScript(() => {
+    for (const store of ['localStorage', 'indexedDB']) {
+      Object.defineProperty(window, store, {
+        get() {
+          throw new DOMException('Access is denied for this document', 'SecurityError');
+        },
+      });
+    }
+  });
+  await page.goto(world.url);
+  await app.tab('English').click();
+  await expect(app.button('Emergency: call 0800 000 0196')).toBeVisible();
 });
 
 test('Welcome opens the fallen-wire guidance to anyone, and lets a visitor in', async ({

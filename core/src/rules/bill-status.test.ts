@@ -27,3 +27,9 @@ test('a paid bill is paid on any day', () => {
     SEEDED,
   );
 });
+
+test('a bill that is too small to collect is never overdue, unlike a direct debit that failed', () => {
+  const bill = { dueDate: '2027-01-20', payableUntil: null };
+  expect(billStatus({ ...bill, noCodeReason: 'too_small' }, '2027-03-01')).toBe('open');
+  expect(billStatus({ ...bill, noCodeReason: 'direct_debit' }, '2027-03-01')).toBe('overdue');
+});

@@ -1,6 +1,7 @@
 import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
+import { overloaded } from '@minha-luz/core/api/refusals';
 import { act } from '@testing-library/react-native';
 import NodeWebSocket from 'ws';
 import { AppState } from 'react-native';
@@ -53,7 +54,35 @@ class PhoneWebSocket extends NodeWebSocket {
   }
 }
 
+/** Until the function that it gives back is called, `answer` handles the calls to these addresses. */
+export function intercept(address: RegExp, answer) {
+  const network = globalThis.fetch;
+  let intercepting = true;
+  globalThis.fetch = (url, options) =>
+    intercepting && address.test(url)
+      ? answer(() => network(url, options), options)
+      : network(url, options);
+  return () => void (intercepting = false);
+}
+
+const hanging = [];
+
+export const neverAnswer = () => new Promise((_resolve, reject) => hanging.push(reject));
+
+afterEach(() => hanging.splice(0).forEach((reject) => reject(new Error('The test has ended'))));
+
+/** What a server past its capacity answers. */
+export async function shed() {
+  return {
+    status: 503,
+    headers: { get: () => 'application/problem+json' },
+    json: async () => overloaded({ retryAfterSeconds: 0 }).toProblem(),
+  };
+}
+
 beforeEach(() => {
+  // React expects a test to cause every update, but these come from a real server, at any moment.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   mockNetwork.isConnected = true;
   globalThis.WebSocket = PhoneWebSocket;
   globalThis.fetch = (...call) =>

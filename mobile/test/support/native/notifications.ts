@@ -16,6 +16,8 @@ beforeEach(() => {
     /** The title of every notification that was raised, and of those that made a sound. */
     raised: [],
     sounded: [],
+    /** The title of a notification that the system fails to raise. */
+    failing: null,
     channels: new Map(),
     /** Decides how a notification shows while the app is open. */
     handler: null,
@@ -52,6 +54,7 @@ jest.mock('expo-notifications', () => {
     setNotificationChannelAsync: async (id, channel) => mockSystem.channels.set(id, channel),
     async scheduleNotificationAsync(request) {
       if (mockSystem.permission !== 'granted') return;
+      if (request.content.title === mockSystem.failing) throw new Error('Failed to schedule');
       const behaviour = await mockSystem.handler?.handleNotification({ request });
       mockSystem.tray.set(request.identifier, request);
       mockSystem.raised.push(request.content.title);

@@ -1,7 +1,11 @@
 // What survives a restart of the app: the keychain, the files and the preferences.
 
-const mockKeychain = new Map<string, string>();
-const mockDisk = { documents: '', files: new Map<string, string | Uint8Array>() };
+const mockKeychain = new Map<string, string | Error>();
+const mockDisk = {
+  documents: '',
+  files: new Map<string, string | Uint8Array>(),
+  folders: new Set<string>(),
+};
 
 export { mockDisk as disk, mockKeychain as keychain };
 
@@ -10,7 +14,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 
 jest.mock('expo-secure-store', () => ({
-  getItemAsync: async (key) => mockKeychain.get(key) ?? null,
+  async getItemAsync(key) {
+    const value = mockKeychain.get(key) ?? null;
+    if (value instanceof Error) throw value;
+    return value;
+  },
   setItemAsync: async (key, value) => void mockKeychain.set(key, value),
   deleteItemAsync: async (key) => void mockKeychain.delete(key),
 }));
@@ -36,6 +44,12 @@ jest.mock('expo-file-system', () => {
   }
 
   class Directory extends Entry {
+    get exists() {
+      return mockDisk.folders.has(this.uri) || this.contents.length > 0;
+    }
+    create() {
+      mockDisk.folders.add(this.uri);
+    }
     list() {
       const names = this.contents.map((uri) => uri.slice(this.uri.length + 1).split('/')[0]);
       return [...new Set(names)].map((name) => new Directory(this, name));
@@ -77,5 +91,7 @@ beforeEach(async () => {
   mockKeychain.clear();
   mockDisk.files.clear();
   mockDisk.documents = 'file:///container-1/documents';
+  // An app that has been started before. A test of a new installation clears this.
+  mockDisk.folders = new Set([`${mockDisk.documents}/sessions`]);
   await jest.requireMock('@react-native-async-storage/async-storage').clear();
 });
