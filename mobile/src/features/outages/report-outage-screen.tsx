@@ -46,8 +46,15 @@ function LinkedReport({ unit }: { unit: HomeUnit }): ReactNode {
   );
 }
 
+interface UnlinkedReportProps {
+  /** The server has already failed to answer. */
+  struggling?: boolean;
+  /** Given once the account's units turn out to be there after all. */
+  onUseLinked?: () => void;
+}
+
 /** Linking needs the utility, which a storm may have taken down. Reporting does not. */
-function UnlinkedReport({ struggling = false }: { struggling?: boolean }): ReactNode {
+function UnlinkedReport({ struggling = false, onUseLinked }: UnlinkedReportProps): ReactNode {
   const { t } = useLingui();
   const online = useOnline();
   const report = useReportUnlinkedOutage();
@@ -61,7 +68,11 @@ function UnlinkedReport({ struggling = false }: { struggling?: boolean }): React
   return (
     <FormProvider {...form}>
       {(struggling || !online || report.isError) && <OtherChannels unitId={form.watch('unitId')} />}
-      <Text colour="muted">{t`You can report without linking the unit. Both numbers are on the bill.`}</Text>
+      {onUseLinked ? (
+        <Button label={t`Use my linked unit`} onPress={onUseLinked} />
+      ) : (
+        <Text colour="muted">{t`You can report without linking the unit. Both numbers are on the bill.`}</Text>
+      )}
       <TextField control={form.control} name="unitId" kind="integer" label={t`Unit number`} />
       <TextField control={form.control} name="taxId" kind="taxId" label={t`Holder's CPF or CNPJ`} />
       <ReportFields />
@@ -81,12 +92,13 @@ export function ReportOutageScreen(): ReactNode {
   if (!gaveUp && !home.data && (slow || isStuck(home))) setGaveUp(true);
 
   if (by === 'number' || gaveUp) {
+    const linked = by !== 'number' && Boolean(home.data?.units.length);
     return (
       <Screen title={title}>
-        <UnlinkedReport struggling={gaveUp} />
-        {by !== 'number' && Boolean(home.data?.units.length) && (
-          <Button variant="tinted" label={t`Use my linked unit`} onPress={() => setGaveUp(false)} />
-        )}
+        <UnlinkedReport
+          struggling={gaveUp}
+          onUseLinked={linked ? () => setGaveUp(false) : undefined}
+        />
       </Screen>
     );
   }

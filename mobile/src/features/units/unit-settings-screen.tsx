@@ -10,7 +10,6 @@ import type { Change } from '../../api/use-change';
 import { Button } from '../../ui/button';
 import { Card, Section } from '../../ui/card';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
-import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 import { goBack } from '../../ui/screen-frame';
