@@ -231,6 +231,19 @@ describe("the cache's files", () => {
     expect(await store([DRAFT, 'letter'], { text: 'A' })).toEqual(['drafts.json']);
   });
 
+  test('a draft that an earlier release kept among the answers opens, and is erased after a day', async () => {
+    await (await openWatchedCache()).store([DRAFT, 'letter'], 'Poste torto');
+    const [answers] = storedAnswers();
+    const drafts = answers.replace('answers', 'drafts');
+    disk.files.set(answers, disk.files.get(drafts)).delete(drafts);
+
+    const { queryClient, store } = await openWatchedCache();
+    expect(queryClient.getQueryData([DRAFT, 'letter'])).toBe('Poste torto');
+    jest.advanceTimersByTime(25 * HOUR_MS);
+    await store(keyOf(getHome, {}), 'home');
+    expect([...disk.files].join()).not.toContain('Poste torto');
+  });
+
   test("they keep a route's 20 latest answers, and a list's first page", async () => {
     const { queryClient, store } = await openWatchedCache();
     await store(keyOf(getHome, {}), 'home');

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@minha-luz/core/time/days';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState, InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { DehydratedState, InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import {
   type Persister,
   persistQueryClientRestore,
@@ -66,7 +66,7 @@ export async function keepInFile(
   queryClient: QueryClient,
   folder: Folder,
   file: string,
-  belongs: (queryKey: QueryKey) => boolean,
+  belongs: (query: Query) => boolean,
 ): Promise<() => void> {
   const persister = createAsyncStoragePersister({
     key: file,
@@ -81,8 +81,8 @@ export async function keepInFile(
     queryClient,
     persister: sparingly(persister),
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ queryKey, meta, state }) =>
-        meta?.offline === true && state.data !== undefined && belongs(queryKey),
+      shouldDehydrateQuery: (query) =>
+        query.meta?.offline === true && query.state.data !== undefined && belongs(query),
     },
   });
 }

@@ -1,13 +1,24 @@
 import { retryDelayMs } from '@minha-luz/core/rules/back-off';
-import { QueryClient } from '@tanstack/react-query';
+import { DAY_MS } from '@minha-luz/core/time/days';
+import { type Query, QueryClient } from '@tanstack/react-query';
 
 import type { Folder } from '../device/folder';
 import { keepInFile } from './cache-file';
-import { isCustomersOwn } from './keys';
+import { CURRENT_UNIT, DRAFT } from './keys';
 import { createQueryCache, deservesRetry } from './setbacks';
 
 /** A screen that opens asks again for whatever is older than this. */
 export const FRESH_MS = 10_000;
+
+export const DRAFT_KEPT_MS = DAY_MS;
+
+function isAnswer({ queryKey: [kind] }: Query): boolean {
+  return kind !== DRAFT && kind !== CURRENT_UNIT;
+}
+
+function isDraftOrChoice({ queryKey: [kind], state }: Query): boolean {
+  return kind === DRAFT ? Date.now() - state.dataUpdatedAt < DRAFT_KEPT_MS : kind === CURRENT_UNIT;
+}
 
 export interface Cache {
   queryClient: QueryClient;
@@ -32,8 +43,8 @@ export async function openCache(folder: Folder): Promise<Cache> {
   });
   // Two files, so that a keystroke does not rewrite every bill.
   const stops = await Promise.all([
-    keepInFile(queryClient, folder, 'answers.json', (key) => !isCustomersOwn(key)),
-    keepInFile(queryClient, folder, 'drafts.json', isCustomersOwn),
+    keepInFile(queryClient, folder, 'answers.json', isAnswer),
+    keepInFile(queryClient, folder, 'drafts.json', isDraftOrChoice),
   ]);
   await queryClient.invalidateQueries();
 

@@ -1,9 +1,9 @@
-import { DAY_MS } from '@minha-luz/core/time/days';
 import type { QueryKey } from '@tanstack/react-query';
 import { useRoute } from 'expo-router';
 import { createContext, use, useMemo } from 'react';
 
 import { useSession } from '../runtime/runtime';
+import { DRAFT_KEPT_MS } from './cache';
 import { DRAFT } from './keys';
 
 /** The id of the unit that the forms inside are about. Each unit has its own drafts. */
@@ -23,7 +23,7 @@ interface Draft<Value> {
  * What was typed on this screen and not sent, or another `part` of that unfinished work. It
  * outlives a restart, and ends with the session.
  */
-export function useDraft<Value>(part?: string, keptMs = DAY_MS): Draft<Value> {
+export function useDraft<Value>(part?: string, keptMs = DRAFT_KEPT_MS): Draft<Value> {
   const { queryClient } = useSession();
   const { name } = useRoute();
   const unitId = use(DraftUnit);

@@ -13,7 +13,3 @@ export function readsOf(...routes: Route[]): QueryFilters {
 // The cache also has what the customer typed and chose, so that it ends with the session too.
 export const DRAFT = 'draft';
 export const CURRENT_UNIT = 'current-unit';
-
-export function isCustomersOwn([kind]: QueryKey): boolean {
-  return kind === DRAFT || kind === CURRENT_UNIT;
-}
