@@ -1,4 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { MINUTE_MS } from '@minha-luz/core/time/days';
+import { timeoutManager } from '@tanstack/react-query';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { cached, openApp, restartApp, world } from './support/app';
@@ -10,10 +12,7 @@ const PHOTO = { uri: 'file:///cache/medidor.heic', width: 3000, height: 4000 };
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
-async function press(label) {
-  const button = await screen.findByText(label);
-  await act(async () => fireEvent.press(button));
-}
+const press = async (label) => fireEvent.press(await screen.findByText(label));
 
 /** The content of the file that reached the utility with the protocol on the screen. */
 async function arrivedFile() {
@@ -90,7 +89,7 @@ test('a Pix on the day of the cut needs its hour, and Home then shows the reques
   await press('Tirar foto');
   await screen.findByText('Foto anexada');
   await press('Enviar comprovante');
-  expect(screen.getByText('Escolha uma das opções.')).toBeOnTheScreen();
+  expect(await screen.findByText('Escolha uma das opções.')).toBeOnTheScreen();
 
   await press(/^Antes d/);
   await screen.findByText(/o prazo é de 4 h/);
@@ -179,4 +178,30 @@ test('a write ends even if the reads that follow it hang', async () => {
   intercept(/\/home$/, neverAnswer);
   fireEvent.press(screen.getByRole('button', { name: 'Vincular unidade' }));
   expect(await screen.findByText('Unidade vinculada')).toBeOnTheScreen();
+});
+
+test('only an open protocol is watched closely, not a closed one or a unit that is not cut', async () => {
+  const { token, samples } = await world('customerWithEverything');
+  const setInterval = jest.spyOn(timeoutManager, 'setInterval');
+  const clearInterval = jest.spyOn(timeoutManager, 'clearInterval');
+  function fastPolls() {
+    const cleared = clearInterval.mock.calls.flat();
+    return setInterval.mock.calls.filter(
+      ([, everyMs], call) =>
+        everyMs < MINUTE_MS && !cleared.includes(setInterval.mock.results[call].value),
+    ).length;
+  }
+  openApp('/reconnection', { token });
+  await screen.findByText(/não está cortada/);
+  expect(fastPolls()).toBe(0);
+
+  restartApp(`/protocols/${samples.protocols}`);
+  await screen.findByText('Copiar número');
+  expect(fastPolls()).toBe(1);
+
+  await world('utility/office/moveProtocol', samples.protocols, 'rejected', 'O defeito é interno.');
+  await world('drain');
+  restartApp(`/protocols/${samples.protocols}`);
+  await screen.findByText('O defeito é interno.');
+  expect(fastPolls()).toBe(0);
 });
