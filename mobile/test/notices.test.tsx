@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createLocalGateway, sampleOutage } from '../../dev/app/local-gateway';
@@ -75,7 +75,7 @@ test('a notice that comes by socket, by poll and after a restart is shown once',
   await waitFor(() => expect(system.raised).toEqual([OWN_OUTAGE]));
 
   forgetCursor();
-  await act(runBackgroundTasks);
+  await runBackgroundTasks();
   forgetCursor();
   restartApp();
   await world('utility/office/sendCutNotice', ana.unit.id);
@@ -89,16 +89,14 @@ test('300 outages in other streets make one sound, and one at the own unit makes
   openApp('/', await customer(), { pushGateways: [() => local] });
   await waitFor(() => expect(listening).toHaveBeenCalled());
 
-  await act(async () => {
-    for (let street = 1; street <= 300; street++) {
-      const data = { ...sampleOutage().data, id: `${street}`, tag: 'elsewhere', elsewhere: true };
-      await local.raise({ notification: { title: `Rua ${street}`, body: '' }, data });
-    }
-  });
+  for (let street = 1; street <= 300; street++) {
+    const data = { ...sampleOutage().data, id: `${street}`, tag: 'elsewhere', elsewhere: true };
+    await local.raise({ notification: { title: `Rua ${street}`, body: '' }, data });
+  }
   const onShow = () => [...system.tray.values()].map(({ content }) => content.title);
   expect([system.sounded, onShow()]).toEqual([['Rua 1'], ['Rua 300']]);
 
-  await act(() => local.raise(sampleOutage()));
+  await local.raise(sampleOutage());
   expect([system.sounded, onShow()]).toEqual([['Rua 1', OWN_OUTAGE], [OWN_OUTAGE]]);
 });
 

@@ -1,5 +1,3 @@
-import { act } from '@testing-library/react-native';
-
 // The phone's notification centre and its scheduler of background tasks.
 
 const mockSystem = {};
@@ -91,7 +89,7 @@ export async function tapNotification() {
   const response = { notification: { request } };
   mockSystem.tray.delete(request.identifier);
   mockSystem.lastResponse = response;
-  await act(async () => mockSystem.tapListeners.forEach((listener) => listener(response)));
+  mockSystem.tapListeners.forEach((listener) => listener(response));
   return response;
 }
 
