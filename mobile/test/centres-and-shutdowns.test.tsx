@@ -41,7 +41,10 @@ test('with no fix the municipality works at once, and a late fix does not undo i
   await chooseMunicipality('Londrina');
   expect(screen.getByText('Mais perto de Londrina')).toBeOnTheScreen();
 
-  await act(async () => giveFix(-24.96, -53.46));
+  giveFix(-24.96, -53.46);
+  // One turn for the fix to arrive, and one for React to draw whatever it changed.
+  await new Promise(setImmediate);
+  await new Promise(setImmediate);
   expect(await screen.findByText('1. Agência Londrina')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByText('Onde estou'));
