@@ -5,7 +5,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { UnitAccess } from '../../access/units';
 import type { Basics } from '../../context';
 
-const MONTHS_LISTED = 24;
+export const MONTHS_LISTED = 24;
 const MAX_BILLS_A_UNIT = 120;
 
 /** A debt is listed however old it is. */

@@ -2,11 +2,10 @@ import { addMonths, addMs, DAY_MS, monthOf } from '@minha-luz/core/time/days';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Context } from '../../context';
+import { MONTHS_LISTED } from '../bills/queries';
 
 const KEEP_SET_ASIDE_MS = 30 * DAY_MS;
 const KEEP_ENDED_SHUTDOWNS_MS = 90 * DAY_MS;
-/** No fewer than `findBills` lists. */
-const KEEP_PAID_BILLS_MONTHS = 24;
 /** As far back as the contract lets the feed be replayed. */
 const KEEP_REMOVALS_MS = 365 * DAY_MS;
 
@@ -51,7 +50,7 @@ async function clearEndedShutdowns(ctx: Context): Promise<void> {
  * code may still be checked.
  */
 async function clearOldPaidBills(ctx: Context): Promise<void> {
-  const firstKeptDate = `${addMonths(monthOf(ctx.today()), -KEEP_PAID_BILLS_MONTHS)}-01`;
+  const firstKeptDate = `${addMonths(monthOf(ctx.today()), -MONTHS_LISTED)}-01`;
   const units = ctx.db.selectFrom('watchedUnits').select('id').orderBy('id');
   let after: string | undefined = '';
   while (after !== undefined) {

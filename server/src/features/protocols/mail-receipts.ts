@@ -1,4 +1,5 @@
 import { formatProtocolNumber } from '@minha-luz/core/formats/ids';
+import { screenOfProtocol } from '@minha-luz/core/rules/protocol-screen';
 import { formatInstant } from '@minha-luz/core/time/wall-clock';
 import type { ProtocolEvent } from '@minha-luz/core/utility/records';
 import type { RequestType } from '@minha-luz/core/utility/requests';
@@ -63,7 +64,7 @@ function receiptMail({ profile, settings }: Context, to: string, receipt: DueRec
     text: signedText(profile, [
       setback ?? 'Registramos a sua solicitação.',
       facts.filter(Boolean).join('\n'),
-      `Acompanhe em ${settings.publicUrl}/protocols/${number}`,
+      `Acompanhe em ${settings.publicUrl}${screenOfProtocol(number)}`,
     ]),
   };
 }
