@@ -10,6 +10,8 @@ import { blaming, readSettings, Settings, SettingsError, utilityAddressOf } from
 
 // Longer than a call to the utility, and shorter than the 30 s that orchestrators usually allow.
 const STOP_WITHIN_MS = 25_000;
+// Past this many waiting connections the kernel drops one, and its client retries a second later.
+const BACKLOG = 4096;
 
 async function main(): Promise<void> {
   const env = readSettings(Settings, process.env);
@@ -44,7 +46,8 @@ async function main(): Promise<void> {
     await server.close();
     await disconnect(clients);
   });
-  await blaming('PORT', server.api.fastify.listen({ host: env.HOST, port: env.PORT }));
+  const listening = server.api.fastify.listen({ host: env.HOST, port: env.PORT, backlog: BACKLOG });
+  await blaming('PORT', listening);
 }
 
 try {

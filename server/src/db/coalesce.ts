@@ -1,6 +1,7 @@
 import { isDatabaseUnreachable } from './unreachable';
 
-const MAX_BATCH = 64;
+/** A busy process has few turns, and each must be able to clear what arrived during the last. */
+const MAX_BATCH = 512;
 const MAX_IN_FLIGHT = 2;
 
 interface Waiting<Input, Output> {

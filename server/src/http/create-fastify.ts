@@ -9,6 +9,7 @@ import Fastify, {
 } from 'fastify';
 
 import type { Context } from '../context';
+import { acceptFirst } from './accept-first';
 import { API_PREFIX } from './api';
 import { PAGE_HEADERS } from './page-headers';
 import { answerProblem, TRY_AGAIN_SOON } from './problems';
@@ -67,13 +68,16 @@ export async function createFastify({ log, settings }: Context): Promise<Fastify
     });
   }
 
-  // Every request pays for this, so it is one hook with no promise in it.
   const hasRoomFor = watchLoad(fastify);
+  const afterAccepting = acceptFirst(fastify.server);
+  // Every request pays for this, so it is one hook with no promise in it.
   fastify.addHook('onRequest', (request, reply, done) => {
     reply.header('x-request-id', request.id).header('x-content-type-options', 'nosniff');
     if (!request.url.startsWith(API_ROOT)) reply.headers(PAGE_HEADERS);
-    if (hasRoomFor(request)) done();
-    else answerProblem(TRY_AGAIN_SOON, request, reply);
+    afterAccepting(() => {
+      if (hasRoomFor(request)) done();
+      else answerProblem(TRY_AGAIN_SOON, request, reply);
+    });
   });
   fastify.addHook('onResponse', logAnswer);
   return fastify;

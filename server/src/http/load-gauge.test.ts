@@ -10,7 +10,7 @@ function createServer() {
   return ({ forMs, capacity = 4, reads = 0, reports = 0 }) => {
     const seen = { readsShed: 0, reportsShed: 0, longestWaitMs: 0 };
     function arrive(rank, outcome) {
-      if (gauge.standingWaitMs >= rank) return void seen[outcome]++;
+      if (!gauge.admits(null, () => rank)) return void seen[outcome]++;
       gauge.begin();
       queue.push(nowMs);
     }
@@ -38,7 +38,7 @@ test('at twice its capacity it sheds just the excess of reads, and the rest wait
   const settled = play({ forMs: 10_000, ...overload });
   expect(settled.readsShed / 10_000).toBeCloseTo(4, 1);
   expect(settled.reportsShed).toBe(0);
-  expect(settled.longestWaitMs).toBeLessThan(450);
+  expect(settled.longestWaitMs).toBeLessThan(150);
 });
 
 test('reports are shed only when they alone are too many, and then no read gets in', () => {

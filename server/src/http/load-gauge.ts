@@ -1,14 +1,21 @@
 export const CHECK_EVERY_MS = 100;
 
-/** The wait, in ms, past which each rank of request is turned away. */
-export const SHED = { first: 400, last: 2000, never: Infinity } as const;
+/**
+ * In an overload, the expected wait at which each rank of request is turned away, in ms. The first
+ * is short because a long queue serves nobody more, and its memory slows everything.
+ */
+export const SHED = { first: 60, last: 2000, never: Infinity } as const;
 
-/** A burst or a pause gets this long to clear before anything is shed. */
+/** An overload is a wait of this much that has lasted `PATIENCE_MS`. A burst clears sooner. */
+const CROWDED_WAIT_MS = 150;
 const PATIENCE_MS = 800;
+
 /** Roughly how far back the rate of answers looks. */
 const MEMORY_MS = 1000;
 /** A quiet server answers few because few ask. It is taken to manage this many a second. */
 const LEAST_CAPACITY = 1000;
+/** This many may be waiting for the utility or at a gate, in nobody's way. */
+const BYSTANDERS = 200;
 
 /**
  * Tells when the server is past its capacity. A new request can expect to wait for as long as those
@@ -16,14 +23,17 @@ const LEAST_CAPACITY = 1000;
  */
 export class LoadGauge {
   private inHand = 0;
+  private mostInHand = 0;
   private answered = 0;
   private answersPerSecond = 0;
-  private crowdedMs = 0;
+  private hasShed = false;
+  private strainMs = 0;
+  private overloaded = false;
 
   constructor(private checkedAtMs: number) {}
 
   begin(): void {
-    this.inHand++;
+    this.mostInHand = Math.max(this.mostInHand, ++this.inHand);
   }
 
   end(): void {
@@ -31,25 +41,30 @@ export class LoadGauge {
     this.answered++;
   }
 
-  /** The wait that a new request can expect, once a queue has stood too long. Until then, 0. */
-  get standingWaitMs(): number {
-    return this.crowdedMs < PATIENCE_MS ? 0 : this.expectedWaitMs;
+  admits<Request>(request: Request, rankOf: (request: Request) => number): boolean {
+    if (!this.overloaded || this.waitMsBehind(this.inHand) < rankOf(request)) return true;
+    this.hasShed = true;
+    return false;
   }
 
   check(nowMs: number): void {
     const gapMs = nowMs - this.checkedAtMs;
     const weight = Math.min(1, gapMs / MEMORY_MS);
     this.answersPerSecond += ((this.answered * 1000) / gapMs - this.answersPerSecond) * weight;
-    this.answered = 0;
-    this.checkedAtMs = nowMs;
 
-    // Half, so that the queue which shedding leaves still counts.
-    const crowded = this.expectedWaitMs > SHED.first / 2;
+    const strained = this.hasShed || this.waitMsBehind(this.mostInHand) > CROWDED_WAIT_MS;
     // One late check says only that the process was paused.
-    this.crowdedMs = crowded ? this.crowdedMs + Math.min(gapMs, PATIENCE_MS / 3) : 0;
+    const changeMs = strained ? Math.min(gapMs, PATIENCE_MS / 3) : -gapMs;
+    this.strainMs = Math.min(Math.max(this.strainMs + changeMs, 0), PATIENCE_MS);
+    this.overloaded = this.overloaded ? this.strainMs > 0 : this.strainMs === PATIENCE_MS;
+
+    this.checkedAtMs = nowMs;
+    this.mostInHand = this.inHand;
+    this.answered = 0;
+    this.hasShed = false;
   }
 
-  private get expectedWaitMs(): number {
-    return (this.inHand * 1000) / Math.max(this.answersPerSecond, LEAST_CAPACITY);
+  private waitMsBehind(requests: number): number {
+    return ((requests - BYSTANDERS) * 1000) / Math.max(this.answersPerSecond, LEAST_CAPACITY);
   }
 }

@@ -13,14 +13,20 @@ const RANKS = new Map<string | undefined, number>([
   ['/metrics', SHED.never],
 ]);
 
+function rankOf(request: FastifyRequest): number {
+  return RANKS.get(request.routeOptions.url) ?? SHED.first;
+}
+
 /** Gives the question to ask of every request: is there room for it? */
 export function watchLoad(fastify: FastifyInstance): (request: FastifyRequest) => boolean {
   const gauge = new LoadGauge(performance.now());
   const checks = setInterval(() => gauge.check(performance.now()), CHECK_EVERY_MS).unref();
   fastify.addHook('onClose', () => clearInterval(checks));
 
-  // Only a handler's time counts. A phone that is slow to send or receive says nothing about us.
+  // A phone that is slow to send or to receive says nothing about this server. So only the time in
+  // a handler counts, and not in a file's, which lasts as long as the download.
   fastify.addHook('onRoute', (route) => {
+    if (!route.url.startsWith(API_PREFIX)) return;
     const { handler } = route;
     route.handler = async function (request, reply) {
       gauge.begin();
@@ -32,8 +38,5 @@ export function watchLoad(fastify: FastifyInstance): (request: FastifyRequest) =
     };
   });
 
-  return (request) => {
-    const waitMs = gauge.standingWaitMs;
-    return waitMs < SHED.first || waitMs < (RANKS.get(request.routeOptions.url) ?? SHED.first);
-  };
+  return (request) => gauge.admits(request, rankOf);
 }
