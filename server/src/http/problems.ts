@@ -9,17 +9,17 @@ export const TRY_AGAIN_SOON = overloaded({ retryAfterSeconds: 3 });
 
 type HttpError = Error & { statusCode?: number; code?: string };
 
-function refusalFor(error: HttpError, { log, id: reqId }: FastifyRequest): Refusal {
+function refusalFor(error: HttpError, { log }: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error as Refusal;
   if (error.statusCode === 413) return tooLarge();
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return invalidInput({ fields: [{ field: '', code: 'unreadable' }] });
   }
   if (isDatabaseUnreachable(error)) {
-    log.warn({ reqId, reason: error.code ?? error.message }, 'The database is out of reach');
+    log.warn({ reason: error.code ?? error.message }, 'The database is out of reach');
     return TRY_AGAIN_SOON;
   }
-  log.error({ reqId, err: error }, 'A request failed');
+  log.error({ err: error }, 'A request failed');
   return internalError();
 }
 
