@@ -11,7 +11,8 @@ import { expect, test, vi } from 'vitest';
 import { useWorld } from '../support/use-world';
 
 const metricsToken = randomUUID();
-const world = await useWorld({ settings: { metricsToken } });
+const OTHER_ORIGIN = 'https://app.example.com';
+const world = await useWorld({ settings: { metricsToken, appOrigins: [OTHER_ORIGIN] } });
 const { db, pool, background } = world.ctx;
 const { ledger, grid } = world.utility;
 
@@ -37,6 +38,30 @@ test('the server is healthy and ready while the utility is down', async () => {
 
 test('anyone can ask which version of the app the server needs', async () => {
   expect(await world.visitor(getMinimumVersion)).toEqual({ minimumVersion: '1.0.0' });
+});
+
+test('a public answer that is repeated is the same, and is logged, counted and shared as before', async () => {
+  const url = `${world.url}/api/lighting-bodies`;
+  async function ask(headers = {}) {
+    const answer = await fetch(url, { headers });
+    const { 'x-request-id': id, ...rest } = Object.fromEntries(answer.headers);
+    return { id, content: { ...rest, date: null, text: await answer.text() } };
+  }
+  const [first, second] = [await ask(), await ask()];
+  expect(second.content).toEqual(first.content);
+  expect(second.id).not.toBe(first.id);
+  expect(JSON.parse(world.logLines.find((line) => line.includes(second.id)))).toMatchObject({
+    route: '/api/lighting-bodies',
+    status: 200,
+  });
+  const labels = 'method="GET",route="/api/lighting-bodies",status="200"';
+  expect((await readMetrics())[`request_duration_seconds_count{${labels}}`]).toBe(2);
+
+  const allowedFor = async (origin) =>
+    (await ask({ origin })).content['access-control-allow-origin'];
+  expect(await allowedFor(OTHER_ORIGIN)).toBe(OTHER_ORIGIN);
+  expect(await allowedFor('https://stranger.example.com')).toBeUndefined();
+  expect((await fetch(url, { method: 'DELETE' })).status).toBe(404);
 });
 
 test("an answer's request id finds its line in the log", async () => {

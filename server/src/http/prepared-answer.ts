@@ -1,22 +1,22 @@
 import { createHash } from 'node:crypto';
+import type { IncomingHttpHeaders } from 'node:http';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
-
-import type { FastifyReply } from 'fastify';
 
 const STALE_IF_ERROR_SECONDS = 3600;
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/;
 
 const compress = promisify(gzip);
 
-/** A public answer, ready to be sent any number of times. */
-export interface Prepared {
-  digest: string;
-  mediaType: string;
+/** One way of sending an answer. */
+export interface Form {
+  status: number;
   headers: Record<string, string>;
-  plain: Buffer;
-  gzipped: Buffer;
+  body?: Buffer;
 }
+
+/** A public answer, ready to be sent any number of times. It gives the form that suits a request. */
+export type Prepared = (requestHeaders: IncomingHttpHeaders) => Form;
 
 /** A CDN may keep it for `freshSeconds`, and for an hour while this server fails. */
 export async function prepare(
@@ -24,24 +24,29 @@ export async function prepare(
   mediaType: string,
   freshSeconds: number,
 ): Promise<Prepared> {
-  const plain = Buffer.from(text);
-  const digest = createHash('sha256').update(plain).digest('base64url').slice(0, 22);
-  const headers = {
+  const digest = createHash('sha256').update(text).digest('base64url').slice(0, 22);
+  const caching = {
     // Weak, since the plain and the compressed bytes share it.
     etag: `W/"${digest}"`,
     'cache-control': `public, max-age=${freshSeconds}, stale-if-error=${STALE_IF_ERROR_SECONDS}`,
     vary: 'accept-encoding, origin',
   };
-  return { digest, mediaType, headers, plain, gzipped: await compress(plain) };
-}
+  const formOf = (body: Buffer, encoding?: object): Form => ({
+    status: 200,
+    headers: {
+      ...caching,
+      ...encoding,
+      'content-type': mediaType,
+      'content-length': `${body.length}`,
+    },
+    body,
+  });
+  const unchanged = { status: 304, headers: caching };
+  const plain = formOf(Buffer.from(text));
+  const gzipped = formOf(await compress(text), { 'content-encoding': 'gzip' });
 
-/** Sets the reply's status and headers, and gives the body that goes with them. */
-export function present(reply: FastifyReply, answer: Prepared): Buffer | undefined {
-  const { 'if-none-match': held, 'accept-encoding': accepted = '' } = reply.request.headers;
-  reply.headers(answer.headers);
-  if (held?.includes(answer.digest)) return void reply.code(304);
-  reply.type(answer.mediaType);
-  if (!ACCEPTS_GZIP.test(accepted)) return answer.plain;
-  reply.header('content-encoding', 'gzip');
-  return answer.gzipped;
+  return ({ 'if-none-match': held, 'accept-encoding': accepted = '' }) => {
+    if (held?.includes(digest)) return unchanged;
+    return ACCEPTS_GZIP.test(accepted) ? gzipped : plain;
+  };
 }

@@ -1,10 +1,11 @@
 import type { ParsedInput, Route, RouteOutput } from '@minha-luz/core/http/route';
-import type { FastifyReply, onRequestHookHandler } from 'fastify';
+import type { FastifyReply } from 'fastify';
 
 import { createGate } from '../access/gate';
 import type { Basics } from '../context';
 import type { Api } from './api';
-import { prepare, type Prepared, present } from './prepared-answer';
+import type { Repeatable } from './front-door';
+import { prepare, type Prepared } from './prepared-answer';
 import type { ReadyAnswer } from './serve-route';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
@@ -34,11 +35,16 @@ export interface PublicCache {
 /** The answers of one period. */
 class Edition {
   readonly byKey = new Map<string, Promise<Prepared>>();
-  /** Those that have been sent, so that the same address is not validated again. */
-  readonly byUrl = new Map<string, Prepared>();
+  readonly byUrl = new Map<string, Repeatable>();
   bytes = 0;
 
   constructor(readonly period: number) {}
+}
+
+function deliver(reply: FastifyReply, answer: Prepared): ReadyAnswer {
+  const { status, headers, body } = answer(reply.request.headers);
+  reply.code(status).headers(headers);
+  return body;
 }
 
 /** An answer's bytes are built once in each period of `freshSeconds`, however many ask at once. */
@@ -52,43 +58,49 @@ export function createPublicCache(api: Api, { now }: Basics, freshSeconds: numbe
     return latest;
   }
 
-  const send: PublicCache['send'] = async (reply, key, mediaType, build) => {
-    const edition = currentEdition();
-    let preparing = edition.byKey.get(key);
-    if (!preparing) {
-      preparing = gate(async () => prepare(await build(), mediaType, freshSeconds));
-      edition.byKey.set(key, preparing);
-      preparing.then(
-        ({ plain }) => (edition.bytes += plain.length),
-        () => edition.byKey.delete(key),
-      );
-    }
-    const answer = await preparing;
-    edition.byUrl.set(reply.request.url, answer);
-    edition.bytes += reply.request.url.length;
-    return present(reply, answer);
-  };
+  function obtain(
+    edition: Edition,
+    key: string,
+    mediaType: string,
+    build: () => Promise<string>,
+  ): Promise<Prepared> {
+    const known = edition.byKey.get(key);
+    if (known) return known;
 
-  const sendAgain: onRequestHookHandler = (request, reply, done) => {
-    const answer = currentEdition().byUrl.get(request.url);
-    if (answer) void reply.send(present(reply, answer));
-    else done();
-  };
+    const preparing = gate(async () => {
+      const text = await build();
+      edition.bytes += text.length;
+      return prepare(text, mediaType, freshSeconds);
+    });
+    edition.byKey.set(key, preparing);
+    preparing.catch(() => edition.byKey.delete(key));
+    return preparing;
+  }
+
+  // The clock is read only for a URL that is ours.
+  api.fastify.frontDoor.repeatFrom(
+    (url) => latest?.byUrl.get(url) && currentEdition().byUrl.get(url),
+  );
 
   return {
-    send,
     clear: () => (latest = undefined),
+
+    send: async (reply, key, mediaType, build) =>
+      deliver(reply, await obtain(currentEdition(), key, mediaType, build)),
+
     handle(route, read) {
-      api.handle(
-        route,
-        (exchange) => {
-          const { params, query } = exchange as { params?: object; query?: object };
-          const key = route.path + JSON.stringify([params, query]);
-          const build = async (): Promise<string> => JSON.stringify(await read(exchange));
-          return send(exchange.reply, key, JSON_TYPE, build);
-        },
-        { onRequest: [sendAgain] },
-      );
+      api.handle(route, async (exchange) => {
+        const { request, reply } = exchange;
+        const { params, query } = exchange as { params?: object; query?: object };
+        const key = route.path + JSON.stringify([params, query]);
+        const edition = currentEdition();
+        const answer = await obtain(edition, key, JSON_TYPE, () =>
+          read(exchange).then((output) => JSON.stringify(output)),
+        );
+        edition.byUrl.set(request.url, { route: request.routeOptions.url, answer });
+        edition.bytes += request.url.length;
+        return deliver(reply, answer);
+      });
     },
   };
 }

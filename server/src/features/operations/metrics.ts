@@ -17,10 +17,8 @@ function timeAnswers(fastify: FastifyInstance, registry: Registry): void {
     buckets: [0.005, 0.025, 0.1, 0.25, 0.5, 1, 2.5, 10],
     registers: [registry],
   });
-  fastify.addHook('onResponse', ({ method, routeOptions }, reply, done) => {
-    const labels = { method, route: routeOptions.url ?? 'none', status: reply.statusCode };
-    durations.observe(labels, reply.elapsedTime / 1000);
-    done();
+  fastify.frontDoor.on('answered', ({ method, route = 'none', status, ms }) => {
+    durations.observe({ method, route, status }, ms / 1000);
   });
 }
 
