@@ -71,7 +71,7 @@ test('an account makes 2,000 requests a day, and may still repeat the last', asy
        state, priority, receipt_due, created_at)
      select user_id, gen_random_uuid(), fingerprint, protocol_number, true, details,
        'accepted', priority, false, created_at
-     from requests, generate_series(1, 1998) where user_id = $1`,
+     from requests, generate_series(1, 1999) where user_id = $1`,
     [ana.id],
   );
   const requestId = randomUUID();

@@ -22,17 +22,23 @@ export const LIVE_SESSION = /* sql */ `(
  * subqueries hide how many there are, or PostgreSQL would plan each small batch afresh.
  */
 export const CALLERS = /* sql */ `
-  unnest((select $2::uuid[]), (select $3::uuid[])) with ordinality as input (sid, sub, ordinal)
+  unnest((select $2::uuid[]), (select $3::uuid[]), (select $4::text[]))
+    with ordinality as input (sid, sub, subject, ordinal)
   cross join lateral ${LIVE_SESSION} session`;
 
-/** Runs a statement that reads from `CALLERS`, once for all who are asking at the same moment. */
-export function readForCallers<Row extends { ordinal: number }>(
+/**
+ * Runs a statement that selects `input.ordinal` from `CALLERS`, once for all who are asking at the
+ * same moment. What each asks about, if anything, is `input.subject`.
+ */
+export function readForCallers<Row>(
   { pool, now }: Basics,
   name: string,
   text: string,
-): (claims: TokenClaims) => Promise<Row | undefined> {
-  return coalesce(async (batch: TokenClaims[]) => {
-    const values = [now(), batch.map(({ sid }) => sid), batch.map(({ sub }) => sub)];
-    return byOrdinal(await pool.query<Row>({ name, text, values }));
+): (claims: TokenClaims, subject?: string) => Promise<Row | undefined> {
+  const read = coalesce(async (batch: (TokenClaims & { subject: string })[]) => {
+    const columns = (['sid', 'sub', 'subject'] as const).map((key) => batch.map((row) => row[key]));
+    const values = [now(), ...columns];
+    return byOrdinal(await pool.query<Row & { ordinal: number }>({ name, text, values }));
   });
+  return ({ sid, sub }, subject = '') => read({ sid, sub, subject });
 }

@@ -19,7 +19,6 @@ const IDENTIFY = /* sql */ `
   from ${CALLERS}`;
 
 interface SessionRow {
-  ordinal: number;
   userId: string;
   signedInAt: Date;
   idle: boolean;

@@ -2,6 +2,8 @@ import { isDatabaseUnreachable } from './unreachable';
 
 /** A busy process has few turns, and each must be able to clear what arrived during the last. */
 const MAX_BATCH = 512;
+/** More than this are shared out, so that one part is answered while the database has the other. */
+const SPLIT_ABOVE = 64;
 const MAX_IN_FLIGHT = 2;
 
 interface Waiting<Input, Output> {
@@ -33,10 +35,12 @@ export function coalesce<Input, Output>(
   let inFlight = 0;
 
   function takeBatch(): Waiting<Input, Output>[] {
-    if (!keyOf) return queue.splice(0, MAX_BATCH);
+    const share = Math.ceil(queue.length / (MAX_IN_FLIGHT - inFlight));
+    const size = Math.min(Math.max(share, SPLIT_ABOVE), MAX_BATCH);
+    if (!keyOf) return queue.splice(0, size);
     const batch = new Map<string, Waiting<Input, Output>>();
     queue = queue.filter((waiting) => {
-      if (batch.size === MAX_BATCH || batch.has(keyOf(waiting.input))) return true;
+      if (batch.size === size || batch.has(keyOf(waiting.input))) return true;
       batch.set(keyOf(waiting.input), waiting);
       return false;
     });
@@ -58,8 +62,9 @@ export function coalesce<Input, Output>(
 
   function flush(): void {
     while (queue.length > 0 && inFlight < MAX_IN_FLIGHT) {
+      const batch = takeBatch();
       inFlight++;
-      void answer(takeBatch()).then(() => {
+      void answer(batch).then(() => {
         inFlight--;
         if (queue.length > 0) setImmediate(flush);
       });

@@ -46,7 +46,6 @@ const HOME = /* sql */ `
   from ${CALLERS}`;
 
 interface HomeRow {
-  ordinal: number;
   idle: boolean;
   invited: boolean;
   /** Their bills still lack a status. */

@@ -34,7 +34,7 @@ export interface Device {
 
 type DeviceRow = Interests &
   Omit<DeviceToken, 'token' | 'platform'> &
-  Omit<Device, 'subscription'> & { ordinal: number; idle: boolean; unseen: boolean };
+  Omit<Device, 'subscription'> & { idle: boolean; unseen: boolean };
 
 export interface Devices {
   register: (caller: Caller, device: DeviceToken) => Promise<void>;

@@ -11,6 +11,7 @@ import { notFound } from '@minha-luz/core/api/refusals';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { Api } from '../../http/api';
+import { lockUser } from '../accounts/users';
 
 export const FOLLOWABLE = ['active', 'planned'] as const;
 
@@ -31,12 +32,7 @@ export function registerFollows(api: Api, { db, now }: Context): void {
   api.handle(followShutdown, ({ caller: { userId }, params: { shutdownId } }) =>
     db.transaction().execute(async (trx) => {
       // One user's follows take turns, so that the limit holds for those that come at once.
-      await trx
-        .selectFrom('users')
-        .select('id')
-        .where('id', '=', userId)
-        .forNoKeyUpdate()
-        .execute();
+      await lockUser(trx, { userId });
       await trx
         .selectFrom('shutdowns')
         .select('id')

@@ -1,14 +1,15 @@
 import { getProtocol, listProtocols } from '@minha-luz/core/api/protocols';
-import { notFound } from '@minha-luz/core/api/refusals';
 
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { receiptMailer } from './mail-receipts';
-import { findProtocols } from './queries';
+import { createReadProtocol, findProtocols } from './queries';
 
 const PAGE_SIZE = 20;
 
 export function registerProtocols(api: Api, ctx: Context): void {
+  const readProtocol = createReadProtocol(ctx);
+
   ctx.background.loop(receiptMailer(ctx));
 
   api.handle(listProtocols, async ({ caller, query }) => {
@@ -18,9 +19,7 @@ export function registerProtocols(api: Api, ctx: Context): void {
     return { protocols, cursor: last?.number ?? null };
   });
 
-  api.handle(getProtocol, async ({ caller, params }) => {
-    const [protocol] = await findProtocols(ctx.db, caller.userId, params);
-    if (!protocol) throw notFound();
-    return protocol;
-  });
+  api.handleInOneStatement(getProtocol, ({ claims, params }) =>
+    readProtocol(claims, params.number),
+  );
 }
