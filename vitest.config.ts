@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -6,7 +8,7 @@ export default defineConfig({
     // Tests share nothing but modules, so loading the server once per worker is enough.
     isolate: false,
     // A file may run several servers, and PostgreSQL allows 100 connections unless told otherwise.
-    maxWorkers: 2,
+    maxWorkers: availableParallelism() > 2 ? 2 : 1,
     globalSetup: 'test/support/template-database.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -1,17 +1,10 @@
 import { fileURLToPath } from 'node:url';
 
-import AxeBuilder from '@axe-core/playwright';
-
+import { auditorOf, WCAG_22_AA } from '../support/accessibility';
 import { expect, test } from '../support/browser';
 import { addressOf, screensIn } from '../support/screens';
 
 const ROUTES = fileURLToPath(new URL('../../mobile/src/app', import.meta.url));
-const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-
-async function violations(axe: AxeBuilder) {
-  const found = await axe.setLegacyMode().analyze();
-  return found.violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-}
 
 test.use({ viewport: { width: 320, height: 1600 } });
 
@@ -27,9 +20,17 @@ for (const { pattern, forVisitors } of screensIn(ROUTES)) {
     // A read that failed offers this, and so does a screen that threw.
     await expect(app.button('Tentar de novo')).toHaveCount(0);
 
-    expect(await violations(new AxeBuilder({ page }).withTags(WCAG_22_AA))).toEqual([]);
+    const violations = await auditorOf(page);
+    expect(await violations(WCAG_22_AA)).toEqual([]);
     await page.emulateMedia({ colorScheme: 'dark' });
     await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(11, 16, 14)');
-    expect(await violations(new AxeBuilder({ page }).withRules('color-contrast'))).toEqual([]);
+    expect(await violations(['color-contrast'])).toEqual([]);
   });
 }
+
+test('the audit finds faint text and a button with no name', async ({ page }) => {
+  await page.setContent('<p style="color: #ccc">Conta</p><button></button>');
+  const violations = await auditorOf(page);
+  expect(await violations(WCAG_22_AA)).toContain('button-name: <button></button>');
+  expect(await violations(['color-contrast'])).toEqual([expect.stringContaining('Conta')]);
+});

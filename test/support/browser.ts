@@ -2,7 +2,6 @@ import { fileURLToPath } from 'node:url';
 
 import { type Page, test as base } from '@playwright/test';
 
-import { startLiveWorld } from './live-world';
 import type { World } from './world';
 
 export { expect } from '@playwright/test';
@@ -38,6 +37,8 @@ export const test = base.extend<{ app: ReturnType<typeof appIn> }, { world: Worl
   world: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures used from it
     async ({}, use) => {
+      // Imported here, so that listing the tests does not load the server.
+      const { startLiveWorld } = await import('./live-world');
       const world = await startLiveWorld(WEB_ROOT);
       await use(world);
       await world.stop();

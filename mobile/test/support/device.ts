@@ -2,6 +2,7 @@ import './native/storage';
 import './native/network';
 import './native/sharing';
 import './native/pickers';
+import './native/camera';
 import './native/notifications';
 import './native/location';
 import './query-timers';

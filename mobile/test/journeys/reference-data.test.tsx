@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { cached, openApp, restartApp, world } from './support/app';
-import { setConnected } from './support/native/network';
+import { cached, openApp, restartApp, world } from '../support/app';
+import { setConnected } from '../support/native/network';
 
 test('the simulator takes a decimal comma, and keeps its list and tariff for a start with no network', async () => {
   openApp('/simulator');

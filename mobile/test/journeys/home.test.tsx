@@ -7,20 +7,20 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Dimensions, Linking, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { openCache } from '../src/api/cache';
-import { DRAFT, keyOf, readsOf } from '../src/api/keys';
-import { openFolder } from '../src/device/folder';
-import { cached, openApp, restartApp, world } from './support/app';
+import { openCache } from '../../src/api/cache';
+import { DRAFT, keyOf, readsOf } from '../../src/api/keys';
+import { openFolder } from '../../src/device/folder';
+import { cached, openApp, restartApp, world } from '../support/app';
 import {
   intercept,
   neverAnswer,
   reconnectUnnoticed,
   setConnected,
   shed,
-} from './support/native/network';
-import { clipboard } from './support/native/sharing';
-import { disk } from './support/native/storage';
-import { system, tapNotification } from './support/native/notifications';
+} from '../support/native/network';
+import { clipboard } from '../support/native/sharing';
+import { disk } from '../support/native/storage';
+import { system, tapNotification } from '../support/native/notifications';
 
 const storedAnswers = () => [...disk.files].find(([name]) => name.endsWith('answers.json'));
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { cached, openApp, restartApp, world } from './support/app';
-import { httpFetch } from './support/native/network';
-import { shared } from './support/native/sharing';
-import { disk } from './support/native/storage';
+import { cached, openApp, restartApp, world } from '../support/app';
+import { httpFetch } from '../support/native/network';
+import { shared } from '../support/native/sharing';
+import { disk } from '../support/native/storage';
 
 test("a relative's phone forgets the unit's bills and PDFs once the holder ends the access", async () => {
   const [ana, bia] = [await world('customer'), await world('account')];

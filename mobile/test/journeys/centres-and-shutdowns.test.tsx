@@ -4,9 +4,9 @@ import { router } from 'expo-router';
 import { Linking, Platform } from 'react-native';
 import { G } from 'react-native-svg';
 
-import { cached, openApp, restartApp, world } from './support/app';
-import { giveFix, location } from './support/native/location';
-import { setConnected } from './support/native/network';
+import { cached, openApp, restartApp, world } from '../support/app';
+import { giveFix, location } from '../support/native/location';
+import { setConnected } from '../support/native/network';
 
 async function chooseMunicipality(name: string) {
   fireEvent.press(await screen.findByText('Município'));

@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { createLocalGateway, sampleOutage } from '../../dev/app/local-gateway';
-import { pollWhileClosed } from '../src/push/poll-while-closed';
-import { cached, openApp, restartApp, world } from './support/app';
-import { runBackgroundTasks, system, tapNotification } from './support/native/notifications';
-import { disk } from './support/native/storage';
+import { createLocalGateway, sampleOutage } from '../../../dev/app/local-gateway';
+import { pollWhileClosed } from '../../src/push/poll-while-closed';
+import { cached, openApp, restartApp, world } from '../support/app';
+import { runBackgroundTasks, system, tapNotification } from '../support/native/notifications';
+import { disk } from '../support/native/storage';
 
 const OWN_OUTAGE = 'Falta de energia na sua unidade';
 const emergencyTab = { name: /Emerg/, selected: true };

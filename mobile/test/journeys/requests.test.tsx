@@ -3,10 +3,10 @@ import { timeoutManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { cached, openApp, restartApp, world } from './support/app';
-import { intercept, neverAnswer } from './support/native/network';
-import { pickers } from './support/native/pickers';
-import { disk } from './support/native/storage';
+import { cached, openApp, restartApp, world } from '../support/app';
+import { intercept, neverAnswer } from '../support/native/network';
+import { pickers } from '../support/native/pickers';
+import { disk } from '../support/native/storage';
 
 const PHOTO = { uri: 'file:///cache/medidor.heic', width: 3000, height: 4000 };
 

@@ -3,20 +3,14 @@ import { getHome } from '@minha-luz/core/api/home';
 import { barsFromLine } from '@minha-luz/core/formats/payment-code';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createApiClient } from '../src/api/client';
-import { openFolder } from '../src/device/folder';
-import { forgetBillPdfs } from '../src/features/bills/bill-pdfs';
-import { cached, openApp, restartApp, world } from './support/app';
-import { intercept, neverAnswer, setConnected } from './support/native/network';
-import { clipboard, shared } from './support/native/sharing';
-import { disk } from './support/native/storage';
-
-const mockCameraPermission = jest.fn();
-
-jest.mock('expo-camera', () => ({
-  CameraView: jest.requireActual('react-native').View,
-  useCameraPermissions: () => [null, mockCameraPermission],
-}));
+import { createApiClient } from '../../src/api/client';
+import { openFolder } from '../../src/device/folder';
+import { forgetBillPdfs } from '../../src/features/bills/bill-pdfs';
+import { cached, openApp, restartApp, world } from '../support/app';
+import { askForCamera } from '../support/native/camera';
+import { intercept, neverAnswer, setConnected } from '../support/native/network';
+import { clipboard, shared } from '../support/native/sharing';
+import { disk } from '../support/native/storage';
 
 const pathOf = ({ id, unitId }) => `/bills/${id}?unit=${unitId}`;
 const savedPdfs = () => [...disk.files.keys()].filter((uri) => uri.endsWith('.pdf'));
@@ -94,11 +88,11 @@ test('once the camera is allowed, a scanned barcode is checked, and a partial re
   const bars = barsFromLine(ana.bills[0].barcode);
   openApp('/bills/check', ana);
 
-  mockCameraPermission.mockResolvedValue({ granted: false });
+  askForCamera.mockResolvedValue({ granted: false });
   fireEvent.press(await screen.findByText('Ler com a câmera'));
   expect(await screen.findByText('A câmera não está liberada')).toBeOnTheScreen();
 
-  mockCameraPermission.mockResolvedValue({ granted: true });
+  askForCamera.mockResolvedValue({ granted: true });
   fireEvent.press(screen.getByText('Ler com a câmera'));
   const camera = await screen.findByLabelText('Imagem da câmera');
   fireEvent(camera, 'barcodeScanned', { type: 'itf14', data: bars.slice(0, 20) });

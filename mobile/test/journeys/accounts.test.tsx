@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { cached, openApp, restartApp, world } from './support/app';
-import { httpFetch, intercept, setConnected, shed } from './support/native/network';
-import { system } from './support/native/notifications';
-import { shared } from './support/native/sharing';
-import { disk, keychain } from './support/native/storage';
+import { cached, openApp, restartApp, world } from '../support/app';
+import { httpFetch, intercept, setConnected, shed } from '../support/native/network';
+import { system } from '../support/native/notifications';
+import { shared } from '../support/native/sharing';
+import { disk, keychain } from '../support/native/storage';
 
 const press = async (name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));

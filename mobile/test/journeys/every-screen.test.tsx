@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import profile from '../../profiles/pinhao.json';
-import { addressOf, screensIn } from '../../test/support/screens';
-import { openApp, world } from './support/app';
+import profile from '../../../profiles/pinhao.json';
+import { addressOf, screensIn } from '../../../test/support/screens';
+import { openApp, world } from '../support/app';
 
 test.each(screensIn('src/app'))(
   '$pattern renders without the APIs that Hermes lacks',

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Linking, Platform } from 'react-native';
 
-import { cached, openApp, restartApp } from './support/app';
-import { setConnected } from './support/native/network';
+import { cached, openApp, restartApp } from '../support/app';
+import { setConnected } from '../support/native/network';
 
 test('an app that is too old leads to its store, and dials the emergency phone offline', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
