@@ -5,7 +5,7 @@ import { type Query, QueryClient } from '@tanstack/react-query';
 import type { Folder } from '../device/folder';
 import { keepInFile } from './cache-file';
 import { CURRENT_UNIT, DRAFT } from './keys';
-import { createQueryCache, deservesRetry } from './setbacks';
+import { deservesRetry } from './setbacks';
 
 /** A screen that opens asks again for whatever is older than this. */
 export const FRESH_MS = 10_000;
@@ -28,7 +28,6 @@ export interface Cache {
 /** A session's cache, filled from its folder. Only queries marked `offline` reach the disk. */
 export async function openCache(folder: Folder): Promise<Cache> {
   const queryClient = new QueryClient({
-    queryCache: createQueryCache(),
     defaultOptions: {
       queries: {
         staleTime: FRESH_MS,

@@ -7,7 +7,7 @@ import type * as v from 'valibot';
 import { useSession } from '../runtime/runtime';
 import { dropIfMisshapen } from './cached-shape';
 import { keyOf } from './keys';
-import { deservesRetry, setbackOf } from './setbacks';
+import { retryOrGiveUp, setbackOf } from './setbacks';
 
 export type JsonRoute = Route & Required<Pick<Route, 'response'>>;
 
@@ -31,8 +31,10 @@ export function useReadOptions<Data>(
   const options = {
     enabled,
     subscribed: useIsFocused(),
-    retry: (retries: number, error: unknown) =>
-      deservesRetry(retries, error, queryClient.getQueryCache().find({ queryKey })),
+    retry(retries: number, error: unknown) {
+      const query = queryClient.getQueryCache().find({ queryKey });
+      return query !== undefined && retryOrGiveUp(query, retries, error);
+    },
     refetchInterval(query: Query) {
       const data = query.state.data as Data | undefined;
       const usualMs = typeof everyMs === 'function' ? everyMs(data) : everyMs;

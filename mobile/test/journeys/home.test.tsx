@@ -134,8 +134,10 @@ test('with no Home to be had, an outage is reported by phone or by number, and t
   await answerHome();
   const linked = await screen.findByText('Usar minha unidade vinculada');
   expect(field).toBeOnTheScreen();
+  fireEvent.changeText(screen.UNSAFE_getByProps({ multiline: true }), 'Poste da esquina');
   fireEvent.press(linked);
   expect(await screen.findByText(`Unidade ${ana.unit.id}`)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Poste da esquina')).toBeOnTheScreen();
 });
 
 test('old data shows its age while the connection hangs', async () => {
@@ -154,6 +156,7 @@ test('old data shows its age while the connection hangs', async () => {
 test('a shedding server gets no retry for what is on screen, and ever rarer polls', async () => {
   const ana = await world('customer');
   const setInterval = jest.spyOn(timeoutManager, 'setInterval');
+  const clearInterval = jest.spyOn(timeoutManager, 'clearInterval');
   const pollNow = () => act(async () => setInterval.mock.lastCall[0]());
   const minutesToNextPoll = () => setInterval.mock.lastCall[1] / MINUTE_MS;
   openApp('/', ana);
@@ -163,6 +166,10 @@ test('a shedding server gets no retry for what is on screen, and ever rarer poll
   const recover = intercept(/\/home$/, shedding);
   await pollNow();
   await waitFor(() => expect(minutesToNextPoll()).toBeGreaterThanOrEqual(2));
+  const cleared = clearInterval.mock.calls.flat();
+  const { calls, results } = setInterval.mock;
+  const running = calls.filter((_, call) => !cleared.includes(results[call].value));
+  expect(running.map(([, ms]) => ms)).not.toContain(MINUTE_MS);
   expect(shedding).toHaveBeenCalledTimes(1);
 
   recover();
@@ -170,6 +177,7 @@ test('a shedding server gets no retry for what is on screen, and ever rarer poll
   await pollNow();
   await waitFor(() => expect(minutesToNextPoll()).toBe(1));
   setInterval.mockRestore();
+  clearInterval.mockRestore();
 });
 
 test('Home says so when the estimate of a repair has passed', async () => {

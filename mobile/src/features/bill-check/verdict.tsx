@@ -91,8 +91,8 @@ function NothingToCompare(): ReactNode {
 
 function Unknown({ contents, realBill }: Extract<CodeCheck, { verdict: 'unknown' }>): ReactNode {
   const { t } = useLingui();
-  const hasUnits = Boolean(useHome().data?.units.length);
-  if (!hasUnits && !realBill) {
+  const hasNoUnits = useHome().data?.units.length === 0;
+  if (hasNoUnits && !realBill) {
     return (
       <>
         <NothingToCompare />

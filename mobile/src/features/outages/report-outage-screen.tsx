@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import type { HomeUnit } from '@minha-luz/core/api/home';
 import { OutageReport, UnlinkedOutageReport } from '@minha-luz/core/api/outages';
+import { activeShutdown } from '@minha-luz/core/rules/shutdowns';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { activeShutdown } from '@minha-luz/core/rules/shutdowns';
+import type * as v from 'valibot';
 
 import { useHome } from '../../api/home';
 import { useReportOutage, useReportUnlinkedOutage } from '../../api/outages';
@@ -28,11 +29,15 @@ import { ReportFields } from './report-fields';
 /** How long someone in the dark waits for their units before being asked for the number instead. */
 const PATIENCE_MS = 4000;
 
-function LinkedReport({ unit }: { unit: HomeUnit }): ReactNode {
+type Typed = v.InferInput<typeof OutageReport>;
+
+const BLANK: Typed = { kind: 'house', note: '' };
+
+function LinkedReport({ unit, begun }: { unit: HomeUnit; begun: Typed }): ReactNode {
   const { t } = useLingui();
   const online = useOnline();
   const report = useReportOutage(unit.id);
-  const form = useDraftForm(OutageReport, { kind: 'house', note: '' });
+  const form = useDraftForm(OutageReport, begun);
   const shutdownId = activeShutdown(unit)?.id;
   const send = form.handleSubmit((fields) => report.mutate({ ...fields, shutdownId }));
   return (
@@ -50,7 +55,7 @@ interface UnlinkedReportProps {
   /** The server has already failed to answer. */
   struggling?: boolean;
   /** Given once the account's units turn out to be there after all. */
-  onUseLinked?: () => void;
+  onUseLinked?: (begun: Typed) => void;
 }
 
 /** Linking needs the utility, which a storm may have taken down. Reporting does not. */
@@ -58,18 +63,13 @@ function UnlinkedReport({ struggling = false, onUseLinked }: UnlinkedReportProps
   const { t } = useLingui();
   const online = useOnline();
   const report = useReportUnlinkedOutage();
-  const form = useDraftForm(UnlinkedOutageReport, {
-    unitId: '',
-    taxId: '',
-    kind: 'house',
-    note: '',
-  });
+  const form = useDraftForm(UnlinkedOutageReport, { ...BLANK, unitId: '', taxId: '' });
   const send = form.handleSubmit((fields) => report.mutate(fields));
   return (
     <FormProvider {...form}>
       {(struggling || !online || report.isError) && <OtherChannels unitId={form.watch('unitId')} />}
       {onUseLinked ? (
-        <Button label={t`Use my linked unit`} onPress={onUseLinked} />
+        <Button label={t`Use my linked unit`} onPress={() => onUseLinked(form.getValues())} />
       ) : (
         <Text colour="muted">{t`You can report without linking the unit. Both numbers are on the bill.`}</Text>
       )}
@@ -91,14 +91,17 @@ export function ReportOutageScreen(): ReactNode {
   const [gaveUp, setGaveUp] = useState(false);
   if (!gaveUp && !home.data && (slow || isStuck(home))) setGaveUp(true);
 
+  const [begun, setBegun] = useState(BLANK);
+  function moveToLinked(typed: Typed): void {
+    setBegun(typed);
+    setGaveUp(false);
+  }
+
   if (by === 'number' || gaveUp) {
     const linked = by !== 'number' && Boolean(home.data?.units.length);
     return (
       <Screen title={title}>
-        <UnlinkedReport
-          struggling={gaveUp}
-          onUseLinked={linked ? () => setGaveUp(false) : undefined}
-        />
+        <UnlinkedReport struggling={gaveUp} onUseLinked={linked ? moveToLinked : undefined} />
       </Screen>
     );
   }
@@ -112,7 +115,7 @@ export function ReportOutageScreen(): ReactNode {
   }
   return (
     <UnitScreen title={title} withoutUnit={<UnlinkedReport />}>
-      {(unit) => <LinkedReport unit={unit} />}
+      {(unit) => <LinkedReport unit={unit} begun={begun} />}
     </UnitScreen>
   );
 }
