@@ -87,6 +87,20 @@ test.each([
   stop();
 });
 
+test('a utility that drops two calls in three is still sent whole batches', async () => {
+  await reportEach({}, {}, {}, {});
+  await world.drain();
+  const reports = await reportEach({}, {}, {}, {});
+  const sizes = [];
+  meddle(world, {
+    path: '/requests',
+    before: ({ body }, reply) => sizes.push(body.requests.length) % 3 > 0 && reply.code(503).send(),
+  });
+  await world.drain();
+  expect(sizes).toEqual([4, 4, 4]);
+  expect(await deliveriesOf(reports)).toEqual(Array(4).fill('delivered'));
+});
+
 test('a verdict counts though the rest of its outcome is malformed', async () => {
   const [report] = await reportEach({});
   const reason = 'não '.repeat(1000);

@@ -93,6 +93,25 @@ test('two copies together keep to the rate, and outages go first', async () => {
   expect(customers.every((customer) => subjects(customer).length === 1)).toBe(true);
 });
 
+test('a copy that wakes after another took over its lane does not send it all again', async () => {
+  const [ana, bia] = [await world.customer(), await world.customer()];
+  const other = await world.addServer();
+  onTestFinished(other.close);
+  outage([ana]);
+  const mail = holdMail(inbox, 1);
+  const frozen = world.drain();
+  await mail.arrived;
+  await world.ctx.pool.query(`
+    select pg_terminate_backend(pid, 5000) from pg_locks join pg_database on oid = database
+    where locktype = 'advisory' and datname = current_database()`);
+
+  outage([bia]);
+  await other.ctx.background.drain();
+  mail.release();
+  await frozen;
+  expect(subjects(bia)).toHaveLength(1);
+});
+
 test('while one copy is in the middle of sending, another tells nobody again', async () => {
   const ana = await world.customer();
   const other = await world.addServer();

@@ -118,6 +118,19 @@ test.each([THROTTLED, RELAY_DENIED])(
   },
 );
 
+test('a whole batch of full mailboxes gives way in the end, and none of its mail is lost', async () => {
+  const [bia, ...full] = await crowdOf(6);
+  for (const { email } of full) inbox.bouncing.set(email, MAILBOX_FULL);
+  outage(full);
+  office.makeOverdue(bia.bills[0].id, 3);
+  for (let turn = 0; turn < 10; turn++) await world.drain();
+  expect(mailCounts([bia])).toEqual([1]);
+
+  inbox.bouncing.clear();
+  await retryJobsNow(world);
+  expect(mailCounts(full)).toEqual([1, 1, 1, 1, 1]);
+});
+
 test('a mail server that takes only some at a time sets the pace, and each is told once', async () => {
   const crowd = await crowdOf(6);
   outage(crowd);

@@ -42,6 +42,7 @@ test('past its capacity the server sheds reads, still takes reports, and recover
     await vi.waitUntil(() => arrived >= 10, 20_000);
     expect((await ask()).status).toBe(503);
     expect((await fetch(`${world.url}/health`)).status).toBe(200);
+    expect((await fetch(`${world.url}/p/falta-de-luz`)).status).toBe(200);
     return { reports };
   });
 

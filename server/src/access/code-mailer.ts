@@ -5,7 +5,7 @@ import type { Mail } from '../gateways/mailer';
 import { createGate } from './gate';
 
 export const CODE_MAIL_CONNECTIONS = 10;
-const MAX_WAITING = 200;
+const MAX_WAITING = 100;
 const MAX_WAIT_MS = 10_000;
 
 /** Behind a slow mail server, a long queue would send expired codes ahead of fresh ones. */

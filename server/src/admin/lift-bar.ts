@@ -2,13 +2,11 @@ import { parseArgs } from 'node:util';
 
 import { Email } from '@minha-luz/core/formats/contact';
 import { UnitNumber } from '@minha-luz/core/formats/ids';
-import { utilityContract } from '@minha-luz/core/utility/contract';
-import { Change, type Unit } from '@minha-luz/core/utility/records';
 import * as v from 'valibot';
 
-import { findUser, type User } from '../features/accounts/users';
+import { findUser } from '../features/accounts/users';
 import { type BarKeeper, liftBar } from '../features/units/link-bars';
-import { matchUnit } from '../features/units/link-unit';
+import { fetchHeldUnit } from '../features/units/link-unit';
 import type { Utility } from '../gateways/utility';
 
 export const LIFT_BAR_USAGE = 'lift-bar --unit NUMBER --email ADDRESS';
@@ -18,22 +16,6 @@ const Arguments = v.object({ unit: UnitNumber, email: Email });
 
 /** Its message tells the operator why nothing was lifted. */
 export class LiftBarError extends Error {}
-
-/** From the utility, since the copy drops a unit the night after its last link ends. */
-async function fetchUnit(
-  utility: Utility,
-  account: User,
-  number: string,
-): Promise<Unit | undefined> {
-  const id = await matchUnit({ utility }, account, { unitId: number, taxId: account.taxId });
-  if (id === null) return undefined;
-  const { changes } = await utility.call(utilityContract.readUnits, { query: { ids: id } });
-  for (const change of changes) {
-    const { success, output } = v.safeParse(Change, change);
-    if (success && output.kind === 'unit' && output.record.id === id) return output.record;
-  }
-  return undefined;
-}
 
 /** Lets an account link a unit again, after the holder undid its link by mistake. */
 export async function liftBarCommand(
@@ -46,7 +28,8 @@ export async function liftBarCommand(
 
   const account = await findUser(ctx.db, { email });
   if (!account) throw new LiftBarError(`No account has the e-mail ${email}.`);
-  const unit = await fetchUnit(ctx.utility, account, number);
+  // From the utility, since the copy drops a unit the night after its last link ends.
+  const unit = await fetchHeldUnit(ctx, account, { unitId: number, taxId: account.taxId });
   if (!unit)
     throw new LiftBarError(`The utility has no unit ${number} under this account's tax number.`);
 

@@ -24,6 +24,7 @@ export function feedFollower(ctx: Context): Loop {
         await trx
           .updateTable('feed')
           .set({ cursor: page.cursor, caughtUpAt: caughtUp ? now() : feed.caughtUpAt })
+          .where('cursor', '=', feed.cursor)
           .execute();
       });
       // A resync takes turns with the feed, so that news keeps arriving however long it runs.

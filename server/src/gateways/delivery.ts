@@ -7,6 +7,8 @@ import type { Logger } from 'pino';
 /** When more addresses than this fail together, the fault is the gateway's and not theirs. */
 const FEW_ADDRESSES = 3;
 const THROTTLED_PAUSE_MS = 1000;
+/** Then it gives way, in case every one of its addresses is at fault after all. */
+const MAX_REFUSALS_OF_A_BATCH = 10;
 
 interface Addressed {
   to: string;
@@ -66,24 +68,36 @@ function failedForMany(round: Round<Addressed>): boolean {
   return new Set(unsentIn(round).map(({ to }) => to)).size > FEW_ADDRESSES;
 }
 
+/** The failure that speaks for the gateway, when it took none of a round. */
+function faultIn(round: Round<Addressed>): { error: unknown } | undefined {
+  if (round.taken > 0) return undefined;
+  const unanswered = round.failures.find(({ error }) => !(error instanceof MessageRefused));
+  return unanswered ?? (failedForMany(round) ? round.failures[0] : undefined);
+}
+
+type SendBatch<Message> = (batch: Message[], stopping: AbortSignal) => Promise<Message[]>;
+
 /**
  * Sends at whatever pace the gateway allows, and gives the stragglers, for the job queue. While the
- * gateway is down or refuses everyone, it throws: the sender keeps its place, and makes no jobs.
+ * gateway is down or refuses everyone, it throws: the sender keeps its place, and makes few jobs.
  */
-export async function sendBatch<Message extends Addressed>(
+export function createBatchSender<Message extends Addressed>(
   gateway: Gateway<Message>,
-  batch: Message[],
-  { log, stopping }: { log: Logger; stopping: AbortSignal },
-): Promise<Message[]> {
-  let round = await sendRound(gateway, batch, log);
-  const gatewayFault = failedForMany(round)
-    ? round.failures[0]
-    : round.failures.find(({ error }) => !(error instanceof MessageRefused));
-  if (gatewayFault && round.taken === 0) throw gatewayFault.error;
+  log: Logger,
+): SendBatch<Message> {
+  let refusedInARow = 0;
 
-  while (failedForMany(round) && round.taken > 0 && !stopping.aborted) {
-    await sleep(THROTTLED_PAUSE_MS);
-    round = await sendRound(gateway, unsentIn(round), log);
-  }
-  return unsentIn(round);
+  return async (batch, stopping) => {
+    let round = await sendRound(gateway, batch, log);
+    const fault = faultIn(round);
+    if (fault && !(fault.error instanceof MessageRefused)) throw fault.error;
+    if (fault && ++refusedInARow < MAX_REFUSALS_OF_A_BATCH) throw fault.error;
+    refusedInARow = 0;
+
+    while (failedForMany(round) && round.taken > 0 && !stopping.aborted) {
+      await sleep(THROTTLED_PAUSE_MS);
+      round = await sendRound(gateway, unsentIn(round), log);
+    }
+    return unsentIn(round);
+  };
 }

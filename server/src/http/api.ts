@@ -1,5 +1,5 @@
 import type { Route } from '@minha-luz/core/http/route';
-import type { FastifyInstance, onRequestHookHandler } from 'fastify';
+import type { FastifyContextConfig, FastifyInstance, onRequestHookHandler } from 'fastify';
 
 import type { Caller, Sessions } from '../access/sessions';
 import type { TokenClaims } from '../access/tokens';
@@ -9,9 +9,10 @@ export const API_PREFIX = '/api';
 
 type WithCaller<R extends Route> = R extends { public: true } ? object : { caller: Caller };
 
-interface RouteHooks {
+interface RouteOptions {
   /** Runs before the input is read, and may answer in the handler's place. */
   onRequest?: onRequestHookHandler[];
+  config?: FastifyContextConfig;
 }
 
 export interface Api {
@@ -22,7 +23,7 @@ export interface Api {
   handle: <R extends Route>(
     route: R,
     handler: (exchange: Exchange<R> & WithCaller<R>) => Answer<R>,
-    hooks?: RouteHooks,
+    options?: RouteOptions,
   ) => void;
   /**
    * For the storm's routes. Only the token's signature has been checked: the handler's one
@@ -31,7 +32,7 @@ export interface Api {
   handleInOneStatement: <R extends Route>(
     route: R,
     handler: (exchange: Exchange<R> & { claims: TokenClaims }) => Answer<R>,
-    hooks?: RouteHooks,
+    options?: RouteOptions,
   ) => void;
 }
 
@@ -46,7 +47,7 @@ export function createApi(fastify: FastifyInstance, sessions: Sessions): Api {
     done();
   };
 
-  const handleInOneStatement: Api['handleInOneStatement'] = (route, handler, hooks) => {
+  const handleInOneStatement: Api['handleInOneStatement'] = (route, handler, options) => {
     routes.push(route);
     serveRoute(
       fastify,
@@ -55,24 +56,24 @@ export function createApi(fastify: FastifyInstance, sessions: Sessions): Api {
         handler(
           Object.assign(exchange, { claims: exchange.request.getDecorator<TokenClaims>('claims') }),
         ),
-      { prefix: API_PREFIX, onRequest: [readToken, ...(hooks?.onRequest ?? [])] },
+      { ...options, prefix: API_PREFIX, onRequest: [readToken, ...(options?.onRequest ?? [])] },
     );
   };
 
-  const handle: Api['handle'] = (route, handler, hooks) => {
+  const handle: Api['handle'] = (route, handler, options) => {
     type Given = Parameters<typeof handler>[0];
     if (route.public) {
       routes.push(route);
       serveRoute(fastify, route, (exchange) => handler(exchange as Given), {
         prefix: API_PREFIX,
-        ...hooks,
+        ...options,
       });
     } else {
       handleInOneStatement(
         route,
         async (exchange) =>
           handler(Object.assign(exchange, { caller: await sessions.identify(exchange.claims) })),
-        hooks,
+        options,
       );
     }
   };

@@ -14,8 +14,8 @@ const PATIENCE_MS = 800;
 const MEMORY_MS = 1000;
 /** A quiet server answers few because few ask. It is taken to manage this many a second. */
 const LEAST_CAPACITY = 1000;
-/** This many may be waiting for the utility or at a gate, in nobody's way. */
-const BYSTANDERS = 200;
+/** The gates let nearly this many wait for the utility, a mail or a password, in nobody's way. */
+const BYSTANDERS = 300;
 
 /**
  * Tells when the server is past its capacity. A new request can expect to wait for as long as those

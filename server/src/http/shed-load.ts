@@ -1,20 +1,22 @@
-import { reportOutage, reportUnlinkedOutage } from '@minha-luz/core/api/outages';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { API_PREFIX } from './api';
 import { CHECK_EVERY_MS, LoadGauge, SHED } from './load-gauge';
 
-const RANKS = new Map<string | undefined, number>([
-  [API_PREFIX + reportOutage.path, SHED.last],
-  [API_PREFIX + reportUnlinkedOutage.path, SHED.last],
-  // A busy copy that failed its probes would be taken away, leaving more for the others.
-  ['/health', SHED.never],
-  ['/ready', SHED.never],
-  ['/metrics', SHED.never],
-]);
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** When the route is turned away in an overload. Unless it says, it is among the first. */
+    shed?: keyof typeof SHED;
+  }
+}
+
+export const SHED_LAST = { config: { shed: 'last' } } as const;
+
+/** For the probes: a busy copy that failed them would be taken away, leaving more for the others. */
+export const NEVER_SHED = { config: { shed: 'never' } } as const;
 
 function rankOf(request: FastifyRequest): number {
-  return RANKS.get(request.routeOptions.url) ?? SHED.first;
+  return SHED[request.routeOptions.config.shed ?? 'first'];
 }
 
 /** Gives the question to ask of every request: is there room for it? */

@@ -25,13 +25,16 @@ const LANES: Lane[] = [
 
 /** Less than double, or every other batch would be of the size that has just timed out. */
 const GROWTH = 1.5;
+/** With fewer, a utility that drops every other call would shrink the batches to nothing. */
+const TRIES = 3;
 
 /**
  * No failure says whether the utility is down, the batch too large, or one note disliked by a
- * firewall. So any failure halves the batch, until it passes or is down to the head of the lane.
+ * firewall. So any that lasts halves the batch, until it passes or is down to the head of the lane.
  */
 function laneForwarder(ctx: Context, { name, priorities: [from, to], maxBatchSize }: Lane): Loop {
   let batchSize = maxBatchSize;
+  let failures = 0;
   let failedWitnesses: string[] = [];
 
   const readLane = (choose: (lane: RequestQuery) => RequestQuery): Promise<Outgoing[]> =>
@@ -75,10 +78,13 @@ function laneForwarder(ctx: Context, { name, priorities: [from, to], maxBatchSiz
     if (!failure) {
       const wasFull = batch.length === batchSize;
       batchSize = Math.min(maxBatchSize, Math.ceil(batchSize * GROWTH));
+      failures = 0;
       failedWitnesses = [];
       return wasFull;
     }
+    if (++failures < TRIES) return true;
 
+    failures = 0;
     batchSize = Math.ceil(batch.length / 2);
     if (batch.length === 1) {
       // The head loses its place only by failing both before and after another has passed. An

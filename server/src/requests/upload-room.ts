@@ -36,6 +36,9 @@ export function createUploadRoom(): onRequestHookHandler {
       return;
     }
 
+    // Nothing would tell of its end.
+    if (request.socket.destroyed) throw TRY_AGAIN_SOON;
+
     const upload = { account, bytes };
     const all = [...inHand, upload];
     const own = all.filter((other) => other.account === account);

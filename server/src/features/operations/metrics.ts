@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 
 import type { Context } from '../../context';
+import { NEVER_SHED } from '../../http/shed-load';
 import { readVitals, type Vital, VITALS } from './read-vitals';
 
 const PREFIX = 'minha_luz_';
@@ -56,7 +57,7 @@ export function serveMetrics(fastify: FastifyInstance, ctx: Context, token: stri
   timeAnswers(fastify, registry);
   collectDefaultMetrics({ register: registry });
 
-  fastify.get('/metrics', async (request, reply) => {
+  fastify.get('/metrics', NEVER_SHED, async (request, reply) => {
     if (!timingSafeEqual(digestOf(request.headers.authorization), expected)) throw signInRequired();
     await refreshGauges();
     reply.header('cache-control', 'no-store').type(registry.contentType);

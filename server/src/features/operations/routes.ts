@@ -4,6 +4,7 @@ import { utilityContract } from '@minha-luz/core/utility/contract';
 import type { Context } from '../../context';
 import { type Api, API_PREFIX } from '../../http/api';
 import { openApiDocument } from '../../http/openapi';
+import { NEVER_SHED } from '../../http/shed-load';
 import { serveAppLinks } from './app-links';
 import { clearOldRecords } from './clear-old-records';
 import { serveMetrics } from './metrics';
@@ -24,13 +25,13 @@ function serveDocuments({ fastify, routes }: Api, appName: string): void {
 }
 
 function serveProbes({ fastify }: Api, { pool }: Context): void {
-  fastify.get('/health', (_request, reply) => {
+  fastify.get('/health', NEVER_SHED, (_request, reply) => {
     reply.header('cache-control', 'no-store');
     return { status: 'up' };
   });
 
   // The utility is left out on purpose: it is when it is down that this server is needed most.
-  fastify.get('/ready', async (_request, reply) => {
+  fastify.get('/ready', NEVER_SHED, async (_request, reply) => {
     await pool.query('select');
     reply.header('cache-control', 'no-store');
     return { status: 'ready' };

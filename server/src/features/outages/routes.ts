@@ -5,6 +5,7 @@ import { type RateLimit, spendAttempt } from '../../access/rate-limit';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { Api } from '../../http/api';
+import { SHED_LAST } from '../../http/shed-load';
 import { OUTAGE_CLAIM } from '../../requests/claims';
 import type { NewRequest } from '../../requests/commit-request';
 
@@ -29,27 +30,34 @@ export function registerOutages(api: Api, ctx: Context): void {
     claim: { name, expiresAt: addMs(ctx.now(), SAME_OUTAGE_MS) },
   });
 
-  api.handleInOneStatement(reportOutage, ({ claims, params, body }) =>
-    ctx.commitRequest({
-      claims,
-      body,
-      unitId: params.id,
-      details: { type: 'outage', kind: body.kind, note: body.note, shutdownId: body.shutdownId },
-      ...joining(OUTAGE_CLAIM),
-    }),
+  api.handleInOneStatement(
+    reportOutage,
+    ({ claims, params, body }) =>
+      ctx.commitRequest({
+        claims,
+        body,
+        unitId: params.id,
+        details: { type: 'outage', kind: body.kind, note: body.note, shutdownId: body.shutdownId },
+        ...joining(OUTAGE_CLAIM),
+      }),
+    SHED_LAST,
   );
 
-  api.handle(reportUnlinkedOutage, async ({ caller, body }) => {
-    const { kind, note, unitId: unitNumber, taxId } = body;
-    if (!(await isRetry(ctx.db, caller.userId, body.requestId))) {
-      await spendAttempt(ctx, UNLINKED_REPORTS, caller.userId);
-    }
-    return ctx.commitRequest({
-      ...joining(`${OUTAGE_CLAIM}/${unitNumber}/${taxId}`),
-      claims: caller.claims,
-      body,
-      unitId: null,
-      details: { type: 'outage', kind, note, unverified: { unitNumber, taxId } },
-    });
-  });
+  api.handle(
+    reportUnlinkedOutage,
+    async ({ caller, body }) => {
+      const { kind, note, unitId: unitNumber, taxId } = body;
+      if (!(await isRetry(ctx.db, caller.userId, body.requestId))) {
+        await spendAttempt(ctx, UNLINKED_REPORTS, caller.userId);
+      }
+      return ctx.commitRequest({
+        ...joining(`${OUTAGE_CLAIM}/${unitNumber}/${taxId}`),
+        claims: caller.claims,
+        body,
+        unitId: null,
+        details: { type: 'outage', kind, note, unverified: { unitNumber, taxId } },
+      });
+    },
+    SHED_LAST,
+  );
 }

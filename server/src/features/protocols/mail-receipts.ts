@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import type { Loop } from '../../background/loops';
 import type { Context } from '../../context';
 import type { RequestState } from '../../db/tables';
-import { sendBatch } from '../../gateways/delivery';
+import { createBatchSender } from '../../gateways/delivery';
 import { type Mail, signedText } from '../../gateways/mailer';
 
 const BATCH_SIZE = 25;
@@ -72,6 +72,7 @@ function receiptMail({ profile, settings }: Context, to: string, receipt: DueRec
 /** E-mails each new protocol (art. 403), at a pace that leaves a storm's CPU to the reports. */
 export function receiptMailer(ctx: Context): Loop {
   const { db, bulkMailer, log } = ctx;
+  const sendBatch = createBatchSender(bulkMailer, log);
 
   /** A request that was refused while its receipt was on the way is still owed the reason. */
   async function markSent({ userId, requestId, state }: DueReceipt): Promise<void> {
@@ -116,9 +117,7 @@ export function receiptMailer(ctx: Context): Loop {
     const mails = due.flatMap((receipt) =>
       receipt.email && receipt.news ? receiptMail(ctx, receipt.email, receipt) : [],
     );
-    for (const mail of await sendBatch(bulkMailer, mails, { log, stopping })) {
-      await ctx.queueMail(db, mail);
-    }
+    for (const mail of await sendBatch(mails, stopping)) await ctx.queueMail(db, mail);
     for (const receipt of due) await markSent(receipt);
     return false;
   }

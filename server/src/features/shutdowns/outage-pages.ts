@@ -10,6 +10,7 @@ import * as v from 'valibot';
 import type { Context } from '../../context';
 import { HTML, renderPage } from '../../http/page';
 import type { PublicCache } from '../../http/public-cache';
+import { SHED_LAST } from '../../http/shed-load';
 import {
   OUTAGE_PAGE,
   renderEmergencyPhone,
@@ -60,7 +61,7 @@ export function serveOutagePages(fastify: FastifyInstance, ctx: Context, cache: 
     return page(`${TITLE} em ${name}`, await renderAge(), shutdowns, renderSearch(''));
   }
 
-  fastify.get(OUTAGE_PAGE, (request, reply) => {
+  fastify.get(OUTAGE_PAGE, SHED_LAST, (request, reply) => {
     const { cidade: typed } = v.parse(PageQuery, request.query);
     if (typed === '') return cache.send(reply, OUTAGE_PAGE, HTML, areaPage);
 
@@ -70,7 +71,7 @@ export function serveOutagePages(fastify: FastifyInstance, ctx: Context, cache: 
     return reply.type(HTML).send(page(TITLE, renderSearch(typed), renderMatches(profile, matches)));
   });
 
-  fastify.get<{ Params: { id: string } }>(`${OUTAGE_PAGE}/:id`, (request, reply) => {
+  fastify.get<{ Params: { id: string } }>(`${OUTAGE_PAGE}/:id`, SHED_LAST, (request, reply) => {
     const municipality = profile.municipalities.find(({ id }) => id === request.params.id);
     if (!municipality) return reply.redirect(OUTAGE_PAGE);
 

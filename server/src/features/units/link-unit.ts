@@ -2,6 +2,8 @@ import { utilityUnavailable } from '@minha-luz/core/api/refusals';
 import { linkUndone, unitNotFound, type UnitNumbers } from '@minha-luz/core/api/units';
 import { DAY_MS, HOUR_MS } from '@minha-luz/core/time/days';
 import { unitNotMatched, utilityContract } from '@minha-luz/core/utility/contract';
+import { Change, type Unit } from '@minha-luz/core/utility/records';
+import * as v from 'valibot';
 
 import {
   type Counter,
@@ -25,7 +27,7 @@ const MISSES_OF_TAX_ID: RateLimit = { name: 'link-miss-tax-id', max: 30, windowM
 const NEW_LINKS: RateLimit = { name: 'new-link', max: 5, windowMs: DAY_MS };
 
 /** The unit's id, or null unless the typed, the account's and the holder's tax numbers agree. */
-export async function matchUnit(
+async function matchUnit(
   { utility }: Pick<Context, 'utility'>,
   account: User,
   { unitId: unitNumber, taxId }: UnitNumbers,
@@ -39,33 +41,48 @@ export async function matchUnit(
   }
 }
 
-async function isHolderOnFile({ db }: Context, account: User, unitId: string): Promise<boolean> {
-  const unit = await db
-    .selectFrom('units')
-    .select('record')
-    .where('id', '=', unitId)
-    .executeTakeFirst();
-  return unit !== undefined && isContactOnFile(account, unit.record.holder);
+/** The holder's unit, straight from the utility. A miss makes the same two calls as a hit. */
+export async function fetchHeldUnit(
+  { utility }: Pick<Context, 'utility'>,
+  account: User,
+  typed: UnitNumbers,
+): Promise<Unit | undefined> {
+  const id = await matchUnit({ utility }, account, typed);
+  const query = { ids: id ?? typed.unitId };
+  const { changes } = await utility.call(utilityContract.readUnits, { query });
+  for (const change of changes) {
+    const { success, output } = v.safeParse(Change, change);
+    if (success && output.kind === 'unit' && output.record.id === id) return output.record;
+  }
+  return undefined;
+}
+
+async function matchContactOnFile(
+  ctx: Context,
+  account: User,
+  typed: UnitNumbers,
+): Promise<string | null> {
+  const unit = await fetchHeldUnit(ctx, account, typed);
+  return unit && isContactOnFile(account, unit.holder) ? unit.id : null;
 }
 
 /**
  * Only a miss stays counted: a landlord links hundreds, and a storm calls for many retries. Once a
  * tax number's misses are used up, the right unit is a miss too, but for the holder on file.
  */
-async function findWithinLimits(ctx: Context, account: User, typed: UnitNumbers): Promise<string> {
+async function matchWithinLimits(ctx: Context, account: User, typed: UnitNumbers): Promise<string> {
   const own: Counter = [MISSES_OF_ACCOUNT, account.id];
   const shared: Counter = [MISSES_OF_TAX_ID, account.taxId];
   await requireAttemptsLeft(ctx, [own]);
-  const unitId = await matchUnit(ctx, account, typed);
-  if (unitId !== null) {
-    await ctx.copy.watchUnit(unitId);
-    // Again, since guesses that were sent all at once have all passed the first check.
-    await requireAttemptsLeft(ctx, [own]);
-    if (await hasAttemptsLeft(ctx, shared)) return unitId;
-    if (await isHolderOnFile(ctx, account, unitId)) return unitId;
+  const guessable = await hasAttemptsLeft(ctx, shared);
+  const unitId = await (guessable ? matchUnit : matchContactOnFile)(ctx, account, typed);
+  if (unitId === null) {
+    for (const counter of [own, shared]) await spendAttempt(ctx, ...counter);
+    throw unitNotFound();
   }
-  for (const counter of [own, shared]) await spendAttempt(ctx, ...counter);
-  throw unitNotFound();
+  // Again, since guesses that were sent all at once have all passed the first check.
+  await requireAttemptsLeft(ctx, guessable ? [own, shared] : [own]);
+  return unitId;
 }
 
 function storeLink(ctx: Context, account: User, unitId: string): Promise<void> {
@@ -104,7 +121,8 @@ export async function linkAsHolder(
   account: User,
   typed: UnitNumbers,
 ): Promise<string> {
-  const unitId = await findWithinLimits(ctx, account, typed);
+  const unitId = await matchWithinLimits(ctx, account, typed);
+  await ctx.copy.watchUnit(unitId);
   await storeLink(ctx, account, unitId);
   return unitId;
 }

@@ -1,6 +1,6 @@
 import type { Loop } from '../../../background/loops';
 import type { Context } from '../../../context';
-import { sendBatch, sendOrDrop } from '../../../gateways/delivery';
+import { createBatchSender, sendOrDrop } from '../../../gateways/delivery';
 import type { Alert, Channel } from './channels';
 import { isQuietHour } from './quiet-hours';
 import { type Lane, lookAhead, readRecipients, type Stop } from './recipients';
@@ -21,6 +21,7 @@ type Retry = Stop & { lane: Lane['name']; userId: string };
 export function alertSender(ctx: Context, channel: Channel): Loop {
   const { db, now, log } = ctx;
   const alertMs = SECOND_MS / (ctx.settings.alertsPerSecond ?? DEFAULT_ALERTS_PER_SECOND);
+  const sendBatch = createBatchSender(channel, log);
   const laneNames = channel.lanes.map(({ name }) => name);
 
   function openLanes(): Lane[] {
@@ -45,7 +46,7 @@ export function alertSender(ctx: Context, channel: Channel): Loop {
   /** Gives the number tried. If the gateway takes none, it throws and the lane stays put. */
   async function send(lane: Lane['name'], stops: Stop[], stopping: AbortSignal): Promise<number> {
     const alerts = await addressed(lane, stops);
-    for (const { recipient } of await sendBatch(channel, alerts, { log, stopping })) {
+    for (const { recipient } of await sendBatch(alerts, stopping)) {
       const { id: noticeId, unitId, userId } = recipient;
       await retryLater(db, { lane, noticeId, unitId, userId });
     }
@@ -73,7 +74,12 @@ export function alertSender(ctx: Context, channel: Channel): Loop {
     const sent = await send(lane.name, ahead.stops, stopping);
 
     const booked = { busyUntil: new Date(freeFromMs + sent * alertMs) };
-    await db.updateTable('alertLanes').set(ahead.reached).where('name', '=', lane.name).execute();
+    // A copy that was frozen meanwhile must not take the lane back from where another has led it.
+    await db
+      .updateTable('alertLanes')
+      .set(ahead.reached)
+      .where((where) => where.and({ name: lane.name, ...from }))
+      .execute();
     await db.updateTable('alertLanes').set(booked).where('name', 'in', laneNames).execute();
     return 'moved';
   }
