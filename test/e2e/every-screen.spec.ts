@@ -8,23 +8,33 @@ const ROUTES = fileURLToPath(new URL('../../mobile/src/app', import.meta.url));
 
 test.use({ viewport: { width: 320, height: 1600 } });
 
-for (const { pattern, forVisitors } of screensIn(ROUTES)) {
-  test(`${pattern} meets WCAG 2.2 AA, light and dark`, async ({ app, page, world }) => {
+// One tab loads them all, since a new one costs more than a screen's audit.
+for (const visitor of [false, true]) {
+  const whose = visitor ? "the entrance's" : "a customer's";
+  test(`${whose} screens meet WCAG 2.2 AA, light and dark`, async ({ app, page, world }) => {
+    test.setTimeout(600_000);
     const { token, samples } = await world.customerWithEverything();
-    await app.open(addressOf(pattern, samples), {
-      token: forVisitors ? '' : token,
-      language: 'pt-BR',
-    });
-    await expect(page.getByRole('heading').first()).toBeVisible();
-    await expect(page.getByRole('progressbar')).toHaveCount(0);
-    // A read that failed offers this, and so does a screen that threw.
-    await expect(app.button('Tentar de novo')).toHaveCount(0);
+    const screens = screensIn(ROUTES).filter(({ forVisitors }) => forVisitors === visitor);
+    expect(screens).not.toHaveLength(0);
 
-    const violations = await auditorOf(page);
-    expect(await violations(WCAG_22_AA)).toEqual([]);
-    await page.emulateMedia({ colorScheme: 'dark' });
-    await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(11, 16, 14)');
-    expect(await violations(['color-contrast'])).toEqual([]);
+    async function audit(pattern: string) {
+      await page.emulateMedia({ colorScheme: 'light' });
+      await app.open(addressOf(pattern, samples), {
+        token: visitor ? '' : token,
+        language: 'pt-BR',
+      });
+      await expect(page.getByRole('heading').first()).toBeVisible();
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
+      // A read that failed offers this, and so does a screen that threw.
+      await expect(app.button('Tentar de novo')).toHaveCount(0);
+
+      const violations = await auditorOf(page);
+      expect.soft(await violations(WCAG_22_AA), pattern).toEqual([]);
+      await page.emulateMedia({ colorScheme: 'dark' });
+      await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(11, 16, 14)');
+      expect.soft(await violations(['color-contrast']), `${pattern}, dark`).toEqual([]);
+    }
+    for (const { pattern } of screens) await test.step(pattern, () => audit(pattern));
   });
 }
 
