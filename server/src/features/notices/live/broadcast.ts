@@ -8,6 +8,7 @@ import { wants } from '../audience';
 import type { Notice } from '../notice';
 import { messageOf } from '../words/messages';
 import type { Listeners } from './listeners';
+import { toBytes } from './write-frame';
 
 const LISTENERS_PER_TURN = 200;
 
@@ -16,7 +17,7 @@ const UNIT_GAP = randomUUID();
 
 type FrameFor = (language: NoticeLanguage, unitId: string | null) => string;
 
-/** A notice is worded and serialised once for each language. Only the unit's number is filled in. */
+/** A notice is worded and encoded once for each language. Only the unit's id, in ASCII, is filled in. */
 function framesOf(profile: Profile, notice: Notice): FrameFor {
   const withUnit: Partial<Record<NoticeLanguage, string[]>> = {};
   const withoutUnit: typeof withUnit = {};
@@ -24,7 +25,7 @@ function framesOf(profile: Profile, notice: Notice): FrameFor {
   function build(language: NoticeLanguage, unitId: string | null): string[] {
     const messages = [messageOf(profile, notice, { language, unitId })];
     const batch: NoticeBatch = { messages, cursor: `${notice.id}` };
-    return JSON.stringify(batch).split(UNIT_GAP);
+    return toBytes(JSON.stringify(batch)).split(UNIT_GAP);
   }
 
   return (language, unitId) => {

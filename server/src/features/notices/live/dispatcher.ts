@@ -8,7 +8,6 @@ import type { Notice } from '../notice';
 import { newestNoticeId, stillMatters } from '../queries';
 import { broadcast } from './broadcast';
 import type { Listener, Listeners } from './listeners';
-import { sendText } from './send-text';
 import { openWakeLine } from './wake-line';
 
 const NOTICES_PER_TURN = 500;
@@ -145,9 +144,8 @@ export class Dispatcher {
       const missed = await this.devices.missedBy(device, cursor);
       if (socket.readyState !== socket.OPEN) return;
       const { subscription, newestNoticeId: caughtUpTo } = device;
-      const listener = { socket, connection, claims, subscription, cursor: caughtUpTo };
-      this.listeners.add(listener);
-      sendText(listener, JSON.stringify(missed));
+      this.listeners.add({ socket, connection, claims, subscription, cursor: caughtUpTo });
+      socket.send(JSON.stringify(missed));
     } catch (error) {
       this.ctx.log.warn({ err: error }, 'A socket could not catch up');
       socket.close(TRY_AGAIN_LATER);

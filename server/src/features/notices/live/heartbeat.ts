@@ -4,6 +4,7 @@ import type { NoticeBatch } from '@minha-luz/core/api/notices';
 import type { WebSocket } from 'ws';
 
 import type { Listeners } from './listeners';
+import { toBytes } from './write-frame';
 
 const LISTENERS_PER_TURN = 100;
 
@@ -27,7 +28,7 @@ export class Heartbeat {
         socket.ping();
         // The system answers a ping without telling the app, which therefore needs a frame too.
         const empty: NoticeBatch = { messages: [], cursor: `${listener.cursor}` };
-        this.listeners.send(listener, JSON.stringify(empty));
+        this.listeners.send(listener, toBytes(JSON.stringify(empty)));
       }
       if (++visited % LISTENERS_PER_TURN === 0) await yieldToRequests();
     }

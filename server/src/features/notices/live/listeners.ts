@@ -3,7 +3,7 @@ import type { WebSocket } from 'ws';
 
 import type { TokenClaims } from '../../../access/tokens';
 import type { Subscription } from '../audience';
-import { type DeviceSocket, sendText } from './send-text';
+import { type DeviceSocket, writeFrame } from './write-frame';
 
 /** An office may share an account, and a browser has a socket for each tab. */
 const MAX_SOCKETS_PER_USER = 20;
@@ -60,10 +60,10 @@ export class Listeners {
   }
 
   /** A device that has stopped reading is dropped, so that it cannot fill the server's memory. */
-  send(listener: Listener, frame: string): void {
+  send(listener: Listener, bytes: string): void {
     const { socket } = listener;
     if (socket.bufferedAmount <= MAX_UNREAD_BYTES) {
-      sendText(listener, frame);
+      writeFrame(listener, bytes);
       return;
     }
     this.remove(socket);

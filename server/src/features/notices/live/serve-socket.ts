@@ -12,7 +12,7 @@ import type { Devices } from '../devices';
 import { Dispatcher } from './dispatcher';
 import { Heartbeat } from './heartbeat';
 import { Listeners } from './listeners';
-import type { DeviceSocket } from './send-text';
+import type { DeviceSocket } from './write-frame';
 
 const DEFAULT_MAX_SOCKETS = 20_000;
 /** Sockets that have not yet shown a live session. */
