@@ -1,14 +1,14 @@
 import type { Inbox } from '@minha-luz/dev/inbox';
 import { onTestFinished, vi } from 'vitest';
 
+import { createLatch } from './meddling';
 import type { World } from './world';
 
 // Ways to stop the server in the middle of its work, for as long as a test needs it there.
 
 /** The mail server sits on the next `count` mails. `arrived` resolves when it has the first. */
 export function holdMail(inbox: Inbox, count: number) {
-  let release;
-  const released = new Promise<void>((resolve) => (release = resolve));
+  const { opened: released, open: release } = createLatch();
   const admit = vi.spyOn(inbox, 'admitMail');
   const arrived = new Promise<void>((resolve) => {
     admit.mockImplementation(async () => {
@@ -16,10 +16,7 @@ export function holdMail(inbox: Inbox, count: number) {
       if (admit.mock.calls.length <= count) await released;
     });
   });
-  onTestFinished(() => {
-    release();
-    admit.mockRestore();
-  });
+  onTestFinished(() => admit.mockRestore());
   return { arrived, release };
 }
 

@@ -13,7 +13,7 @@ import { answerProblem, TRY_AGAIN_SOON } from './problems';
 import { watchLoad } from './shed-load';
 import { UpgradesToWebSocketOnly } from './websocket-only';
 
-const MAX_BODY_BYTES = 32_000;
+export const MAX_BODY_BYTES = 32_000;
 const API_ROOT = `${API_PREFIX}/`;
 
 const HTTP: ServerOptions = {

@@ -2,13 +2,12 @@ import { UPLOAD_MAX_BODY_BYTES } from '@minha-luz/core/api/uploads';
 import type { onRequestHookHandler } from 'fastify';
 
 import type { TokenClaims } from '../access/tokens';
+import { MAX_BODY_BYTES } from '../http/create-fastify';
 import { TRY_AGAIN_SOON } from '../http/problems';
 
 const ROOM_BYTES = 10 * UPLOAD_MAX_BODY_BYTES;
 /** Enough for a retry while the server still waits on the connection that died. */
 const ACCOUNT_BYTES = 2 * UPLOAD_MAX_BODY_BYTES;
-/** Any route takes a body of this size, such as a reading without its photo. */
-const SMALL_BODY_BYTES = 32_000;
 /** A handler goes on without its client, for as long as the utility may take. */
 const ABANDONED_FOR_MS = 15_000;
 
@@ -31,7 +30,8 @@ export function createUploadRoom(): onRequestHookHandler {
       Number(request.headers['content-length'] ?? Infinity),
       UPLOAD_MAX_BODY_BYTES,
     );
-    if (bytes <= SMALL_BODY_BYTES) {
+    // Any route takes a body of this size, such as a reading without its photo.
+    if (bytes <= MAX_BODY_BYTES) {
       done();
       return;
     }

@@ -5,12 +5,19 @@ import { type RawBuilder, sql } from 'kysely';
 import type { UnitAccess } from '../../access/units';
 import type { Basics } from '../../context';
 
-export const MONTHS_LISTED = 24;
+const MONTHS_LISTED = 24;
 const MAX_BILLS_A_UNIT = 120;
+
+/** A bill that is too small to collect cannot be paid: it is added to a later one. */
+export const AWAITS_PAYMENT = sql<boolean>`not paid and record->>'noCodeReason' is distinct from 'too_small'`;
+
+export function firstListedDate(today: string): string {
+  return `${addMonths(monthOf(today), -MONTHS_LISTED)}-01`;
+}
 
 /** A debt is listed however old it is. */
 function isListed(today: string): RawBuilder<boolean> {
-  const firstDay = `${addMonths(monthOf(today), -MONTHS_LISTED)}-01`;
+  const firstDay = firstListedDate(today);
   return sql`(not paid or due_date >= ${firstDay})`;
 }
 
@@ -69,8 +76,7 @@ export async function findBillToPay(
 ): Promise<Bill | undefined> {
   const row = await billsOfUser(basics, userId)
     .select('record')
-    .where('paid', '=', false)
-    .where(sql`record->>'noCodeReason'`, 'is distinct from', 'too_small')
+    .where(AWAITS_PAYMENT)
     .orderBy(sql`(record->'amountCents')::bigint = ${amountCents}`, 'desc')
     .orderBy('dueDate')
     .orderBy('bills.id')

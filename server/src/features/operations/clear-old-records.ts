@@ -1,8 +1,8 @@
-import { addMonths, addMs, DAY_MS, monthOf } from '@minha-luz/core/time/days';
+import { addMs, DAY_MS } from '@minha-luz/core/time/days';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Context } from '../../context';
-import { MONTHS_LISTED } from '../bills/queries';
+import { firstListedDate } from '../bills/queries';
 
 const KEEP_SET_ASIDE_MS = 30 * DAY_MS;
 const KEEP_ENDED_SHUTDOWNS_MS = 90 * DAY_MS;
@@ -50,7 +50,7 @@ async function clearEndedShutdowns(ctx: Context): Promise<void> {
  * code may still be checked.
  */
 async function clearOldPaidBills(ctx: Context): Promise<void> {
-  const firstKeptDate = `${addMonths(monthOf(ctx.today()), -MONTHS_LISTED)}-01`;
+  const firstKeptDate = firstListedDate(ctx.today());
   const units = ctx.db.selectFrom('watchedUnits').select('id').orderBy('id');
   let after: string | undefined = '';
   while (after !== undefined) {

@@ -6,14 +6,12 @@ import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import type { Transitions } from '../../../copy/store-changes';
 import { anyOf, type Db } from '../../../db/database';
+import { AWAITS_PAYMENT } from '../../bills/queries';
 import { isQuietHour } from '../alerts/quiet-hours';
 import { type Draft, topicOf } from '../notice';
 import { storeNotices } from '../queries';
 
 const PAGE_SIZE = 1000;
-
-/** A bill that is too small to collect cannot be paid: it is added to a later one. */
-const AWAITS_PAYMENT = sql<boolean>`not paid and record->>'noCodeReason' is distinct from 'too_small'`;
 
 /** Marks the bills as reminded of, and gives a reminder for each that was not yet. */
 async function claimReminders(trx: Db, bills: Bill[]): Promise<Draft[]> {
