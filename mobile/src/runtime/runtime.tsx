@@ -8,6 +8,7 @@ import {
   useMemo,
   useState,
 } from 'react';
+import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
 import { watchConnection } from '../device/connection';
@@ -28,6 +29,7 @@ interface Runtime extends Services {
 }
 
 const RuntimeContext = createContext<Runtime | null>(null);
+const DarkContext = createContext(false);
 
 /** Reads only the device, never the network, so the first screen is drawn from cache at once. */
 async function restoreRuntime(services: Services): Promise<Runtime> {
@@ -50,7 +52,15 @@ export function RuntimeProvider({
   const [runtime, setRuntime] = useState<Runtime | null>(null);
   useEffect(() => void restoreRuntime(services).then(setRuntime), [services]);
   useEffect(() => runtime?.sessions.stop, [runtime]);
-  return runtime && <RuntimeContext value={runtime}>{children}</RuntimeContext>;
+  // Asked here only: a part that asked for itself could miss a change made while it was drawn.
+  const dark = useColorScheme() === 'dark';
+  return (
+    runtime && (
+      <RuntimeContext value={runtime}>
+        <DarkContext value={dark}>{children}</DarkContext>
+      </RuntimeContext>
+    )
+  );
 }
 
 export function useRuntime(): Runtime {
@@ -61,6 +71,10 @@ export function useRuntime(): Runtime {
 
 export function useProfile(): Profile {
   return useRuntime().profile;
+}
+
+export function useDarkMode(): boolean {
+  return use(DarkContext);
 }
 
 export function useSession(): Session {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { useProfile } from '../runtime/runtime';
+import { useDarkMode, useProfile } from '../runtime/runtime';
 
 const LIGHT = {
   background: '#F4F6F3',
@@ -48,13 +48,13 @@ const WIDE_FROM = 900;
 
 export function useColours(): Colours {
   const { light, dark } = useProfile().colours;
-  const scheme = useColorScheme();
+  const darkMode = useDarkMode();
   return useMemo(
     () =>
-      scheme === 'dark'
+      darkMode
         ? { ...DARK, ...dark, banner: dark.brandTint, onBanner: DARK.text }
         : { ...LIGHT, ...light, banner: light.brand, onBanner: LIGHT.onBrand },
-    [scheme, light, dark],
+    [darkMode, light, dark],
   );
 }
 

@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { formatInteger } from '@minha-luz/core/formats/numbers';
 import type { ReactNode } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useDarkMode } from '../../runtime/runtime';
 import { Text } from '../../ui/text';
 
 interface Band {
@@ -26,7 +27,7 @@ const DARK: Band[] = [
 ];
 
 export function useBands(): Band[] {
-  return useColorScheme() === 'dark' ? DARK : LIGHT;
+  return useDarkMode() ? DARK : LIGHT;
 }
 
 /** An outage whose size the utility does not know yet gets the lightest shade. */
