@@ -9,7 +9,7 @@ export default defineConfig({
     isolate: false,
     // A file may run several servers, and PostgreSQL allows 100 connections unless told otherwise.
     maxWorkers: availableParallelism() > 2 ? 2 : 1,
-    globalSetup: 'test/support/template-database.ts',
+    globalSetup: ['test/support/template-database.ts', 'test/support/server-build.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 import { bundleServer } from './bundle-server';
 import { precompress } from './precompress';
+import { writeServerPackage } from './server-package';
 
 // Makes dist/: the server, its admin command and the web app that it serves.
 
@@ -18,6 +19,7 @@ await rm(emptyCache, { recursive: true });
 
 await rm('dist', { recursive: true, force: true });
 await bundleServer('dist');
+await writeServerPackage('dist');
 await cp('mobile/dist/web', 'dist/web', { recursive: true });
 await precompress('dist/web');
 

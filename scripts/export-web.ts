@@ -1,9 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 
-import { build } from 'esbuild';
-import { generateSW } from 'workbox-build';
-
+import { writeServiceWorker } from './service-worker';
 import { writeWebManifest } from './web-manifest';
 
 // Exports the web app to mobile/dist/web, with the service worker that lets it start offline.
@@ -24,23 +22,4 @@ execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', outp
 });
 
 await writeWebManifest(mobile, output);
-
-await build({
-  entryPoints: [`${mobile}/src/push/notification-clicks.worker.ts`],
-  outfile: `${output}/notification-clicks.js`,
-  bundle: true,
-  minify: true,
-});
-
-await generateSW({
-  globDirectory: output,
-  globPatterns: ['**/*.{html,js,css,png,webmanifest}'],
-  swDest: `${output}/sw.js`,
-  importScripts: ['/notification-clicks.js'],
-  navigateFallback: '/index.html',
-  navigateFallbackDenylist: [/^\/api\//, /^\/p\//],
-  maximumFileSizeToCacheInBytes: 5_000_000,
-  clientsClaim: true,
-  inlineWorkboxRuntime: true,
-  sourcemap: false,
-});
+await writeServiceWorker(mobile, output);

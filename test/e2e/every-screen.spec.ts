@@ -8,7 +8,7 @@ const ROUTES = fileURLToPath(new URL('../../mobile/src/app', import.meta.url));
 
 test.use({ viewport: { width: 320, height: 1600 } });
 
-// One tab loads them all, since a new one costs more than a screen's audit.
+// The app is loaded once and then sent to each address, since a load costs more than an audit.
 for (const visitor of [false, true]) {
   const whose = visitor ? "the entrance's" : "a customer's";
   test(`${whose} screens meet WCAG 2.2 AA, light and dark`, async ({ app, page, world }) => {
@@ -17,18 +17,25 @@ for (const visitor of [false, true]) {
     const screens = screensIn(ROUTES).filter(({ forVisitors }) => forVisitors === visitor);
     expect(screens).not.toHaveLength(0);
 
+    await app.open('/safety', { token: visitor ? '' : token, language: 'pt-BR' });
+    const violations = await auditorOf(page);
+    const title = page.getByRole('heading').first();
+
     async function audit(pattern: string) {
       await page.emulateMedia({ colorScheme: 'light' });
-      await app.open(addressOf(pattern, samples), {
-        token: visitor ? '' : token,
-        language: 'pt-BR',
-      });
-      await expect(page.getByRole('heading').first()).toBeVisible();
+      const titleBefore = await title.innerText();
+      await page.evaluate(
+        (address) => {
+          history.pushState(null, '', address);
+          dispatchEvent(new PopStateEvent('popstate'));
+        },
+        addressOf(pattern, samples),
+      );
+      await expect(title).not.toHaveText(titleBefore);
       await expect(page.getByRole('progressbar')).toHaveCount(0);
       // A read that failed offers this, and so does a screen that threw.
       await expect(app.button('Tentar de novo')).toHaveCount(0);
 
-      const violations = await auditorOf(page);
       expect.soft(await violations(WCAG_22_AA), pattern).toEqual([]);
       await page.emulateMedia({ colorScheme: 'dark' });
       await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(11, 16, 14)');

@@ -1,25 +1,22 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
 
 import { environmentOf } from '@minha-luz/dev/environment';
 
-const MAIN = fileURLToPath(new URL('../../server/src/main.ts', import.meta.url));
-
 interface ProcessOptions {
   env?: NodeJS.ProcessEnv;
-  /** Node's arguments, to run a build in place of the source. */
+  /** Node's arguments, to run another build than the one made for this run. */
   args?: string[];
 }
 
 /**
- * The production entry in a process of its own, on a world's database and stand-ins. It has the
+ * The production build in a process of its own, on a world's database and stand-ins. It has the
  * real clock and does background work, so give the world `now: () => new Date()`.
  */
 export async function startServerProcess(
   world: Parameters<typeof environmentOf>[0],
-  { env, args = ['--import', 'tsx', MAIN] }: ProcessOptions = {},
+  { env, args = [process.env.TEST_SERVER_MAIN] }: ProcessOptions = {},
 ) {
   const child = spawn(process.execPath, args, { env: { ...environmentOf(world), ...env } });
   const exited = once(child, 'close').then(([code, signal]) => code ?? signal);

@@ -20,6 +20,7 @@ import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { bundleServer } from '../../scripts/bundle-server';
 import { precompress } from '../../scripts/precompress';
+import { writeServerPackage } from '../../scripts/server-package';
 import { clientOf } from '../support/client';
 import { runNode } from '../support/run-node';
 import { startServerProcess } from '../support/server-process';
@@ -40,6 +41,7 @@ async function place(path: string) {
 // What `npm ci` would do there, with no network: only the packages in the build's lockfile are
 // linked in. With --preserve-symlinks, Node looks for their own dependencies there too.
 const sources = await bundleServer(folder);
+await writeServerPackage(folder);
 const { packages } = JSON.parse(await readFile(join(folder, 'package-lock.json'), 'utf8'));
 for (const path of Object.keys(packages).filter((key) => key.lastIndexOf('node_modules') === 0)) {
   const installed = [resolve('server', path), resolve(path)].find(existsSync);

@@ -1,5 +1,2 @@
-// Hermes has neither Intl.Locale nor Intl.PluralRules, and Lingui needs both.
-import '@formatjs/intl-locale/polyfill-force';
-import '@formatjs/intl-pluralrules/polyfill-force';
-import '@formatjs/intl-pluralrules/locale-data/en';
-import '@formatjs/intl-pluralrules/locale-data/pt';
+// Hermes has no Intl.PluralRules, which Lingui needs. FormatJS's polyfill is fifteen times the size.
+import 'intl-pluralrules';

@@ -23,17 +23,16 @@ declare const self: {
   clients: { matchAll: () => Promise<Tab[]>; openWindow: (url: string) => Promise<unknown> };
 };
 
-/** The server's own pages are on the same origin, and do not run the app. */
-const isApp = ({ url }: Tab): boolean => !/^\/(api|p)\//.test(new URL(url).pathname);
+export function openClickedNotices(isApp: (url: string) => boolean): void {
+  async function openNotice(notice: NoticeData): Promise<unknown> {
+    const tab = (await self.clients.matchAll()).find(({ url }) => isApp(url));
+    if (!tab) return self.clients.openWindow(screenOfNotice(notice));
+    tab.postMessage(notice);
+    return tab.focus();
+  }
 
-async function openNotice(notice: NoticeData): Promise<unknown> {
-  const tab = (await self.clients.matchAll()).find(isApp);
-  if (!tab) return self.clients.openWindow(screenOfNotice(notice));
-  tab.postMessage(notice);
-  return tab.focus();
+  self.addEventListener('notificationclick', (click) => {
+    click.notification.close();
+    click.waitUntil(openNotice(click.notification.data as NoticeData));
+  });
 }
-
-self.addEventListener('notificationclick', (click) => {
-  click.notification.close();
-  click.waitUntil(openNotice(click.notification.data as NoticeData));
-});

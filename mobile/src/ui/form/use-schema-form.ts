@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type * as v from 'valibot';
 
@@ -7,5 +7,7 @@ export function useSchemaForm<Typed extends FieldValues, Parsed>(
   schema: v.GenericSchema<Typed, Parsed>,
   defaultValues: DefaultValues<NoInfer<Typed>>,
 ): UseFormReturn<Typed, unknown, Parsed> {
-  return useForm<Typed, unknown, Parsed>({ resolver: valibotResolver(schema), defaultValues });
+  // Valibot's own resolver would put a second copy of Valibot in the phones' bundles.
+  const resolver = standardSchemaResolver(schema);
+  return useForm<Typed, unknown, Parsed>({ resolver, defaultValues });
 }
