@@ -18,7 +18,6 @@ const { inbox, ctx } = world;
 const { grid, office } = world.utility;
 
 const withMobile = () => world.customer({ account: { mobile: newMobile() } });
-const crowdOf = (length) => Promise.all(Array.from({ length }, () => world.customer()));
 const mailCounts = (customers) => customers.map(({ email }) => inbox.to(email).length);
 const write = ({ call }) =>
   call(writeToOmbudsman, {
@@ -104,7 +103,7 @@ test.each([RELAY_DENIED, '550 Relay not permitted', '550 5.1.8 Sender address re
 test.each([THROTTLED, RELAY_DENIED])(
   'when everyone gets %j, alerts and receipts wait in place, and make no jobs',
   async (reply) => {
-    const [gone, ...crowd] = await crowdOf(5);
+    const [gone, ...crowd] = await world.crowdOf(5);
     inbox.bouncing.set(gone.email, NO_SUCH_USER);
     for (const { email } of crowd) inbox.bouncing.set(email, reply);
     outage([gone, ...crowd]);
@@ -119,7 +118,7 @@ test.each([THROTTLED, RELAY_DENIED])(
 );
 
 test('a whole batch of full mailboxes gives way in the end, and none of its mail is lost', async () => {
-  const [bia, ...full] = await crowdOf(6);
+  const [bia, ...full] = await world.crowdOf(6);
   for (const { email } of full) inbox.bouncing.set(email, MAILBOX_FULL);
   outage(full);
   office.makeOverdue(bia.bills[0].id, 3);
@@ -132,7 +131,7 @@ test('a whole batch of full mailboxes gives way in the end, and none of its mail
 });
 
 test('a mail server that takes only some at a time sets the pace, and each is told once', async () => {
-  const crowd = await crowdOf(6);
+  const crowd = await world.crowdOf(6);
   outage(crowd);
   const replies = vi.spyOn(inbox.bouncing, 'get');
   onTestFinished(() => replies.mockRestore());

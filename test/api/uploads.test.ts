@@ -18,7 +18,6 @@ import { useWorld } from '../support/use-world';
 const world = await useWorld();
 const photo = jpegOfSize(30_000);
 
-const crowdOf = (length: number) => Promise.all(Array.from({ length }, () => world.customer()));
 const send = ({ call, unit }, route, fields) =>
   call(route, { params: { id: unit.id }, body: { requestId: randomUUID(), ...fields } });
 const sendPhoto = (customer) => send(customer, submitReading, { value: 10_720, photo });
@@ -41,7 +40,7 @@ async function stall({ token, unit }, route = submitReading) {
 }
 
 test('an outage report does not wait for photos that are being stored', async () => {
-  const [ana, ...readers] = await crowdOf(3);
+  const [ana, ...readers] = await world.crowdOf(3);
   const rival = await beginRival(world);
   const readings = [];
   for (const reader of readers) {
@@ -59,14 +58,14 @@ test.each([
   ['photos', submitReading, { photo }],
   ['proofs', sendPaymentNotice, { proof: photo }],
 ])("an account's stalled %s take its own places, and nobody else's", async (_, route, fields) => {
-  const [ana, bia] = await crowdOf(2);
+  const [ana, bia] = await world.crowdOf(2);
   await Promise.all([stall(ana, route), stall(ana, route)]);
   expect(await refusalOf(send(ana, route, fields))).toMatchObject({ code: 'overloaded' });
   expect(await refusalOf(send(bia, route, fields))).toMatchObject({ code: 'invalid_input' });
 });
 
 test('with no room left a photo is turned away until some is, and a bare reading is not', async () => {
-  const [ana, ...others] = await crowdOf(6);
+  const [ana, ...others] = await world.crowdOf(6);
   const [drop] = await Promise.all([...others, ...others].map((other) => stall(other)));
   expect(await refusalOf(sendPhoto(ana))).toMatchObject({ status: 503, code: 'overloaded' });
   await send(ana, submitReading, { value: 10_700 });

@@ -118,7 +118,7 @@ test('in Settings a customer signs a device out, sets a password and exports the
   world,
 }) => {
   const ana = await world.customer();
-  await world.ctx.sessions.open(ana, 'Moto G');
+  await world.ctx.sessions.open({ ...ana, passwordHash: null }, 'Moto G');
   await app.open('/settings', ana);
 
   await app.button('Signed-in devices').click();

@@ -1,5 +1,7 @@
+import { formatMoney } from '@minha-luz/core/formats/numbers';
+
 import { expect, test } from '../support/browser';
-import { strangerAt, undoUrlIn } from '../support/units';
+import { guessUnitsUnder, strangerAt, undoUrlIn } from '../support/units';
 
 async function demoSession({ ctx, signIn }, email) {
   const users = ctx.db.selectFrom('users').select(['id', 'authId']);
@@ -21,6 +23,30 @@ test('acceptance 2: a matching tax number links unit 123456, and a wrong one doe
   await app.button('Link unit').click();
   await expect(app.button(/Unit 123456.*R\. XV de Novembro, 700/)).toBeVisible();
   await expect(app.button('1 overdue bill')).toBeVisible();
+});
+
+test("after strangers' guesses, a holder links by also typing the amount of a bill", async ({
+  app,
+  world,
+}) => {
+  const ana = await world.account();
+  const { unit, bills } = world.unitOf({ ...ana, email: null });
+  await guessUnitsUnder(world, ana.taxId);
+  await app.open('/units/link', ana);
+  await app.field('Unit number').fill(unit.id);
+  await app.field("Holder's CPF or CNPJ").fill(ana.taxId);
+  await app.button('Link unit').click();
+  await expect(app.text('also type the amount of a bill')).toBeVisible();
+
+  for (const [amount, answer] of [
+    ['0', 'Type an amount such as 187,45.'],
+    ['1,00', 'Unit not found for this document and amount'],
+    [formatMoney(bills[0].amountCents), 'Unit linked'],
+  ]) {
+    await app.field('Amount of a recent bill').fill(amount);
+    await app.button('Link unit').click();
+    await expect(app.text(answer)).toBeVisible();
+  }
 });
 
 test('with the utility down, an outage is reported by number, and the link is retried', async ({

@@ -4,8 +4,16 @@ import { linkUnit } from '@minha-luz/core/api/units';
 
 // Steps that customers take with units, through the API.
 
-export const link = ({ call, taxId }, unitId: string) =>
-  call(linkUnit, { body: { unitId, taxId } });
+export const link = ({ call, taxId }, unitId: string, billAmountCents?: number) =>
+  call(linkUnit, { body: { unitId, taxId, billAmountCents } });
+
+/** Strangers who know a tax number use up its thirty misses. */
+export async function guessUnitsUnder(world, taxId: string) {
+  for (let count = 0; count < 3; count++) {
+    const stranger = await world.account({ taxId });
+    await Promise.allSettled(Array.from({ length: 10 }, () => link(stranger, '1')));
+  }
+}
 
 export const unitsOf = async ({ call }) => (await call(getHome)).units;
 

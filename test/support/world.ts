@@ -96,6 +96,7 @@ export async function startWorld(options: Partial<StackOptions> = {}) {
     unitOf,
     link,
     customer,
+    crowdOf: (length: number) => Promise.all(Array.from({ length }, () => customer())),
     /** The last one-time code sent to this address or mobile. */
     async codeSentTo(recipient: string) {
       await drain();

@@ -39,7 +39,6 @@ afterAll(async () => {
 });
 
 const eventually = (check) => vi.waitFor(check, { timeout: 40_000, interval: 50 });
-const crowdOf = (length: number) => Promise.all(Array.from({ length }, () => world.customer()));
 const statusOf = async (copy, path: string) => (await fetch(copy.url + path)).status;
 const homeAt = async (copy, { token }) => (await clientOf(copy.url, token)(getHome)).units[0];
 
@@ -63,7 +62,7 @@ async function startStorm() {
   let raging = true;
   onTestFinished(() => void (raging = false));
 
-  const reporters = (await crowdOf(8)).map(async (customer, index) => {
+  const reporters = (await world.crowdOf(8)).map(async (customer, index) => {
     while (raging) {
       const requestId = randomUUID();
       const { protocol } = await eventually(() =>
@@ -173,7 +172,7 @@ test('while PostgreSQL is out of reach the answer is 503, and the copies recover
 test.each(['slow', 'garbled'])(
   'with a %s utility, customers are served and each report takes effect once',
   async (availability) => {
-    const crowd = await crowdOf(4);
+    const crowd = await world.crowdOf(4);
     const forwardingFailed = nextFailureOf('forward-outages');
     world.utility.availability = availability;
 
@@ -233,7 +232,7 @@ test('a mail server that refuses holds up no report, and the receipt follows onc
 });
 
 test('two copies give one protocol for one request, and for one outage', async () => {
-  const [ana, bia] = await crowdOf(2);
+  const [ana, bia] = await world.crowdOf(2);
   const numbersFrom = async (customer, requestId?: string) => {
     const racing = Array.from({ length: 20 }, (_, n) => report(copies[n % 2], customer, requestId));
     return [...new Set((await Promise.all(racing)).map(({ protocol }) => protocol.number))];

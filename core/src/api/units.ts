@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { UnitNumber } from '../formats/ids';
+import { Cents } from '../formats/numbers';
 import { TaxId } from '../formats/tax-id';
 import { text } from '../formats/text';
 import { defineRefusal } from '../http/refusal';
@@ -17,6 +18,12 @@ export const unitNotFound = defineRefusal(
   'unit_not_found',
   404,
   'Unit not found for this document',
+);
+
+export const billAmountNeeded = defineRefusal(
+  'bill_amount_needed',
+  403,
+  'Many wrong units were tried under this tax number, so a link needs the amount of a recent bill',
 );
 
 export const linkUndone = defineRefusal(
@@ -40,6 +47,12 @@ export const noContactOnFile = defineRefusal(
 export const UnitNumbers = v.object({ unitId: UnitNumber, taxId: TaxId });
 export type UnitNumbers = v.InferOutput<typeof UnitNumbers>;
 
+/** The total of one of the unit's last three bills. Nought would be too easy to guess. */
+export const BillAmount = v.pipe(Cents, v.minValue(1));
+
+const LinkRequest = v.object({ ...UnitNumbers.entries, billAmountCents: v.optional(BillAmount) });
+export type LinkRequest = v.InferOutput<typeof LinkRequest>;
+
 const LinkedUnit = v.object({
   ...v.pick(HomeUnit, ['id', 'address', 'municipalityId', 'supplyStatus']).entries,
   ...v.pick(HomeUnit, ['nickname', 'role', 'confirmed']).entries,
@@ -50,9 +63,16 @@ export const linkUnit = defineRoute({
   method: 'POST',
   path: '/units',
   summary: "Link a unit whose holder has the account's tax number. Linking it again is harmless",
-  body: UnitNumbers,
+  body: LinkRequest,
   response: LinkedUnit,
-  refusals: [unitNotFound, linkUndone, tooManyUnits, rateLimited, utilityUnavailable],
+  refusals: [
+    unitNotFound,
+    billAmountNeeded,
+    linkUndone,
+    tooManyUnits,
+    rateLimited,
+    utilityUnavailable,
+  ],
 });
 
 export const unlinkUnit = defineRoute({

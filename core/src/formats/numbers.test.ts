@@ -10,6 +10,7 @@ import {
   formatPrice,
   TypedDecimal,
   TypedInteger,
+  TypedMoney,
 } from './numbers';
 
 const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 1234, numRuns: 1000 });
@@ -49,6 +50,19 @@ test('a decimal means the same with a comma as with a point', () => {
     const typed = formatDecimal(hundredths / 100, 2).replace(',', mark);
     expect(v.parse(TypedDecimal, typed)).toBe(hundredths / 100);
   });
+});
+
+test('money is typed as the bill prints it, or plainly with either mark', () => {
+  holds(fc.nat(), (cents) => {
+    const plain = String(cents / 100);
+    for (const typed of [formatMoney(cents), plain, ` ${plain.replace('.', ',')} `]) {
+      expect(v.parse(TypedMoney, typed)).toBe(cents);
+    }
+  });
+});
+
+test.each(['', 'R$', '1,234', '1,2,3', '-5,00', '1\n2'])('%j is not money', (typed) => {
+  expect(v.safeParse(TypedMoney, typed).issues).toMatchObject([{ message: 'invalid_money' }]);
 });
 
 test('the cost of whole kWh is exact to the cent', () => {

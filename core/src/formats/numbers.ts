@@ -60,3 +60,14 @@ export const TypedDecimal = v.pipe(
   v.regex(/^(\d{1,9}[.,]?|\d{0,9}[.,]\d{1,9})$/, 'invalid_decimal'),
   v.transform((typed) => Number(typed.replace(',', '.'))),
 );
+
+/** Money as people type it: "187,45", "187.45", "R$ 1.234,50" or "1.234". It reads as cents. */
+export const TypedMoney = v.pipe(
+  v.string(),
+  v.transform((typed) => {
+    const [, whole, cents = ''] = /^(?:R\$)?(.*?)(?:[.,](\d\d?))?$/i.exec(typed.trim()) ?? [];
+    const reais = v.safeParse(TypedInteger, whole);
+    return reais.success ? reais.output * 100 + Number(cents.padEnd(2, '0')) : NaN;
+  }),
+  v.number('invalid_money'),
+);

@@ -3,11 +3,11 @@ import {
   confirmLink,
   type ContactHint,
   type LinkedUnit,
+  type LinkRequest,
   linkUnit,
   listContactsOnFile,
   renameUnit,
   sendLinkCode,
-  type UnitNumbers,
   unlinkUnit,
 } from '@minha-luz/core/api/units';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -15,7 +15,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useApiQuery } from './use-api-query';
 import { type Change, useChange } from './use-change';
 
-export function useLinkUnit(): Change<UnitNumbers, LinkedUnit> {
+export function useLinkUnit(): Change<LinkRequest, LinkedUnit> {
   return useChange((call, body) => call(linkUnit, { body }));
 }
 

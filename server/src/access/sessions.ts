@@ -2,7 +2,7 @@ import { signInRequired } from '@minha-luz/core/api/refusals';
 
 import type { Basics } from '../context';
 import { coalesce } from '../db/coalesce';
-import { anyOf, type Db } from '../db/database';
+import { anyOf } from '../db/database';
 import { CALLERS, readForCallers } from './live-session';
 import { createTokens, type TokenClaims } from './tokens';
 
@@ -18,6 +18,13 @@ const IDENTIFY = /* sql */ `
   select input.ordinal, session.user_id as "userId", session.created_at as "signedInAt", session.idle
   from ${CALLERS}`;
 
+const OPEN = /* sql */ `
+  insert into sessions (user_id, device_name, created_at, last_used_at)
+  select id, $3, $4, $4 from users
+  where id = $1 and email is not null and password_hash is not distinct from $2
+  for share
+  returning id`;
+
 interface SessionRow {
   userId: string;
   signedInAt: Date;
@@ -25,12 +32,14 @@ interface SessionRow {
 }
 
 export interface Sessions {
-  /** Starts a session, and gives its Bearer token. */
+  /**
+   * Starts a session and gives its Bearer token, unless the account has since been deleted or has
+   * a new password: a thief who kept signing in would slip past the change that was to end it.
+   */
   open: (
-    user: { id: string; authId: string },
+    user: { id: string; authId: string; passwordHash: string | null },
     deviceName: string | null,
-    trx?: Db,
-  ) => Promise<string>;
+  ) => Promise<string | undefined>;
   /** Checks the signature in an Authorization header, and nothing else. */
   readBearer: (authorization: string | undefined) => TokenClaims;
   identify: (claims: TokenClaims) => Promise<Caller>;
@@ -39,7 +48,7 @@ export interface Sessions {
 }
 
 export function createSessions(basics: Basics): Sessions {
-  const { db, now, background, settings } = basics;
+  const { db, pool, now, background, settings } = basics;
   const tokens = createTokens(settings.signingKey);
 
   const findSession = readForCallers<SessionRow>(basics, 'identify', IDENTIFY);
@@ -70,13 +79,14 @@ export function createSessions(basics: Basics): Sessions {
       return { userId, sessionId: claims.sid, signedInAt, claims };
     },
 
-    async open(user, deviceName, trx = db) {
-      const { id } = await trx
-        .insertInto('sessions')
-        .values({ userId: user.id, deviceName, createdAt: now(), lastUsedAt: now() })
-        .returning('id')
-        .executeTakeFirstOrThrow();
-      return tokens.sign({ sub: user.authId, sid: id });
+    async open({ id, authId, passwordHash }, deviceName) {
+      const { rows } = await pool.query<{ id: string }>(OPEN, [
+        id,
+        passwordHash,
+        deviceName,
+        now(),
+      ]);
+      return rows[0] && tokens.sign({ sub: authId, sid: rows[0].id });
     },
   };
 }

@@ -6,7 +6,7 @@ import * as v from 'valibot';
 
 import { findUser } from '../features/accounts/users';
 import { type BarKeeper, liftBar } from '../features/units/link-bars';
-import { fetchHeldUnit } from '../features/units/link-unit';
+import { fetchUnit, matchUnit } from '../features/units/match-unit';
 import type { Utility } from '../gateways/utility';
 
 export const LIFT_BAR_USAGE = 'lift-bar --unit NUMBER --email ADDRESS';
@@ -29,7 +29,8 @@ export async function liftBarCommand(
   const account = await findUser(ctx.db, { email });
   if (!account) throw new LiftBarError(`No account has the e-mail ${email}.`);
   // From the utility, since the copy drops a unit the night after its last link ends.
-  const unit = await fetchHeldUnit(ctx, account, { unitId: number, taxId: account.taxId });
+  const unitId = await matchUnit(ctx.utility, { unitId: number, taxId: account.taxId });
+  const unit = unitId && (await fetchUnit(ctx.utility, unitId));
   if (!unit)
     throw new LiftBarError(`The utility has no unit ${number} under this account's tax number.`);
 

@@ -1,14 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
 import {
+  BillAmount,
+  billAmountNeeded,
   type LinkedUnit,
   linkUndone,
   tooManyUnits,
   unitNotFound,
   UnitNumbers,
 } from '@minha-luz/core/api/units';
+import { TypedMoney } from '@minha-luz/core/formats/numbers';
 import { router } from 'expo-router';
 import ZapOff from 'lucide-react-native/icons/zap-off';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import * as v from 'valibot';
 
 import { isTransient } from '../../api/client';
 import { useLinkUnit } from '../../api/units';
@@ -26,11 +30,21 @@ import { useToast } from '../../ui/toast';
 import { ReceivedInvitations } from '../family/received-invitations';
 import { useChooseUnit } from './current-unit';
 
-function useLinkFailureText(): WordFailure {
+const LinkForm = v.object({
+  ...UnitNumbers.entries,
+  billAmountCents: v.optional(v.pipe(TypedMoney, BillAmount)),
+});
+
+function useLinkFailureText(asksAmount: boolean): WordFailure {
   const { t } = useLingui();
   const phone = useProfile().phones.service;
   return (error) => {
-    if (unitNotFound.matches(error)) return t`Unit not found for this document`;
+    if (billAmountNeeded.matches(error))
+      return t`Many wrong units were tried with this document. For your safety, also type the amount of a bill.`;
+    if (unitNotFound.matches(error))
+      return asksAmount
+        ? t`Unit not found for this document and amount`
+        : t`Unit not found for this document`;
     if (linkUndone.matches(error))
       return t`The holder undid this account's link to the unit. If that was a mistake, call ${phone}.`;
     if (tooManyUnits.matches(error)) return t`This account is full. Unlink a unit first.`;
@@ -59,7 +73,8 @@ export function LinkUnitScreen(): ReactNode {
   const online = useOnline();
   const chooseUnit = useChooseUnit();
   const link = useLinkUnit();
-  const { control, handleSubmit } = useSchemaForm(UnitNumbers, { unitId: '', taxId: '' });
+  const { control, handleSubmit, setValue } = useSchemaForm(LinkForm, { unitId: '', taxId: '' });
+  const [asksAmount, setAsksAmount] = useState(false);
 
   const goHome = (): void => router.dismissTo('/');
   const onSuccess = (unit: LinkedUnit): void => {
@@ -67,7 +82,12 @@ export function LinkUnitScreen(): ReactNode {
     toast(t`Unit linked`);
     goHome();
   };
-  const send = handleSubmit((numbers) => link.mutate(numbers, { onSuccess }));
+  const onError = (error: Error): void => {
+    if (!billAmountNeeded.matches(error)) return;
+    setValue('billAmountCents', '');
+    setAsksAmount(true);
+  };
+  const send = handleSubmit((numbers) => link.mutate(numbers, { onSuccess, onError }));
 
   return (
     <Screen title={t`Link unit`}>
@@ -88,10 +108,21 @@ export function LinkUnitScreen(): ReactNode {
         hint={t`It must be the same as your account's.`}
         onSend={send}
       />
+      {asksAmount && (
+        <TextField
+          control={control}
+          name="billAmountCents"
+          kind="decimal"
+          label={t`Amount of a recent bill`}
+          hint={t`The total to pay on any of the last three, in reais.`}
+          rule={t`Type an amount such as 187,45.`}
+          onSend={send}
+        />
+      )}
       <SubmitButton
         label={t`Link unit`}
         mutation={link}
-        wordFailure={useLinkFailureText()}
+        wordFailure={useLinkFailureText(asksAmount)}
         onPress={send}
       />
       {(!online || (link.isError && isTransient(link.error))) && <ReportWithoutLink />}

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { createGate, type Gate } from '../../access/gate';
 import { SHORT_CODES_FOR_NETWORK } from './limits';
 import { createPasswords, type Passwords } from './passwords';
-import { lockUser, type User } from './users';
+import type { User } from './users';
 
 const CODE_WORK = { atOnce: 3, waiting: 200 };
 
@@ -30,15 +30,12 @@ export async function needsLongCode(ctx: Context, network: string): Promise<bool
   return !(await countAttempt(ctx, SHORT_CODES_FOR_NETWORK, network)).allowed;
 }
 
-export function openSession(
-  { db, sessions }: Context,
+export async function openSession(
+  { sessions }: Context,
   { user, newAccount }: Admitted,
   deviceName: string | undefined,
 ): Promise<SignedIn> {
-  return db.transaction().execute(async (trx) => {
-    // A thief who keeps signing in would otherwise slip past the change that was to end it.
-    const { passwordHash } = await lockUser(trx, { userId: user.id });
-    if (passwordHash !== user.passwordHash) throw wrongPassword();
-    return { token: await sessions.open(user, deviceName ?? null, trx), newAccount };
-  });
+  const token = await sessions.open(user, deviceName ?? null);
+  if (!token) throw wrongPassword();
+  return { token, newAccount };
 }

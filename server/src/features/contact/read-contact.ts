@@ -21,11 +21,16 @@ export function findHeldUnits(db: Db, { userId }: Caller): Promise<HeldUnit[]> {
     .execute();
 }
 
-export async function readContact({ db, sms }: Context, caller: Caller): Promise<ContactStatus> {
+/** A caller that has read the `held` units already passes them in. */
+export async function readContact(
+  { db, sms }: Context,
+  caller: Caller,
+  held?: HeldUnit[],
+): Promise<ContactStatus> {
   const { email, mobile, unconfirmedMobile, landline } = await readUser(db, caller);
   const contact = { email, mobile: mobile ?? (sms ? null : unconfirmedMobile), landline };
 
-  const links = await findHeldUnits(db, caller);
+  const links = held ?? (await findHeldUnits(db, caller));
   const confirmed = links.filter((link) => link.confirmed);
 
   return {

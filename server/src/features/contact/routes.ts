@@ -34,7 +34,8 @@ function scopeOf({ userId }: Caller, recipient: Recipient): CodeScope {
 /** The account's details are ours to keep, so they are saved whatever the utility then says. */
 async function judge(ctx: Context, caller: Caller, wanted: ContactData): Promise<Draft> {
   const { email, mobile, landline } = wanted;
-  const status = await readContact(ctx, caller);
+  const held = await findHeldUnits(ctx.db, caller);
+  const status = await readContact(ctx, caller, held);
   if (nextToConfirm(status, wanted)) throw contactNotConfirmed();
 
   if (mobile === status.contact.mobile) {
@@ -44,7 +45,6 @@ async function judge(ctx: Context, caller: Caller, wanted: ContactData): Promise
     await saveContact(ctx, caller, { landline, mobile: null, unconfirmedMobile: mobile });
   }
   const { unitIds, unverifiedUnitIds } = status;
-  const held = await findHeldUnits(ctx.db, caller);
   const contractIds = Object.fromEntries(held.map((link) => [link.unitId, link.contractId]));
   return {
     details: { type: 'contact', email, mobile, landline, unitIds, unverifiedUnitIds, contractIds },

@@ -60,10 +60,11 @@ export function createReadHome(ctx: Context): ReadHome {
   const readRow = readForCallers<HomeRow>(ctx, 'home', HOME);
 
   return async (claims) => {
-    const { units, invited } = sessions.admit(claims, await readRow(claims));
+    const [row, outdatedSince] = await Promise.all([readRow(claims), copy.outdatedSince()]);
+    const { units, invited } = sessions.admit(claims, row);
     for (const { unpaidBills } of units) {
       for (const bill of unpaidBills) bill.status = billStatus(bill, today());
     }
-    return { units, invited, outdatedSince: await copy.outdatedSince() };
+    return { units, invited, outdatedSince };
   };
 }

@@ -11,7 +11,6 @@ import { notFound } from '@minha-luz/core/api/refusals';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { Api } from '../../http/api';
-import { lockUser } from '../accounts/users';
 
 export const FOLLOWABLE = ['active', 'planned'] as const;
 
@@ -31,8 +30,14 @@ export function registerFollows(api: Api, { db, now }: Context): void {
 
   api.handle(followShutdown, ({ caller: { userId }, params: { shutdownId } }) =>
     db.transaction().execute(async (trx) => {
-      // One user's follows take turns, so that the limit holds for those that come at once.
-      await lockUser(trx, { userId });
+      // One user's follows take turns, so that the limit holds for those that come at once. A
+      // stronger lock would hold up the user's outage report, and all that share its statement.
+      await trx
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', userId)
+        .forNoKeyUpdate()
+        .execute();
       await trx
         .selectFrom('shutdowns')
         .select('id')
