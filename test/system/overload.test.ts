@@ -8,7 +8,8 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { useWorld } from '../support/use-world';
 
-const world = await useWorld();
+const origin = 'https://app.example.com';
+const world = await useWorld({ settings: { appOrigins: [origin] } });
 
 const ask = () => fetch(`${world.url}/api/app-version`);
 const times = (count, call) => Promise.all(Array.from({ length: count }, call));
@@ -35,6 +36,14 @@ test('past its capacity the server sheds reads, still takes reports, and recover
     const refusal = await vi.waitUntil(() => ask().then((answer) => !answer.ok && answer), 40_000);
     expect(refusal.headers.get('retry-after')).toBe('3');
     expect(await refusal.json()).toMatchObject({ status: 503, code: 'overloaded' });
+
+    // An app on another origin can read that, and is still allowed to send its report.
+    expect(refusal.headers.get('access-control-allow-origin')).toBe('*');
+    const preflight = await fetch(`${world.url}/api/units/1/outage-reports`, {
+      method: 'OPTIONS',
+      headers: { origin, 'access-control-request-method': 'POST' },
+    });
+    expect(preflight.headers.get('access-control-allow-origin')).toBe(origin);
 
     let arrived = 0;
     world.server.api.fastify.server.on('request', () => arrived++);

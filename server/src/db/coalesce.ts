@@ -2,9 +2,11 @@ import { isDatabaseUnreachable } from './unreachable';
 
 /** A busy process has few turns, and each must be able to clear what arrived during the last. */
 const MAX_BATCH = 512;
-/** More than this are shared out, so that one part is answered while the database has the other. */
-const SPLIT_ABOVE = 64;
-const MAX_IN_FLIGHT = 2;
+/** More than this are shared out, so that one part is answered while the database has another. */
+const SPLIT_ABOVE = 32;
+/** This many do not wait for the turn to end, which in a flood can take seconds. */
+const CROWD = 192;
+const MAX_IN_FLIGHT = 3;
 
 interface Waiting<Input, Output> {
   input: Input;
@@ -73,6 +75,8 @@ export function coalesce<Input, Output>(
 
   return (input) =>
     new Promise((resolve, reject) => {
-      if (queue.push({ input, resolve, reject }) === 1) setImmediate(flush);
+      const waiting = queue.push({ input, resolve, reject });
+      if (waiting === 1) setImmediate(flush);
+      else if (waiting >= CROWD) flush();
     });
 }

@@ -5,12 +5,11 @@ import cors from '@fastify/cors';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 
 import type { Context } from '../context';
-import { acceptFirst } from './accept-first';
 import { API_PREFIX } from './api';
 import { FrontDoor, headersOfEveryAnswer } from './front-door';
 import { PAGE_HEADERS } from './page-headers';
-import { answerProblem, TRY_AGAIN_SOON } from './problems';
-import { watchLoad } from './shed-load';
+import { answerProblem } from './problems';
+import { shedLoad } from './shed-load';
 import { UpgradesToWebSocketOnly } from './websocket-only';
 
 export const MAX_BODY_BYTES = 32_000;
@@ -36,16 +35,10 @@ function closeConnectionsAsTheyFinish(fastify: FastifyInstance): void {
 
 /** Every request pays for these, so there is one hook at each end, with no promise in it. */
 function receiveAndRecord(fastify: FastifyInstance): void {
-  const hasRoomFor = watchLoad(fastify);
-  const afterAccepting = acceptFirst(fastify.server);
-
   fastify.addHook('onRequest', (request, reply, done) => {
     reply.headers(headersOfEveryAnswer(request.id));
     if (!request.url.startsWith(API_ROOT)) reply.headers(PAGE_HEADERS);
-    afterAccepting(() => {
-      if (hasRoomFor(request)) done();
-      else answerProblem(TRY_AGAIN_SOON, request, reply);
-    });
+    done();
   });
 
   fastify.addHook('onResponse', (request, reply, done) => {
@@ -64,10 +57,7 @@ export async function createFastify({ log, settings }: Context): Promise<Fastify
   const loggerInstance: FastifyBaseLogger = log;
   const frontDoor = new FrontDoor().on('answered', (answered) => log.info(answered));
   const fastify = Fastify({
-    serverFactory: (route) =>
-      createServer(HTTP, (request, response) => {
-        if (!frontDoor.answers(request, response)) route(request, response);
-      }),
+    serverFactory: (route) => frontDoor.guard(createServer(HTTP), route),
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
@@ -77,6 +67,7 @@ export async function createFastify({ log, settings }: Context): Promise<Fastify
   });
   fastify.decorate('frontDoor', frontDoor).setErrorHandler(answerProblem);
   closeConnectionsAsTheyFinish(fastify);
+  shedLoad(fastify);
 
   if (settings.appOrigins) {
     await fastify.register(cors, {

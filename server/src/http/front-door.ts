@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import type { IncomingMessage, ServerResponse } from 'node:http';
+import type { IncomingMessage, RequestListener, Server, ServerResponse } from 'node:http';
 
+import { acceptFirst } from './accept-first';
 import type { Prepared } from './prepared-answer';
 
 declare module 'fastify' {
@@ -20,7 +21,7 @@ export interface Answered {
   ms: number;
 }
 
-/** What a route gave to a URL, and would give to anyone who asked now. */
+/** An answer that anyone who asked now would get. */
 export interface Repeatable extends Pick<Answered, 'route'> {
   answer: Prepared;
 }
@@ -29,32 +30,57 @@ export function headersOfEveryAnswer(reqId: string): Record<string, string> {
   return { 'x-request-id': reqId, 'x-content-type-options': 'nosniff' };
 }
 
-/** Repeats public answers ahead of Fastify, whose work on a request costs more than sending one. */
+/**
+ * Repeats public answers, and refuses in an overload, ahead of Fastify, whose work on a request
+ * costs more than sending either.
+ */
 export class FrontDoor extends EventEmitter<{ answered: [Answered] }> {
+  /** How many requests are held back while connections are accepted. */
+  waiting = 0;
   private readonly sources: ((url: string) => Repeatable | undefined)[] = [];
+  private refusalOf?: (request: IncomingMessage) => Repeatable | undefined;
 
   repeatFrom(source: (url: string) => Repeatable | undefined): void {
     this.sources.push(source);
   }
 
-  /** False leaves the request to Fastify, as it does for another origin's, which needs CORS. */
-  answers({ method, url = '', headers }: IncomingMessage, response: ServerResponse): boolean {
-    const known = method === 'GET' && !headers.origin && this.find(url);
-    if (!known) return false;
-
-    const reqId = randomUUID();
-    const form = known.answer(headers);
-    response.writeHead(form.status, Object.assign(headersOfEveryAnswer(reqId), form.headers));
-    response.end(form.body);
-    this.emit('answered', { reqId, method, route: known.route, status: form.status, ms: 0 });
-    return true;
+  refuseBy(refusalOf: (request: IncomingMessage) => Repeatable | undefined): void {
+    this.refusalOf = refusalOf;
   }
 
-  private find(url: string): Repeatable | undefined {
+  /** Takes a server's requests, and passes on those that it has no answer to. */
+  guard(server: Server, passOn: RequestListener): Server {
+    const afterAccepting = acceptFirst(server);
+    return server.on('request', (request, response) => {
+      this.waiting++;
+      afterAccepting(() => {
+        this.waiting--;
+        const known = this.find(request) ?? this.refusalOf?.(request);
+        if (known) this.send(known, request, response);
+        else passOn(request, response);
+      });
+    });
+  }
+
+  /** Another origin's request is left to Fastify, since it needs CORS. */
+  private find({ method, url = '', headers }: IncomingMessage): Repeatable | undefined {
+    if (method !== 'GET' || headers.origin) return undefined;
     for (const source of this.sources) {
       const known = source(url);
       if (known) return known;
     }
     return undefined;
+  }
+
+  private send(
+    { route, answer }: Repeatable,
+    { method = '', headers }: IncomingMessage,
+    response: ServerResponse,
+  ): void {
+    const reqId = randomUUID();
+    const form = answer(headers);
+    response.writeHead(form.status, Object.assign(headersOfEveryAnswer(reqId), form.headers));
+    response.end(form.body);
+    this.emit('answered', { reqId, method, route, status: form.status, ms: 0 });
   }
 }

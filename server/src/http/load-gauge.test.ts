@@ -10,7 +10,7 @@ function createServer() {
   return ({ forMs, capacity = 4, reads = 0, reports = 0 }) => {
     const seen = { readsShed: 0, reportsShed: 0, longestWaitMs: 0 };
     function arrive(rank, outcome) {
-      if (!gauge.admits(null, () => rank)) return void seen[outcome]++;
+      if (!gauge.admits(rank)) return void seen[outcome]++;
       gauge.begin();
       queue.push(nowMs);
     }
@@ -21,7 +21,7 @@ function createServer() {
         seen.longestWaitMs = Math.max(seen.longestWaitMs, nowMs - sinceMs);
         gauge.end();
       }
-      if (++nowMs % CHECK_EVERY_MS === 0) gauge.check(nowMs);
+      if (++nowMs % CHECK_EVERY_MS === 0) gauge.check(nowMs, 0);
     }
     return seen;
   };
@@ -57,6 +57,12 @@ test('shedding ends with the overload', () => {
   play({ forMs: 10_000, reads: 12 });
   play({ forMs: 100, reads: 3 });
   expect(play({ forMs: 5000, reads: 3 })).toMatchObject(NOTHING);
+});
+
+test('a crowd that is kept waiting at the door is an overload too', () => {
+  const gauge = new LoadGauge(0);
+  for (let checks = 1; checks <= 10; checks++) gauge.check(checks * CHECK_EVERY_MS, 1000);
+  expect(gauge.overloaded).toBe(true);
 });
 
 test('a database that answers nothing leaves a bounded queue, which clears when it returns', () => {

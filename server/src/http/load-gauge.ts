@@ -22,13 +22,13 @@ const BYSTANDERS = 300;
  * in hand will take at the recent rate of answers, whether the processor or the database sets it.
  */
 export class LoadGauge {
+  overloaded = false;
   private inHand = 0;
   private mostInHand = 0;
   private answered = 0;
   private answersPerSecond = 0;
   private hasShed = false;
   private strainMs = 0;
-  private overloaded = false;
 
   constructor(private checkedAtMs: number) {}
 
@@ -41,18 +41,20 @@ export class LoadGauge {
     this.answered++;
   }
 
-  admits<Request>(request: Request, rankOf: (request: Request) => number): boolean {
-    if (!this.overloaded || this.waitMsBehind(this.inHand) < rankOf(request)) return true;
+  admits(rank: number): boolean {
+    if (!this.overloaded || this.waitMsBehind(this.inHand) < rank) return true;
     this.hasShed = true;
     return false;
   }
 
-  check(nowMs: number): void {
+  /** `waiting` requests have arrived, and are not yet in hand. */
+  check(nowMs: number, waiting: number): void {
     const gapMs = nowMs - this.checkedAtMs;
     const weight = Math.min(1, gapMs / MEMORY_MS);
     this.answersPerSecond += ((this.answered * 1000) / gapMs - this.answersPerSecond) * weight;
 
-    const strained = this.hasShed || this.waitMsBehind(this.mostInHand) > CROWDED_WAIT_MS;
+    const longestLine = Math.max(this.mostInHand, this.inHand + waiting);
+    const strained = this.hasShed || this.waitMsBehind(longestLine) > CROWDED_WAIT_MS;
     // One late check says only that the process was paused.
     const changeMs = strained ? Math.min(gapMs, PATIENCE_MS / 3) : -gapMs;
     this.strainMs = Math.min(Math.max(this.strainMs + changeMs, 0), PATIENCE_MS);

@@ -3,8 +3,8 @@ import { Refusal } from '@minha-luz/core/http/refusal';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { isDatabaseUnreachable } from '../db/unreachable';
+import type { Form } from './prepared-answer';
 
-/** Made once, because turning a request away must cost less than serving it. */
 export const TRY_AGAIN_SOON = overloaded({ retryAfterSeconds: 3 });
 
 type HttpError = Error & { statusCode?: number; code?: string };
@@ -23,19 +23,24 @@ function refusalFor(error: HttpError, { log }: FastifyRequest): Refusal {
   return internalError();
 }
 
+export function formOfProblem(refusal: Refusal): Form {
+  const { status, data } = refusal;
+  const body = Buffer.from(JSON.stringify(refusal.toProblem()));
+  const headers = {
+    ...('retryAfterSeconds' in data && { 'retry-after': String(data.retryAfterSeconds) }),
+    'cache-control': 'no-store',
+    'content-type': 'application/problem+json; charset=utf-8',
+    'content-length': `${body.length}`,
+  };
+  return { status, headers, body };
+}
+
 /** The one error handler. A refusal is answered as it is, and anything else is a bug to log. */
 export function answerProblem(
   error: HttpError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const refusal = refusalFor(error, request);
-  if ('retryAfterSeconds' in refusal.data) {
-    reply.header('retry-after', refusal.data.retryAfterSeconds);
-  }
-  void reply
-    .code(refusal.status)
-    .header('cache-control', 'no-store')
-    .type('application/problem+json')
-    .send(JSON.stringify(refusal.toProblem()));
+  const { status, headers, body } = formOfProblem(refusalFor(error, request));
+  void reply.code(status).headers(headers).send(body);
 }
