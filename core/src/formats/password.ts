@@ -2,6 +2,8 @@ import * as v from 'valibot';
 
 export const PASSWORD_MIN_LENGTH = 8;
 const PASSWORD_MAX_LENGTH = 128;
+/** A letter may arrive as up to four parts. Longer text is not worth normalising. */
+const TYPED_MAX_LENGTH = 4 * PASSWORD_MAX_LENGTH;
 
 const KEYBOARD_RUNS = [
   '012345678910',
@@ -22,8 +24,9 @@ function isObvious(password: string): boolean {
 export const Password = v.pipe(
   v.string(),
   v.nonEmpty('required'),
-  v.maxLength(PASSWORD_MAX_LENGTH, 'too_long'),
+  v.maxLength(TYPED_MAX_LENGTH, 'too_long'),
   v.transform((typed) => typed.normalize('NFC')),
+  v.maxLength(PASSWORD_MAX_LENGTH, 'too_long'),
 );
 
 export const NewPassword = v.pipe(
