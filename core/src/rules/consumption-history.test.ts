@@ -1,6 +1,15 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { averageKwh, consumptionHistory, percentOverLastYear } from './consumption-history';
+import { addMonths } from '../time/days';
+import {
+  averageKwh,
+  consumptionHistory,
+  peakKwh,
+  percentOverLastYear,
+} from './consumption-history';
+
+const SEEDED = { seed: 13, numRuns: 100 };
 
 const billsOf = (...months) => months.map(([refMonth, kwh]) => ({ refMonth, kwh }));
 
@@ -21,4 +30,34 @@ test.each([
   const bills = billsOf(['2025-12', before], ['2026-12', now]);
   expect(percentOverLastYear(bills, '2026-12')).toBe(percent);
   expect(percentOverLastYear(bills, '2025-12')).toBeNull();
+});
+
+const anyMonth = fc.nat(30).map((count) => addMonths('2025-01', count));
+const anyBills = fc.array(fc.record({ refMonth: anyMonth, kwh: fc.nat(5000) }));
+const yearBefore = (month) => month.replace(/^\d+/, (year) => year - 1);
+const totalKwh = (parts) => parts.reduce((total, { kwh }) => total + (kwh ?? 0), 0);
+
+test('the chart holds every kWh billed since the same month last year, and no other', () => {
+  fc.assert(
+    fc.property(anyBills, anyMonth, (bills, last) => {
+      const since = bills.filter(
+        ({ refMonth }) => refMonth >= yearBefore(last) && refMonth <= last,
+      );
+      expect(totalKwh(consumptionHistory(bills, last))).toBe(totalKwh(since));
+    }),
+    SEEDED,
+  );
+});
+
+test('the average lies among the billed months, and no bar outgrows the chart', () => {
+  fc.assert(
+    fc.property(anyBills, anyMonth, fc.nat(5000), (bills, last, lastKwh) => {
+      const history = consumptionHistory([...bills, ...billsOf([last, lastKwh])], last);
+      const bars = history.map(({ kwh }) => kwh).filter((kwh) => kwh !== null);
+      expect(averageKwh(history)).toBeGreaterThanOrEqual(Math.min(...bars));
+      expect(averageKwh(history)).toBeLessThanOrEqual(Math.max(...bars));
+      expect(bars.every((kwh) => kwh / peakKwh(history) <= 1)).toBe(true);
+    }),
+    { ...SEEDED, examples: [[[], '2026-12', 0]] },
+  );
 });

@@ -1,6 +1,9 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { sortByUrgency, totalOwed, urgencyOf } from './unit-urgency';
+
+const SEEDED = { seed: 360, numRuns: 100 };
 
 const TODAY = '2027-01-20';
 const bill = (dueDate, amountCents = 100, payableUntil = null) => ({
@@ -42,4 +45,44 @@ test('the total owed counts every unpaid bill, and says how much of it is overdu
     unit('c'),
   ];
   expect(totalOwed(units, TODAY)).toEqual({ owedCents: 42_364, overdueCents: 18_746 });
+});
+
+const anyBill = fc.record({
+  dueDate: fc.constantFrom('2026-12-20', '2027-01-19', TODAY),
+  payableUntil: fc.constantFrom(null, TODAY),
+  amountCents: fc.integer({ min: 1, max: 1_000_000 }),
+  noCodeReason: fc.constantFrom(null, 'too_small', 'direct_debit'),
+});
+const anySituation = fc.record({
+  supplyStatus: fc.constantFrom('normal', 'outage', 'cut'),
+  cutNoticeDate: fc.constantFrom(null, '2027-02-01'),
+  unpaidBills: fc.array(anyBill, { maxLength: 3 }),
+});
+const anyUnits = fc.array(anySituation).map((all) => all.map((fields, id) => unit(id, fields)));
+
+test('sorting shows every unit once, and never swaps two that are equally urgent', () => {
+  const idsByUrgency = (units) => {
+    const ids = {};
+    for (const one of units) (ids[urgencyOf(one, TODAY)] ??= []).push(one.id);
+    return ids;
+  };
+  fc.assert(
+    fc.property(anyUnits, (units) => {
+      const before = idsByUrgency(units);
+      expect(idsByUrgency(sortByUrgency(units, TODAY))).toEqual(before);
+    }),
+    SEEDED,
+  );
+});
+
+test('as days pass the same amount is owed, and it goes from none overdue to all', () => {
+  fc.assert(
+    fc.property(anyUnits, (units) => {
+      const { owedCents, overdueCents } = totalOwed(units, TODAY);
+      expect(totalOwed(units, '2026-01-01')).toEqual({ owedCents, overdueCents: 0 });
+      expect(overdueCents).toBeLessThanOrEqual(owedCents);
+      expect(totalOwed(units, '2028-01-01')).toEqual({ owedCents, overdueCents: owedCents });
+    }),
+    SEEDED,
+  );
 });

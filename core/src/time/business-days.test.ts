@@ -40,3 +40,23 @@ test('counting business days skips the first day and ends on a business day', ()
     { seed: 656 },
   );
 });
+
+/** The anonymous Gregorian computus, which reaches Easter by other steps than Gauss's. */
+function easterOf(year) {
+  const over = (dividend, divisor) => Math.floor(dividend / divisor);
+  const [cycle, century, rest] = [year % 19, over(year, 100), year % 100];
+  const drift = over(century - over(century + 8, 25) + 1, 3);
+  const toMoon = (19 * cycle + century - over(century, 4) - drift + 15) % 30;
+  const toSunday = (32 + 2 * (century % 4) + 2 * over(rest, 4) - toMoon - (rest % 4)) % 7;
+  const weeksBack = over(cycle + 11 * toMoon + 22 * toSunday, 451);
+  return addDays(`${year}-03-22`, toMoon + toSunday - 7 * weeksBack);
+}
+
+test('Good Friday is a holiday in any year', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1900, max: 2999 }), (year) =>
+      isHoliday(addDays(easterOf(year), -2), []),
+    ),
+    { seed: 656, numRuns: 500 },
+  );
+});
