@@ -45,6 +45,29 @@ for (const visitor of [false, true]) {
   });
 }
 
+test('a link to one bill, protocol, shutdown or unit opens in an app that has nothing yet', async ({
+  app,
+  page,
+  world,
+}) => {
+  const { token, samples } = await world.customerWithEverything();
+  const screens = screensIn(ROUTES).filter(({ pattern }) => pattern.includes('['));
+  expect(screens).toHaveLength(Object.keys(samples).length);
+  const devTools = await page.context().newCDPSession(page);
+
+  for (const { pattern } of screens) {
+    await app.open(addressOf(pattern, samples), { token });
+    await expect(page.getByRole('heading').first()).toBeVisible();
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    await expect(app.button('Try again')).toHaveCount(0);
+    await page.goto(`${world.url}/p/falta-de-luz`);
+    await devTools.send('Storage.clearDataForOrigin', {
+      origin: world.url,
+      storageTypes: 'indexeddb',
+    });
+  }
+});
+
 test('the audit finds faint text and a button with no name', async ({ page }) => {
   await page.setContent('<p style="color: #ccc">Conta</p><button></button>');
   const violations = await auditorOf(page);

@@ -6,7 +6,7 @@ import { openClickedNotices } from '../push/notification-clicks.worker';
 
 // The service worker, which lets the web app start offline.
 
-/** Filled in by scripts/export-web.ts. */
+/** Filled in by scripts/service-worker.ts. */
 declare const APP_FILES: PrecacheEntry[];
 
 /** They are on the app's origin, and do not run it. */
