@@ -10,11 +10,10 @@ import {
 } from '@minha-luz/core/api/sessions';
 import { DAY_MS, MINUTE_MS } from '@minha-luz/core/time/days';
 import { describe, expect, test } from 'vitest';
-import { openSession } from '@minha-luz/server/features/accounts/entrance';
-import { readUser } from '@minha-luz/server/features/accounts/users';
 
 import { newMobile, PASSWORD, signInCode, tally, WITH_PASSWORD } from '../support/accounts';
 import { refusalOf } from '../support/client';
+import { beginRival } from '../support/rival';
 import { useWorld } from '../support/use-world';
 
 const world = await useWorld();
@@ -118,10 +117,15 @@ describe('setting a password', () => {
   });
 });
 
-test('a sign-in that checked the old password just before it changed gets no session', async () => {
-  const ana = await world.account();
-  const user = await readUser(world.ctx.db, { userId: ana.id });
-  await ana.call(setPassword, { body: { password: 'uma senha nova' } });
-  const late = openSession(world.ctx, { user, newAccount: false }, 'Outro celular');
-  expect((await refusalOf(late)).code).toBe('wrong_password');
+test.each([
+  ['a new password', `password_hash = 'another'`],
+  ["the account's deletion", 'email = null'],
+])('a sign-in that races with %s gets no session', async (_, change) => {
+  const { id, email } = await world.account(WITH_PASSWORD);
+  const rival = await beginRival(world);
+  await rival.query(`update users set ${change} where id = $1`, [id]);
+  const late = refusalOf(world.visitor(signIn, { body: { email, password: PASSWORD } }));
+  await rival.holdsUp(1);
+  await rival.query('commit');
+  expect(await late).toMatchObject({ code: 'wrong_password' });
 });

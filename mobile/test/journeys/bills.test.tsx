@@ -110,6 +110,15 @@ test('with no linked unit, a real bill is not called a scam', async () => {
   expect(screen.queryByText(/golpe/)).toBeNull();
 });
 
+test("while Home has not loaded, someone else's bill still gets the warning", async () => {
+  const [ana, bia] = [await world('customer'), await world('customer')];
+  clipboard.text = bia.bills[0].barcode;
+  intercept(/\/home/, neverAnswer);
+  openApp('/bills/check', ana);
+  fireEvent.press(await screen.findByText('Colar código'));
+  expect(await screen.findByText(/golpe/)).toBeOnTheScreen();
+});
+
 test('a bill that is too small to collect neither leads Home nor blocks a reconnection', async () => {
   const ana = await world('customer', { billing: { unpaid: 2 } });
   const tooSmall = { barcode: null, pixCode: null, noCodeReason: 'too_small' };
