@@ -111,6 +111,17 @@ describe('linking', () => {
     expect(linked).toMatchObject({ id, confirmed: false });
   });
 
+  test('a landlord who is asked for the amount of each unit does not run out of attempts', async () => {
+    const firm = await world.account();
+    await guessUnitsUnder(world, firm.taxId);
+    for (let count = 0; count < 11; count++) {
+      const { unit, bills } = world.unitOf({ ...firm, email: null });
+      expect(await refusalOf(link(firm, unit.id))).toMatchObject({ code: 'bill_amount_needed' });
+      await link(firm, unit.id, bills[0].amountCents);
+    }
+    expect(await unitsOf(firm)).toHaveLength(11);
+  });
+
   test('neither successes nor a utility that is down count as misses', async () => {
     const ana = await holderWithoutLink();
     for (let count = 0; count < 11; count++) {

@@ -71,6 +71,7 @@ export function LinkUnitScreen(): ReactNode {
   const { t } = useLingui();
   const toast = useToast();
   const online = useOnline();
+  const phone = useProfile().phones.service;
   const chooseUnit = useChooseUnit();
   const link = useLinkUnit();
   const { control, handleSubmit, setValue } = useSchemaForm(LinkForm, { unitId: '', taxId: '' });
@@ -114,7 +115,7 @@ export function LinkUnitScreen(): ReactNode {
           name="billAmountCents"
           kind="decimal"
           label={t`Amount of a recent bill`}
-          hint={t`The total to pay on any of the last three, in reais.`}
+          hint={t`The total to pay on any of the last three, in reais. No bill yet? Call ${phone} to put this account's e-mail on file, and link again.`}
           rule={t`Type an amount such as 187,45.`}
           onSend={send}
         />

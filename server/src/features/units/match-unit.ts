@@ -12,6 +12,7 @@ import * as v from 'valibot';
 import {
   countAttempt,
   type Counter,
+  forgetAttempts,
   hasAttemptsLeft,
   type RateLimit,
   requireAttemptsLeft,
@@ -77,7 +78,7 @@ async function hasProof(
 /**
  * The unit's id, where the typed, the account's and the holder's tax numbers agree. Only a miss is
  * counted: a landlord links hundreds, and a storm calls for many retries. Strangers can use up a tax
- * number's misses, so past them its holder is asked for proof, and never refused.
+ * number's misses, so past them its holder is asked for proof instead of being made to wait.
  */
 export async function matchWithinLimits(
   ctx: Context,
@@ -91,7 +92,7 @@ export async function matchWithinLimits(
 
   // Asked after the call, since guesses that were sent all at once are counted only as they return.
   const numbersSuffice = await hasAttemptsLeft(ctx, shared);
-  // A wrong number is looked up too, so that it takes as long as the right one.
+  // A wrong number is looked up too, so that it makes the same calls as the right one.
   const believed =
     numbersSuffice ||
     (await hasProof(ctx.utility, account, { ...typed, unitId: unitId ?? typed.unitId }));
@@ -102,5 +103,7 @@ export async function matchWithinLimits(
     throw numbersSuffice || typed.billAmountCents ? unitNotFound() : billAmountNeeded();
   }
   await requireAttemptsLeft(ctx, [own]);
+  // Being asked for proof cost a miss, which a landlord would pay for every unit.
+  if (!numbersSuffice) await forgetAttempts(ctx, [own]);
   return unitId;
 }
