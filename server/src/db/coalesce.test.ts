@@ -15,8 +15,8 @@ test('the calls of one turn share a statement, and each gets its own answer', as
   expect(run).toHaveBeenCalledOnce();
 });
 
-test('a crowd is started on before the turn ends, in no more than three statements at once', async () => {
+test('a crowd is started on before the turn ends, in no more than two statements at once', async () => {
   const { run, answers, expected } = callAtOnce(5000);
-  expect(run).toHaveBeenCalledTimes(3);
+  expect(run).toHaveBeenCalledTimes(2);
   expect(await answers).toEqual(expected);
 });

@@ -2,11 +2,12 @@ import { isDatabaseUnreachable } from './unreachable';
 
 /** A busy process has few turns, and each must be able to clear what arrived during the last. */
 const MAX_BATCH = 512;
-/** More than this are shared out, so that one part is answered while the database has another. */
-const SPLIT_ABOVE = 32;
+/** More than this are shared out, so that one part is answered while the database has the other. */
+const SPLIT_ABOVE = 64;
 /** This many do not wait for the turn to end, which in a flood can take seconds. */
 const CROWD = 192;
-const MAX_IN_FLIGHT = 3;
+/** More would let the reads, between them, hold every connection that a report could use. */
+const MAX_IN_FLIGHT = 2;
 
 interface Waiting<Input, Output> {
   input: Input;
