@@ -24,6 +24,7 @@ function isObvious(password: string): boolean {
 export const Password = v.pipe(
   v.string(),
   v.nonEmpty('required'),
+  v.description(`At most ${PASSWORD_MAX_LENGTH} characters once normalised`),
   v.maxLength(TYPED_MAX_LENGTH, 'too_long'),
   v.transform((typed) => typed.normalize('NFC')),
   v.maxLength(PASSWORD_MAX_LENGTH, 'too_long'),
