@@ -1,7 +1,9 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { type JsMinifyOptions, minify } from '@swc/core';
+
+import { filesIn } from './files-in';
 
 const OPTIONS: JsMinifyOptions = {
   module: false,
@@ -18,7 +20,6 @@ async function minifyScript(file: string): Promise<void> {
 
 /** Given whole scripts, SWC makes them smaller than Metro does, in a tenth of the time. */
 export async function minifyScripts(folder: string): Promise<void> {
-  const names = await readdir(folder, { recursive: true });
-  const scripts = names.filter((name) => name.endsWith('.js'));
+  const scripts = await filesIn(folder, /\.js$/);
   await Promise.all(scripts.map((name) => minifyScript(join(folder, name))));
 }

@@ -1,7 +1,9 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+
+import { filesIn } from './files-in';
 
 async function compress(file: string): Promise<void> {
   const bytes = await readFile(file);
@@ -11,7 +13,6 @@ async function compress(file: string): Promise<void> {
 
 /** Puts compressed twins beside a folder's text files, so that serving them costs no CPU. */
 export async function precompress(folder: string): Promise<void> {
-  const names = await readdir(folder, { recursive: true });
-  const texts = names.filter((name) => /\.(html|js|css|json|svg|webmanifest)$/.test(name));
+  const texts = await filesIn(folder, /\.(html|js|css|json|svg|webmanifest)$/);
   await Promise.all(texts.map((name) => compress(join(folder, name))));
 }
