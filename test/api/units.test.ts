@@ -12,6 +12,8 @@ import {
   invitationsOf,
   invite,
   link,
+  miss,
+  NOT_FOUND,
   relativeOf,
   unitsOf,
 } from '../support/units';
@@ -20,19 +22,11 @@ import { useWorld } from '../support/use-world';
 const world = await useWorld();
 const { ledger, office } = world.utility;
 
-const NOT_FOUND = { status: 404, code: 'unit_not_found' };
-
 const unlink = ({ call, unit }) => call(unlinkUnit, { params: { id: unit.id } });
 
 async function holderWithoutLink() {
   const ana = await world.account();
   return { ...ana, ...world.unitOf(ana, { billing: { unpaid: 1 } }) };
-}
-
-async function miss(account, times) {
-  for (let guess = 1; guess <= times; guess++) {
-    expect(await refusalOf(link(account, String(guess)))).toEqual(NOT_FOUND);
-  }
 }
 
 describe('linking', () => {

@@ -1,18 +1,27 @@
+import assert from 'node:assert/strict';
+
 import { acceptInvitation, inviteRelative, listInvitations } from '@minha-luz/core/api/family';
 import { getHome } from '@minha-luz/core/api/home';
 import { linkUnit } from '@minha-luz/core/api/units';
+
+import { refusalOf } from './client';
 
 // Steps that customers take with units, through the API.
 
 export const link = ({ call, taxId }, unitId: string, billAmountCents?: number) =>
   call(linkUnit, { body: { unitId, taxId, billAmountCents } });
 
+export const NOT_FOUND = { status: 404, code: 'unit_not_found' };
+
+export async function miss(account, times: number) {
+  for (let guess = 1; guess <= times; guess++) {
+    assert.deepEqual(await refusalOf(link(account, String(guess))), NOT_FOUND);
+  }
+}
+
 /** Strangers who know a tax number use up its thirty misses. */
 export async function guessUnitsUnder(world, taxId: string) {
-  for (let count = 0; count < 3; count++) {
-    const stranger = await world.account({ taxId });
-    await Promise.allSettled(Array.from({ length: 10 }, () => link(stranger, '1')));
-  }
+  for (let count = 0; count < 3; count++) await miss(await world.account({ taxId }), 10);
 }
 
 export const unitsOf = async ({ call }) => (await call(getHome)).units;
