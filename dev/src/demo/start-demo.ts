@@ -29,13 +29,13 @@ export async function startDemo({ listen, settings, reset }: DemoOptions): Promi
   if (!saved.ledger) await seedDemo(stack);
 
   let savedWrites = -1;
-  async function save(): Promise<boolean> {
+  async function save(): Promise<'soon'> {
     const writes = ledger.state.version + ledger.state.outcomes.size;
     if (writes !== savedWrites) await saveLedger(ledger.state);
     savedWrites = writes;
-    return false;
+    return 'soon';
   }
-  background.loop({ name: 'save-demo', idleMs: SAVE_EVERY_MS, step: save });
+  background.loop({ name: 'save-demo', pauseMs: SAVE_EVERY_MS, step: save });
   await background.start();
 
   stack.inbox.on('message', (message) => {

@@ -34,6 +34,7 @@ export class Background {
   private readonly detached = new Set<Promise<unknown>>();
   private readonly stopping = new AbortController();
   private running: Promise<void>[] = [];
+  private wakings = 0;
 
   constructor(
     private readonly pool: pg.Pool,
@@ -45,6 +46,11 @@ export class Background {
 
   loop(loop: Loop): void {
     this.loops.push(loop);
+  }
+
+  /** Says that something was committed which may give a loop work. */
+  wake(): void {
+    this.wakings++;
   }
 
   /** Work that is stored, and retried with growing pauses until it succeeds. */
@@ -73,12 +79,14 @@ export class Background {
   }
 
   async start(): Promise<void> {
-    const { signal } = this.stopping;
+    const { pool: locks, log } = this;
+    const stopping = this.stopping.signal;
+    const wakings = (): number => this.wakings;
     const parsedCronItems = parseCronItems(this.schedules);
     const options = { ...this.workerOptions(), parsedCronItems, concurrency: 4, preset: BATCHING };
     this.running = [
-      keepRunning(await run(options), options, signal, this.log),
-      ...this.loops.map((loop) => runLoop(this.pool, loop, signal, this.log)),
+      keepRunning(await run(options), options, stopping, log),
+      ...this.loops.map((loop) => runLoop(loop, { locks, stopping, wakings, log })),
     ];
   }
 
@@ -87,7 +95,7 @@ export class Background {
     while (this.detached.size > 0) await Promise.all(this.detached);
     for (const loop of this.loops) {
       try {
-        while (await takeStep(this.pool, loop, this.stopping.signal));
+        while ((await takeStep(this.pool, loop, this.stopping.signal)) === 'now');
       } catch (error) {
         this.log.warn({ err: error, loop: loop.name }, 'A step failed');
       }

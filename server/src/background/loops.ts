@@ -6,13 +6,27 @@ import type { Logger } from 'pino';
 const MAX_BACKOFF_MS = 5000;
 const LEASE_MS = 30_000;
 
+/** A copy is woken only by its own writes, so it also looks for what a dead one left undone. */
+const LONGEST_SLEEP_MS = 5000;
+
+/** When a loop's next step is due: at once, after its pause, or when there may be new work. */
+export type NextStep = 'now' | 'soon' | 'whenWoken';
+
 /** Urgent, continuous work. Of all the server's copies, one at a time takes a step. */
 export interface Loop {
   name: string;
-  /** The pause after a step that left nothing to do. */
-  idleMs: number;
-  /** Resolves to whether more work is waiting. The signal fires when the server stops. */
-  step: (stopping: AbortSignal) => Promise<boolean>;
+  /** A woken loop sits it out too, so that a storm's work gathers into batches. */
+  pauseMs: number;
+  /** The signal fires when the server stops. */
+  step: (stopping: AbortSignal) => Promise<NextStep>;
+}
+
+interface Surroundings {
+  locks: pg.Pool;
+  stopping: AbortSignal;
+  /** How many times this copy has been woken so far. */
+  wakings: () => number;
+  log: Logger;
 }
 
 /**
@@ -25,7 +39,7 @@ export async function takeStep(
   loop: Loop,
   stopping: AbortSignal,
   leaseMs = LEASE_MS,
-): Promise<boolean> {
+): Promise<NextStep> {
   const client = await locks.connect();
   let lastBeat: Promise<unknown> = Promise.resolve();
   const heartbeat = setInterval(() => {
@@ -37,7 +51,8 @@ export async function takeStep(
         set_config('idle_session_timeout', $2, false)`,
       [loop.name, leaseMs],
     );
-    return rows[0]?.locked === true && (await loop.step(stopping));
+    // The lock's holder may have looked before this copy's work was there.
+    return rows[0]?.locked ? await loop.step(stopping) : 'soon';
   } finally {
     clearInterval(heartbeat);
     await lastBeat;
@@ -53,26 +68,32 @@ export async function takeStep(
 }
 
 export async function runLoop(
-  locks: pg.Pool,
   loop: Loop,
-  stopping: AbortSignal,
-  log: Logger,
+  { locks, stopping, wakings, log }: Surroundings,
+  longestSleepMs = LONGEST_SLEEP_MS,
 ): Promise<void> {
   let failures = 0;
 
-  async function pauseAfterStep(): Promise<number> {
-    try {
-      const more = await takeStep(locks, loop, stopping);
-      failures = 0;
-      return more ? 0 : loop.idleMs;
-    } catch (error) {
-      if (!stopping.aborted) log.warn({ err: error, loop: loop.name }, 'A step failed');
-      const backoffMs = Math.max(loop.idleMs, Math.min(MAX_BACKOFF_MS, 250 * 2 ** ++failures));
-      return backoffMs * (0.5 + Math.random() / 2);
-    }
+  const pause = (ms: number): Promise<void> =>
+    sleep(ms, undefined, { signal: stopping }).catch(() => undefined);
+
+  async function stepAndWait(): Promise<void> {
+    const wakingsBefore = wakings();
+    const next = await takeStep(locks, loop, stopping);
+    failures = 0;
+
+    const latestMs = performance.now() + longestSleepMs;
+    const isDue = (): boolean =>
+      next !== 'whenWoken' || wakings() > wakingsBefore || performance.now() >= latestMs;
+    do await pause(next === 'now' ? 0 : loop.pauseMs);
+    while (!isDue() && !stopping.aborted);
   }
 
-  while (!stopping.aborted) {
-    await sleep(await pauseAfterStep(), undefined, { signal: stopping }).catch(() => undefined);
+  function backOff(error: unknown): Promise<void> {
+    if (!stopping.aborted) log.warn({ err: error, loop: loop.name }, 'A step failed');
+    const backoffMs = Math.max(loop.pauseMs, Math.min(MAX_BACKOFF_MS, 250 * 2 ** ++failures));
+    return pause(backoffMs * (0.5 + Math.random() / 2));
   }
+
+  while (!stopping.aborted) await stepAndWait().catch(backOff);
 }

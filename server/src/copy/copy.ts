@@ -34,13 +34,16 @@ export class Copy {
   }
 
   /** A transaction under the lock that all writers of the copy share. */
-  write<Result>(work: (trx: Db) => Promise<Result>): Promise<Result> {
-    return this.inTurn(() =>
-      this.basics.db.transaction().execute(async (trx) => {
+  async write<Result>(work: (trx: Db) => Promise<Result>): Promise<Result> {
+    const { db, background } = this.basics;
+    const result = await this.inTurn(() =>
+      db.transaction().execute(async (trx) => {
         await sql`select pg_advisory_xact_lock(hashtext('copy'))`.execute(trx);
         return work(trx);
       }),
     );
+    background.wake();
+    return result;
   }
 
   /** Inside `write`: takes changes as the utility sent them, stores them, and reacts to them. */

@@ -141,10 +141,14 @@ function inputRow(request: NewRequest, index: number): object {
 export type CommitRequest = (request: NewRequest) => Promise<Receipt>;
 
 /** Every request becomes a protocol here, or turns out to be one already. */
-export function createCommitRequest({ pool, now }: Basics, sessions: Sessions): CommitRequest {
+export function createCommitRequest(basics: Basics, sessions: Sessions): CommitRequest {
+  const { pool, now, background } = basics;
+
   async function store(batch: NewRequest[]): Promise<CommitRow[]> {
     const values = [now(), JSON.stringify(batch.map(inputRow))];
-    return byOrdinal(await pool.query<CommitRow>({ name: 'commit', text: COMMIT, values }));
+    const stored = await pool.query<CommitRow>({ name: 'commit', text: COMMIT, values });
+    background.wake();
+    return byOrdinal(stored);
   }
   const storeWithOthers = coalesce(store, ({ unitId, claims }) => unitId ?? claims.sub);
   const inFilesTurn = pLimit(FILES_STORED_AT_ONCE);

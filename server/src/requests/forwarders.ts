@@ -1,6 +1,6 @@
 import type { Call } from '@minha-luz/core/http/client';
 
-import type { Loop } from '../background/loops';
+import type { Loop, NextStep } from '../background/loops';
 import type { Context } from '../context';
 import { anyOf } from '../db/database';
 import { deliver, type Outgoing, readOutgoing, type RequestQuery } from './outbox';
@@ -66,13 +66,13 @@ function laneForwarder(ctx: Context, { name, priorities: [from, to], maxBatchSiz
     return false;
   }
 
-  async function step(stopping: AbortSignal): Promise<boolean> {
+  async function step(stopping: AbortSignal): Promise<NextStep> {
     const call = ctx.utility.inBackground(stopping);
     const batch = await readLane((lane) =>
       lane.orderBy('priority').orderBy('createdAt').limit(batchSize),
     );
     const [head] = batch;
-    if (!head) return false;
+    if (!head) return 'whenWoken';
 
     const failure = await failureOf(call, batch);
     if (!failure) {
@@ -80,9 +80,9 @@ function laneForwarder(ctx: Context, { name, priorities: [from, to], maxBatchSiz
       batchSize = Math.min(maxBatchSize, Math.ceil(batchSize * GROWTH));
       failures = 0;
       failedWitnesses = [];
-      return wasFull;
+      return wasFull ? 'now' : 'soon';
     }
-    if (++failures < TRIES) return true;
+    if (++failures < TRIES) return 'now';
 
     failures = 0;
     batchSize = Math.ceil(batch.length / 2);
@@ -93,17 +93,17 @@ function laneForwarder(ctx: Context, { name, priorities: [from, to], maxBatchSiz
       if (await failureOf(call, batch)) await turnAway(ctx, head);
     }
     ctx.log.warn({ err: failure, loop: name, requests: batch.length }, 'A batch failed');
-    return true;
+    return 'now';
   }
 
-  return { name, idleMs: 250, step };
+  return { name, pauseMs: 250, step };
 }
 
 /** What left its lane is tried until the utility has it. Each priority has a line of its own. */
 function turnedAwayForwarder(ctx: Context): Loop {
   return {
     name: 'forward-turned-away',
-    idleMs: 1000,
+    pauseMs: 1000,
     async step(stopping) {
       const call = ctx.utility.inBackground(stopping);
       const next = await readOutgoing(ctx.db, (requests) =>
@@ -115,7 +115,7 @@ function turnedAwayForwarder(ctx: Context): Loop {
           .orderBy('turnedAwayAt'),
       );
       await takeTurns(ctx, next, (request) => deliver(ctx, call, [request]));
-      return next.length > 0;
+      return next.length > 0 ? 'now' : 'whenWoken';
     },
   };
 }

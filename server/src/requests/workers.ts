@@ -15,7 +15,7 @@ const ABANDONED_BATCH_SIZE = 20;
 function abandonedRequestSettler(ctx: Context): Loop {
   return {
     name: 'settle-abandoned-requests',
-    idleMs: 10_000,
+    pauseMs: 10_000,
     async step(stopping) {
       const call = ctx.utility.inBackground(stopping);
       const abandoned = await readOutgoing(ctx.db, (requests) =>
@@ -30,7 +30,7 @@ function abandonedRequestSettler(ctx: Context): Loop {
         const params = { key: request.message.key };
         await settle(ctx, [request], [await call(utilityContract.withdrawRequest, { params })]);
       });
-      return abandoned.length === ABANDONED_BATCH_SIZE;
+      return abandoned.length === ABANDONED_BATCH_SIZE ? 'now' : 'soon';
     },
   };
 }

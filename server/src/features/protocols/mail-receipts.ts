@@ -5,7 +5,7 @@ import type { ProtocolEvent } from '@minha-luz/core/utility/records';
 import type { RequestType } from '@minha-luz/core/utility/requests';
 import { sql } from 'kysely';
 
-import type { Loop } from '../../background/loops';
+import type { Loop, NextStep } from '../../background/loops';
 import type { Context } from '../../context';
 import type { RequestState } from '../../db/tables';
 import { createBatchSender } from '../../gateways/delivery';
@@ -85,7 +85,7 @@ export function receiptMailer(ctx: Context): Loop {
       .execute();
   }
 
-  async function step(stopping: AbortSignal): Promise<boolean> {
+  async function step(stopping: AbortSignal): Promise<NextStep> {
     const due = await db
       .selectFrom('requests')
       .innerJoin('protocols', 'number', 'protocolNumber')
@@ -119,8 +119,8 @@ export function receiptMailer(ctx: Context): Loop {
     );
     for (const mail of await sendBatch(mails, stopping)) await ctx.queueMail(db, mail);
     for (const receipt of due) await markSent(receipt);
-    return false;
+    return due.length > 0 ? 'soon' : 'whenWoken';
   }
 
-  return { name: 'mail-receipts', idleMs: 500, step };
+  return { name: 'mail-receipts', pauseMs: 500, step };
 }

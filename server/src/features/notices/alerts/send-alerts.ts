@@ -1,4 +1,4 @@
-import type { Loop } from '../../../background/loops';
+import type { Loop, NextStep } from '../../../background/loops';
 import type { Context } from '../../../context';
 import { createBatchSender, sendOrDrop } from '../../../gateways/delivery';
 import type { Alert, Channel } from './channels';
@@ -54,10 +54,7 @@ export function alertSender(ctx: Context, channel: Channel): Loop {
   }
 
   /** Each alert books its share of a second in the table, so the rate holds across copies. */
-  async function advance(
-    lane: Lane,
-    stopping: AbortSignal,
-  ): Promise<'moved' | 'ended' | 'throttled'> {
+  async function advance(lane: Lane, stopping: AbortSignal): Promise<NextStep> {
     const { busyUntil, ...from } = await db
       .selectFrom('alertLanes')
       .select(['noticeId', 'unitId', 'busyUntil'])
@@ -66,11 +63,11 @@ export function alertSender(ctx: Context, channel: Channel): Loop {
     const nowMs = now().getTime();
     const freeFromMs = Math.max(nowMs, busyUntil.getTime());
     const freeMs = nowMs + SECOND_MS - freeFromMs;
-    if (freeMs < SECOND_MS / 2) return 'throttled';
+    if (freeMs < SECOND_MS / 2) return 'soon';
 
     const allowed = Math.min(MAX_STOPS_PER_STEP, Math.ceil(freeMs / alertMs));
     const ahead = await lookAhead(ctx, lane, from, allowed);
-    if (!ahead) return 'ended';
+    if (!ahead) return 'whenWoken';
     const sent = await send(lane.name, ahead.stops, stopping);
 
     const booked = { busyUntil: new Date(freeFromMs + sent * alertMs) };
@@ -81,16 +78,16 @@ export function alertSender(ctx: Context, channel: Channel): Loop {
       .where((where) => where.and({ name: lane.name, ...from }))
       .execute();
     await db.updateTable('alertLanes').set(booked).where('name', 'in', laneNames).execute();
-    return 'moved';
+    return 'now';
   }
 
-  async function step(stopping: AbortSignal): Promise<boolean> {
+  async function step(stopping: AbortSignal): Promise<NextStep> {
     for (const lane of openLanes()) {
-      const outcome = await advance(lane, stopping);
-      if (outcome !== 'ended') return outcome === 'moved';
+      const next = await advance(lane, stopping);
+      if (next !== 'whenWoken') return next;
     }
-    return false;
+    return 'whenWoken';
   }
 
-  return { name: `send-${channel.name}-alerts`, idleMs: 500, step };
+  return { name: `send-${channel.name}-alerts`, pauseMs: 500, step };
 }
