@@ -28,7 +28,7 @@ export function createPool(url: string, size: number, log: Logger): pg.Pool {
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     types,
-    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool does await it
+    // oxlint-disable-next-line typescript/no-misused-promises -- the pool does await it
     onConnect: (client) => client.query(`${PLANNER_SETTINGS}; ${LIVENESS_SETTINGS}`),
   });
   // Without these listeners, a connection that PostgreSQL drops would end the process.
