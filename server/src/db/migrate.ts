@@ -12,6 +12,8 @@ import { notices } from './migrations/006-notices';
 import { referenceData } from './migrations/007-reference-data';
 import { streets } from './migrations/008-streets';
 import { longRunning } from './migrations/009-long-running';
+import { unsentCodes } from './migrations/010-unsent-codes';
+import { lastingUndo } from './migrations/011-lasting-undo';
 
 /** Only ever added to: a released migration has run on databases that must keep opening. */
 export const MIGRATIONS: Record<string, string> = {
@@ -24,6 +26,8 @@ export const MIGRATIONS: Record<string, string> = {
   '007-reference-data': referenceData,
   '008-streets': streets,
   '009-long-running': longRunning,
+  '010-unsent-codes': unsentCodes,
+  '011-lasting-undo': lastingUndo,
 };
 
 /** Safe when several copies start together: one migrates while the others wait. */

@@ -1,0 +1,3 @@
+export const unsentCodes = /* sql */ `
+  alter table one_time_codes add unsent boolean not null default false;
+`;
