@@ -6,7 +6,7 @@ import {
 } from '@minha-luz/core/api/accounts';
 import { requestSignInCode, signIn } from '@minha-luz/core/api/sessions';
 import { MINUTE_MS } from '@minha-luz/core/time/days';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import {
   newEmail,
@@ -145,6 +145,23 @@ describe('signing in', () => {
     expect(await answersFor(nobody)).toEqual(await answersFor(ana));
     await world.drain();
     expect(world.inbox.to(nobody.mobile)).toEqual([]);
+  });
+
+  test('after three codes that could not be sent the next arrives, with no sign of the account', async () => {
+    const [{ email }, nobody] = [await world.account(), newEmail()];
+    const ask = (email, times) =>
+      tally(times, () => visitor(requestSignInCode, { body: { email } }));
+    vi.spyOn(console, 'error').mockImplementation(() => undefined);
+    onTestFinished(() => void vi.restoreAllMocks());
+    world.inbox.refusing = true;
+    expect(await ask(email, 3)).toEqual(await ask(nobody, 3));
+    await world.drain();
+
+    world.inbox.refusing = false;
+    expect(await ask(email, 5)).toEqual(await ask(nobody, 5));
+    const code = await world.codeSentTo(email);
+    expect(world.inbox.to(email)).toHaveLength(3);
+    expect(await accountOf(await enter({ email, code }))).toMatchObject({ email });
   });
 
   test('a forgotten password is replaced with a code, which ends the other sessions', async () => {

@@ -11,13 +11,13 @@ import {
 import { getProtocol } from '@minha-luz/core/api/protocols';
 import { signIn } from '@minha-luz/core/api/sessions';
 import { HOUR_MS } from '@minha-luz/core/time/days';
-import { buildServer } from '@minha-luz/server/build-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { newEmail, newMobile, signInCode, tally } from '../support/accounts';
 import { clientOf, refusalOf } from '../support/client';
 import { testRequestGuarantees } from '../support/request-guarantees';
 import { useWorld } from '../support/use-world';
+import { serveWithoutSms } from '../support/without-sms';
 
 const world = await useWorld({ utilityTimeoutMs: 3000 });
 
@@ -172,6 +172,23 @@ test('a recycled mobile moves to its new owner, and the former one is told', asy
   expect(world.inbox.to(former.email)).toMatchObject([{ subject: 'Seu celular saiu do cadastro' }]);
 });
 
+test("a code that a mobile's former owner was sent does not open its new owner's account", async () => {
+  const [ana, { mobile }] = [await world.account(), await world.account({ mobile: newMobile() })];
+  const code = await signInCode(world, { mobile });
+  await confirm(ana, { mobile });
+  const refusal = await refusalOf(world.visitor(signIn, { body: { mobile, code } }));
+  expect(refusal.code).toBe('wrong_code');
+});
+
+test('a first mobile, which is another way in, is told by e-mail', async () => {
+  const ana = await world.account();
+  await confirm(ana, { mobile: '41977770001' });
+  await world.drain();
+  expect(world.inbox.to(ana.email)).toMatchObject([
+    { text: expect.stringContaining('(41) 97777-0001') },
+  ]);
+});
+
 test('an account cannot be used to text many numbers', async () => {
   const { call } = await world.account();
   const ask = () => call(requestContactCode, { body: { mobile: newMobile() } });
@@ -179,11 +196,8 @@ test('an account cannot be used to text many numbers', async () => {
 });
 
 test('with no SMS gateway a mobile reaches the utility, and is never one to sign in with', async () => {
-  const server = await buildServer({ ...world.ctx, sms: undefined });
-  onTestFinished(server.close);
-  const url = await server.api.fastify.listen({ host: '127.0.0.1', port: 0 });
   const [ana, mobile] = [await world.customer(), newMobile()];
-  const call = clientOf(url, ana.token);
+  const call = clientOf(await serveWithoutSms(world), ana.token);
 
   await save({ ...ana, call }, { mobile });
   expect(onFile(ana.unit).mobile).toBe(mobile);

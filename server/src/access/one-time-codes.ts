@@ -55,14 +55,18 @@ function withLiveCodes<Result>(
   });
 }
 
+function drawCode(short: boolean): string {
+  const length = short ? CODE_DIGITS.short : CODE_DIGITS.long;
+  return Array.from({ length }, () => randomInt(10)).join('');
+}
+
 export function issueCode(ctx: Basics, order: CodeOrder): Promise<string> {
   return withLiveCodes(ctx, order, async (locked, key, live) => {
     const inTheWay = live.at(-MAX_LIVE_CODES);
     if (inTheWay) throw codesAlreadySent(retryAfter(ctx.now(), inTheWay.expiresAt));
 
     const short = !order.long && (await countAttempt(locked, SHORT_CODES, key)).allowed;
-    const length = short ? CODE_DIGITS.short : CODE_DIGITS.long;
-    const code = Array.from({ length }, () => randomInt(10)).join('');
+    const code = drawCode(short);
     await locked.db
       .insertInto('oneTimeCodes')
       .values({
@@ -85,6 +89,32 @@ export async function withdrawCode(ctx: Basics, scope: CodeScope, code: string):
       .where('digest', '=', keyOf(ctx, key, code))
       .execute(),
   );
+}
+
+/** Instead of `withdrawCode`, where a freed place would show that there was someone to send to. */
+export async function markUnsent(ctx: Basics, scope: CodeScope, code: string): Promise<void> {
+  await withLiveCodes(ctx, scope, ({ db }, key) =>
+    db
+      .updateTable('oneTimeCodes')
+      .set({ unsent: true })
+      .where((where) => where.and({ key, digest: keyOf(ctx, key, code) }))
+      .execute(),
+  );
+}
+
+/** A new code in the place of the newest unsent one, with its expiry and the tries it has left. */
+export function redrawUnsent(ctx: Basics, scope: CodeScope): Promise<string | undefined> {
+  return withLiveCodes(ctx, scope, async ({ db }, key, live) => {
+    const place = live.findLast(({ unsent }) => unsent);
+    if (!place) return undefined;
+    const code = drawCode(place.triesLeft !== null);
+    await db
+      .updateTable('oneTimeCodes')
+      .set({ digest: keyOf(ctx, key, code), unsent: false })
+      .where((where) => where.and({ key, digest: place.digest }))
+      .execute();
+    return code;
+  });
 }
 
 /** Gives the code's payload, and ends all of the scope's codes. A wrong one costs each a try. */

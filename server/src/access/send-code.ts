@@ -39,7 +39,7 @@ export function smsCounter({ purpose, subject }: CodeScope): Counter {
   return [{ name: `${purpose}-sms`, max: 10, windowMs: DAY_MS }, subject];
 }
 
-/** A code that could not be sent is withdrawn, so that it takes up none of the quota. */
+/** A code that could not be sent is withdrawn, so that another can be asked for at once. */
 export async function sendIssuedCode(
   ctx: Context,
   order: CodeScope & CodeMessage,

@@ -1,8 +1,14 @@
-import { addressOf, type Recipient, wrongCode } from '@minha-luz/core/api/codes';
+import { addressOf, codesAlreadySent, type Recipient, wrongCode } from '@minha-luz/core/api/codes';
 import type { signIn } from '@minha-luz/core/api/sessions';
 import type { ParsedInput } from '@minha-luz/core/http/route';
 
-import { type CodeScope, issueCode, redeemCode } from '../../access/one-time-codes';
+import {
+  type CodeScope,
+  issueCode,
+  markUnsent,
+  redeemCode,
+  redrawUnsent,
+} from '../../access/one-time-codes';
 import { countAttempt } from '../../access/rate-limit';
 import { smsCounter, transmitCode } from '../../access/send-code';
 import { type Admitted, type Entrance, needsLongCode } from './entrance';
@@ -15,37 +21,59 @@ function scopeOf(recipient: Recipient): CodeScope {
 }
 
 /** Once a stranger has used up a mobile's SMS for the day, its codes go to the account's e-mail. */
-async function sendToOwner(ctx: Entrance, recipient: Recipient, code: string): Promise<void> {
-  const user = await findUser(ctx.db, recipient);
-  if (!user) return;
+async function sendToOwner(
+  ctx: Entrance,
+  recipient: Recipient,
+  { email }: User,
+  code: string,
+): Promise<void> {
+  const scope = scopeOf(recipient);
   const bySms =
-    'mobile' in recipient &&
-    ctx.sms &&
-    (await countAttempt(ctx, ...smsCounter(scopeOf(recipient)))).allowed;
-  await transmitCode(
-    ctx,
-    { to: bySms ? recipient : { email: user.email }, action: 'entrar' },
-    code,
-  );
+    'mobile' in recipient && ctx.sms && (await countAttempt(ctx, ...smsCounter(scope))).allowed;
+  try {
+    await transmitCode(ctx, { to: bySms ? recipient : { email }, action: 'entrar' }, code);
+  } catch (error) {
+    await markUnsent(ctx, scope, code);
+    throw error;
+  }
 }
 
-/** Any address is issued a code. Whether it has an account is looked up only after the answer. */
+/** Whoever is told to use one of the codes already sent must have one. */
+async function replaceUnsent(ctx: Entrance, recipient: Recipient, owner: User): Promise<void> {
+  const code = await ctx.codeGate(() => redrawUnsent(ctx, scopeOf(recipient)));
+  if (code) await sendToOwner(ctx, recipient, owner, code);
+}
+
+/**
+ * Any address is issued a code, and only an account's is sent it, after the answer. The code opens
+ * that account alone, even if the address passes to another before it is used.
+ */
 export async function sendSignInCode(
   ctx: Entrance,
   recipient: Recipient,
   network: string,
 ): Promise<void> {
-  const code = await ctx.codeGate(async () =>
-    issueCode(ctx, { ...scopeOf(recipient), long: await needsLongCode(ctx, network) }),
-  );
-  ctx.background.detach('send-sign-in-code', sendToOwner(ctx, recipient, code));
+  const afterAnswer = (work: Promise<void>): void =>
+    ctx.background.detach('send-sign-in-code', work);
+  await ctx.codeGate(async () => {
+    const owner = await findUser(ctx.db, recipient);
+    const long = await needsLongCode(ctx, network);
+    try {
+      const code = await issueCode(ctx, { ...scopeOf(recipient), long, payload: owner?.id });
+      if (owner) afterAnswer(sendToOwner(ctx, recipient, owner, code));
+    } catch (error) {
+      if (owner && codesAlreadySent.matches(error))
+        afterAnswer(replaceUnsent(ctx, recipient, owner));
+      throw error;
+    }
+  });
 }
 
 export function redeemSignInCode(ctx: Entrance, recipient: Recipient, code: string): Promise<User> {
   return ctx.codeGate(async () => {
-    await redeemCode(ctx, scopeOf(recipient), code);
+    const issuedFor = await redeemCode(ctx, scopeOf(recipient), code);
     const user = await findUser(ctx.db, recipient);
-    if (!user) throw wrongCode();
+    if (!user || user.id !== issuedFor) throw wrongCode();
     return user;
   });
 }

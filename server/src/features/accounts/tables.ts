@@ -1,4 +1,4 @@
-import type { ColumnType } from 'kysely';
+import type { ColumnType, Generated } from 'kysely';
 
 declare module '../../db/tables' {
   interface Tables {
@@ -9,6 +9,7 @@ declare module '../../db/tables' {
       /** Null for a long code, which cannot be guessed in any number of tries. */
       triesLeft: number | null;
       expiresAt: Date;
+      unsent: Generated<boolean>;
     };
   }
 }

@@ -43,6 +43,14 @@ async function tellOldContacts(
       securityMail(profile, { to: before.email, subject: 'Seu e-mail foi alterado', text }),
     );
   }
+  // A mobile is a way in that a new password does not close.
+  if (after.mobile && after.mobile !== before.mobile) {
+    const text = `O celular ${formatPhone(after.mobile)} foi confirmado no seu cadastro do ${app.name}, e agora dá acesso a ele por SMS. Você pode removê-lo em Dados de contato.`;
+    await queueMail(
+      trx,
+      securityMail(profile, { to: before.email, subject: 'Novo celular no seu cadastro', text }),
+    );
+  }
   if (before.mobile && after.mobile !== before.mobile) {
     const text = `${name}: este celular saiu do seu cadastro no ${app.name}. Se não foi você, ligue para ${phones.service}.`;
     await queueSms?.(trx, { to: before.mobile, text });
