@@ -12,6 +12,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { changeBillDelivery, getBillDelivery } from '@minha-luz/core/api/digital-bill';
 
 import { refusalOf } from '../support/client';
+import { meddle } from '../support/meddling';
 import { useWorld } from '../support/use-world';
 import { startWorld } from '../support/world';
 
@@ -97,6 +98,34 @@ test('a protocol keeps its history, with the reason for its rejection', async ()
     { status: 'in_progress', at: '2027-01-07T15:00:00.000Z', note: null },
     { status: 'rejected', at: '2027-01-07T15:01:00.000Z', note: 'O assunto é da prefeitura.' },
   ]);
+});
+
+test('a refusal rejects a protocol that the utility had listed, and its later word counts', async () => {
+  const ana = await world.account();
+  const { number } = await write(ana);
+  const stopMeddling = meddle(world, {
+    path: '/requests',
+    before: (_request, reply) => reply.code(500).send(),
+  });
+  office.moveProtocol(number, 'open');
+  const listed = ledger.state.feed.at(-1);
+  await world.drain();
+
+  stopMeddling();
+  ledger.state.outcomes.set(number, { key: number, verdict: 'refused', reason: 'Duplicado.' });
+  await world.drain();
+  ledger.state.feed.push(listed);
+  await world.drain();
+  expect(await protocolOf(ana, number)).toMatchObject({
+    status: 'rejected',
+    events: [{ status: 'open' }, { status: 'rejected', note: 'Duplicado.' }],
+  });
+
+  office.moveProtocol(number, 'done');
+  await world.drain();
+  ledger.state.feed.push(listed);
+  await world.drain();
+  expect((await protocolOf(ana, number)).status).toBe('done');
 });
 
 test('a protocol is late if it is open past its deadline, and stays so once closed', async () => {

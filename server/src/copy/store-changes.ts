@@ -15,6 +15,8 @@ import type { Db } from '../db/database';
 export interface Transition<Record> {
   before: Record | null;
   after: Record | null;
+  /** Each new version in the batch. While the feed catches up, only the last of several is stored. */
+  through: Record[];
 }
 
 /** What a batch of changes really changed. Replayed and late changes are not in it. */
@@ -85,6 +87,10 @@ async function storeRecords<Record extends Copied>(
     left join removals on removals."of" = ${kind} and removals.id = wanted.id`.execute(trx);
   const known = new Map(rows.map((row) => [row.id, row]));
   const news = entries.filter((entry) => isNews(entry, known.get(entry.id)));
+  const versions = new Map(news.map(({ id }) => [id, new Array<Record>()]));
+  for (const record of records) {
+    if (isNews(record, known.get(record.id))) versions.get(record.id)?.push(record);
+  }
 
   await sql`
     with news as (
@@ -105,10 +111,12 @@ async function storeRecords<Record extends Copied>(
     .map((entry) => ({
       before: known.get(entry.id)?.record ?? null,
       after: 'of' in entry ? null : entry,
+      through: versions.get(entry.id) ?? [],
     }))
     .filter(({ before, after }) => before !== null || after !== null);
 }
 
+/** A rejection of ours has the version that it replaces, so the utility's next word still counts. */
 async function storeProgress(
   trx: Db,
   progress: ProtocolProgress[],
@@ -121,7 +129,8 @@ async function storeProgress(
     from jsonb_to_recordset(${JSON.stringify(newestOfEach(progress))}::jsonb)
       as news (id text, version bigint, status text, events jsonb, deadline timestamptz)
     join protocols earlier on earlier.number = news.id
-    where protocols.number = news.id and protocols.version < news.version
+    where protocols.number = news.id
+      and (protocols.version, protocols.status = 'rejected') < (news.version, news.status = 'rejected')
     returning protocols.number, earlier.status as before, protocols.status as after`.execute(trx);
   return rows;
 }

@@ -19,8 +19,8 @@ export interface Claim {
 export const OUTAGE_CLAIM = 'outage';
 
 /** The same key that `commit-request.ts` builds in SQL. */
-export function claimKey(unit: Unit, name: string): string {
-  return `${unit.id}/${unit.contractId}/${name}`;
+export function claimKey(on: Unit | { userId: string }, name: string): string {
+  return 'userId' in on ? `${on.userId}/${name}` : `${on.id}/${on.contractId}/${name}`;
 }
 
 /** The number of the protocol that holds this claim, if any does. */
@@ -44,8 +44,9 @@ export const releaseClaims: Reaction = async (trx, { protocols, units }) => {
   const numbersNow = (status: string): string[] =>
     protocols.filter(({ after }) => after === status).map(({ number }) => number);
   const [rejected, done] = [numbersNow('rejected'), numbersNow('done')];
-  const restored = units.flatMap(({ before, after }) =>
-    before?.supplyStatus === 'outage' && after?.supplyStatus !== 'outage'
+  const isOut = (unit: Unit | null): boolean => unit?.supplyStatus === 'outage';
+  const restored = units.flatMap(({ before, through, after }) =>
+    before && [before, ...through].some(isOut) && !isOut(after)
       ? claimKey(before, OUTAGE_CLAIM)
       : [],
   );

@@ -42,6 +42,8 @@ export interface NewRequest extends Submission, Draft {
   state: 'pending' | 'queued';
   /** If another protocol holds the claim, the request joins it instead of being refused. */
   joins?: boolean;
+  /** The linked unit that a submission turned out to be about, though its route names none. */
+  recognisedUnitId?: string;
 }
 
 export function fingerprintOf({ type, unitId, body }: Submission): string {
@@ -125,7 +127,7 @@ function inputRow(request: NewRequest, index: number): object {
     sub: request.claims.sub,
     request_id: request.body.requestId,
     fingerprint: fingerprintOf(request),
-    unit_id: request.unitId,
+    unit_id: request.recognisedUnitId ?? request.unitId,
     details: request.details,
     attachment: request.attachment,
     deadline: request.deadline,
@@ -150,7 +152,10 @@ export function createCommitRequest(basics: Basics, sessions: Sessions): CommitR
     background.wake();
     return byOrdinal(stored);
   }
-  const storeWithOthers = coalesce(store, ({ unitId, claims }) => unitId ?? claims.sub);
+  const storeWithOthers = coalesce(
+    store,
+    ({ recognisedUnitId, unitId, claims }) => recognisedUnitId ?? unitId ?? claims.sub,
+  );
   const inFilesTurn = pLimit(FILES_STORED_AT_ONCE);
 
   // A file has a statement to itself, so that no outage report waits for its megabytes.

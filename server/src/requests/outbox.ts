@@ -1,5 +1,6 @@
 import { utilityUnavailable } from '@minha-luz/core/api/refusals';
 import type { Call } from '@minha-luz/core/http/client';
+import { OPEN_STATUSES } from '@minha-luz/core/rules/protocol-status';
 import { Outcome, utilityContract } from '@minha-luz/core/utility/contract';
 import type { Change } from '@minha-luz/core/utility/records';
 import type { ServiceRequest } from '@minha-luz/core/utility/requests';
@@ -7,7 +8,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import * as v from 'valibot';
 
 import type { Context } from '../context';
-import type { Db } from '../db/database';
+import { anyOf, type Db } from '../db/database';
 import type { RequestState, Tables } from '../db/tables';
 
 /** A stored request, with the message that carries it to the utility. */
@@ -60,13 +61,28 @@ export async function readOutgoing(
   }));
 }
 
-/** At version 0, so that it never overrides what the utility itself says of the protocol. */
-function rejection(id: string, note: string | null, at: Date): Change {
-  const events = [{ status: 'rejected' as const, at: at.toISOString(), note }];
-  return {
+/** The reason, if one was given, by the number of each protocol whose request was not accepted. */
+type Reasons = Map<string, string | null>;
+
+/** Rejects those of the protocols that the utility has not closed itself. */
+async function rejectionsOf(db: Db, reasons: Reasons, now: Date): Promise<Change[]> {
+  const open = await db
+    .selectFrom('protocols')
+    .select(['number as id', 'version', 'events'])
+    .where('number', '=', anyOf([...reasons.keys()]))
+    .where('status', 'in', OPEN_STATUSES)
+    .execute();
+  const [status, at] = ['rejected' as const, now.toISOString()];
+  return open.map(({ id, version, events }) => ({
     kind: 'protocol',
-    record: { id, version: 0, status: 'rejected', deadline: null, events },
-  };
+    record: {
+      id,
+      version: Math.max(version, 0),
+      status,
+      deadline: null,
+      events: [...events, { status, at, note: reasons.get(id) ?? null }],
+    },
+  }));
 }
 
 /** A key's outcome never changes, so its verdict is taken even if the rest cannot be read. */
@@ -95,6 +111,7 @@ export async function settle(
   const outcomeOf = new Map(readOutcomes(outcomes).map((outcome) => [outcome.key, outcome]));
   const verdicts: object[] = [];
   const changes: unknown[] = [];
+  const reasons: Reasons = new Map();
   for (const { userId, requestId, message } of sent) {
     const outcome = outcomeOf.get(message.key);
     if (!outcome) continue;
@@ -102,19 +119,22 @@ export async function settle(
     changes.push(...outcome.changes);
     // A refused repeat leaves the protocol, which others may share, as its first report left it.
     if (outcome.verdict !== 'accepted' && message.key === message.protocolNumber) {
-      changes.push(rejection(message.protocolNumber, outcome.reason, now()));
+      reasons.set(message.protocolNumber, outcome.reason);
     }
   }
 
   await copy.write(async (trx) => {
     await sql`
-      update requests set state = verdict.state, attachment = null
+      update requests set state = verdict.state, attachment = null,
+        -- A queued request may have had its receipt already, and a refused one is owed the reason.
+        receipt_due = receipt_due or (requests.state, verdict.state) = ('queued', 'refused') and not repeated
       from json_to_recordset(${JSON.stringify(verdicts)})
         as verdict (user_id uuid, request_id uuid, state text)
       where (requests.user_id, requests.request_id) = (verdict.user_id, verdict.request_id)`.execute(
       trx,
     );
     await copy.apply(trx, changes);
+    if (reasons.size > 0) await copy.apply(trx, await rejectionsOf(trx, reasons, now()));
   });
   if (verdicts.length < sent.length) throw utilityUnavailable();
 }

@@ -11,7 +11,7 @@ import { takeTurns } from './take-turns';
 const RETRY_WINDOW_MS = 5 * MINUTE_MS;
 const ABANDONED_BATCH_SIZE = 20;
 
-/** A request that timed out and was never retried still ends up showing its true outcome. */
+/** A request that no retry got an answer for still ends up showing its true outcome. */
 function abandonedRequestSettler(ctx: Context): Loop {
   return {
     name: 'settle-abandoned-requests',

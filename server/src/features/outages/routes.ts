@@ -2,12 +2,14 @@ import { reportOutage, reportUnlinkedOutage } from '@minha-luz/core/api/outages'
 import { addMs, HOUR_MS } from '@minha-luz/core/time/days';
 
 import { type RateLimit, spendAttempt } from '../../access/rate-limit';
+import { findAccess } from '../../access/units';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { Api } from '../../http/api';
 import { SHED_LAST } from '../../http/shed-load';
 import { OUTAGE_CLAIM } from '../../requests/claims';
 import type { NewRequest } from '../../requests/commit-request';
+import { claimByNumber } from './by-number';
 
 const SAME_OUTAGE_MS = 4 * HOUR_MS;
 
@@ -50,12 +52,19 @@ export function registerOutages(api: Api, ctx: Context): void {
       if (!(await isRetry(ctx.db, caller.userId, body.requestId))) {
         await spendAttempt(ctx, UNLINKED_REPORTS, caller.userId);
       }
+      const linked = await findAccess(ctx.db, caller.userId, unitNumber);
       return ctx.commitRequest({
-        ...joining(`${OUTAGE_CLAIM}/${unitNumber}/${taxId}`),
+        ...joining(linked ? OUTAGE_CLAIM : claimByNumber(body)),
         claims: caller.claims,
         body,
         unitId: null,
-        details: { type: 'outage', kind, note, unverified: { unitNumber, taxId } },
+        recognisedUnitId: linked?.unitId,
+        details: {
+          type: 'outage',
+          kind,
+          note,
+          unverified: linked ? undefined : { unitNumber, taxId },
+        },
       });
     },
     SHED_LAST,
