@@ -63,12 +63,18 @@ test.each([{ mobile: '4199990000' }, { email: 'não tem', landline: '0' }])(
   async (junk) => {
     const [ana, bia] = [await world.customer(), await world.account()];
     const { id, holder } = ana.unit;
-    office.changeHolder(id, { ...holder, taxId: bia.taxId, email: null, ...junk });
+    const { contractId } = office.changeHolder(id, {
+      ...holder,
+      taxId: bia.taxId,
+      email: null,
+      ...junk,
+    });
+    const bill = ledger.put('bill', { ...ana.bills[0], id: `new-${id}`, contractId });
     ledger.update('unit', id, { billEmail: 'bia.example.com' });
     await world.drain();
     expect(await unitsOf(ana)).toEqual([]);
 
-    await link(bia, id);
+    await link(bia, id, bill.amountCents);
     expect(await unitsOf(bia)).toMatchObject([{ id, confirmed: false }]);
     expect(await bia.call(getBillDelivery, { params: { id } })).toMatchObject({ email: '•••' });
   },

@@ -1,3 +1,4 @@
+import { deleteAccount } from '@minha-luz/core/api/privacy';
 import {
   confirmLink,
   listContactsOnFile,
@@ -10,9 +11,10 @@ import { runAdmin } from '@minha-luz/server/admin/run-admin';
 import { isBarred } from '@minha-luz/server/features/units/link-bars';
 import { describe, expect, test, vi } from 'vitest';
 
-import { refusalOf } from '../support/client';
+import { clientOf, refusalOf } from '../support/client';
 import { link, relativeOf, strangerAt, undoUrlIn, unitsOf } from '../support/units';
 import { useWorld } from '../support/use-world';
+import { serveWithoutSms } from '../support/without-sms';
 
 const world = await useWorld();
 const { ledger, office } = world.utility;
@@ -72,6 +74,32 @@ describe("the holder's undo", () => {
     for (const account of [eve, again]) {
       expect((await refusalOf(link(account, eve.unit.id))).code).toBe('link_undone');
     }
+  });
+
+  test('nor is deleting the account before the holder looks', async () => {
+    const eve = await linkedByNumbers();
+    const url = await undoUrlSentTo(eve.unit.holder.email);
+    await eve.call(deleteAccount);
+
+    expect(await (await fetch(url)).text()).toContain('Um cadastro, já excluído,');
+    expect(await (await pressUndo(url)).text()).toContain('Vínculo desfeito');
+    const again = await world.account({ email: eve.email, taxId: eve.taxId });
+    expect((await refusalOf(link(again, eve.unit.id))).code).toBe('link_undone');
+  });
+
+  test.each([
+    ['is a mobile, with no SMS gateway', { email: null, mobile: '41988887004' }],
+    ['is malformed', { email: 'ana arroba example.com' }],
+  ])("where the contact on file %s, a bill's amount is asked instead", async (_case, onFile) => {
+    const ana = await world.account();
+    const { unit, bills } = world.unitOf(ana);
+    ledger.update('unit', unit.id, { holder: { ...unit.holder, ...onFile } });
+    ana.call = clientOf(await serveWithoutSms(world), ana.token);
+
+    expect((await refusalOf(link(ana, unit.id))).code).toBe('bill_amount_needed');
+    expect((await refusalOf(link(ana, unit.id, 1))).code).toBe('unit_not_found');
+    expect(await unitsOf(ana)).toEqual([]);
+    expect(await link(ana, unit.id, bills[0].amountCents)).toMatchObject({ confirmed: false });
   });
 
   test("its record cannot be traced to an e-mail without the server's key", async () => {
@@ -196,6 +224,13 @@ describe('a link is confirmed', () => {
     ledger.update('unit', ana.unit.id, { holder: { ...ana.unit.holder, email: ana.email } });
     await world.drain();
     expect([await isConfirmed(ana), await isConfirmed(other)]).toEqual([true, false]);
+  });
+
+  test('once the contact on file is erased, when no code could reach anyone', async () => {
+    const ana = await linkedByNumbers();
+    ledger.update('unit', ana.unit.id, { holder: { ...ana.unit.holder, email: null } });
+    await world.drain();
+    expect(await isConfirmed(ana)).toBe(true);
   });
 
   test('never by a channel that is not on file, nor for a relative', async () => {

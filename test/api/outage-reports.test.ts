@@ -11,6 +11,7 @@ import { readOutgoing } from '@minha-luz/server/requests/outbox';
 
 import { refusalOf } from '../support/client';
 import { beginRival } from '../support/rival';
+import { link } from '../support/units';
 import { useWorld } from '../support/use-world';
 
 const world = await useWorld();
@@ -22,6 +23,12 @@ const send = ({ call, unit }, body = {}) =>
     body: { requestId: randomUUID(), kind: 'house', ...body },
   });
 const report = async (customer, body = {}) => (await send(customer, body)).protocol.number;
+async function reportByNumber({ call, unit, taxId }, fields = {}) {
+  const body = { requestId: randomUUID(), kind: 'house', unitId: unit.id, taxId, ...fields };
+  return (await call(reportUnlinkedOutage, { body })).protocol.number;
+}
+const outageAt = ({ unit }) =>
+  grid.open({ kind: 'emergency', municipalityId: unit.municipalityId, areas: [] }, [unit.id]);
 const protocolOf = ({ call }, number) => call(getProtocol, { params: { number } });
 const twenty = (work) => Promise.all(Array.from({ length: 20 }, work));
 
@@ -68,12 +75,48 @@ describe('repeats', () => {
     });
   });
 
+  test("an id that someone else has used is still the customer's own", async () => {
+    const [ana, bia] = await world.crowdOf(2);
+    const requestId = randomUUID();
+    expect(await report(bia, { requestId })).not.toBe(await report(ana, { requestId }));
+  });
+
+  test('a report by number and those made after linking that unit share a protocol', async () => {
+    const account = await world.account();
+    const ana = { ...account, ...world.unitOf(account) };
+    const requestId = randomUUID();
+    const number = await reportByNumber(ana, { requestId });
+    await link(ana, ana.unit.id);
+
+    expect(await report(ana)).toBe(number);
+    expect(await reportByNumber(ana, { requestId })).toBe(number);
+    await world.drain();
+    expect(ledger.requestsOf(number).map(({ unitId }) => unitId)).toEqual([
+      ana.unit.id,
+      ana.unit.id,
+    ]);
+  });
+
+  test("a report by number joins a linked unit's protocol, and a stranger's does not", async () => {
+    const ana = await world.customer();
+    const stranger = { ...(await world.account({ taxId: ana.taxId })), unit: ana.unit };
+    const number = await report(ana);
+    expect(await reportByNumber(ana)).toBe(number);
+    expect(await reportByNumber(stranger)).not.toBe(number);
+  });
+
+  test('an outage that began and ended while the feed was away also ends its protocol', async () => {
+    const ana = await world.customer();
+    const outage = outageAt(ana);
+    const first = await report(ana);
+    grid.move(outage.id, 'restored');
+    await world.drain();
+    expect(await report(ana)).not.toBe(first);
+  });
+
   test('once power is restored, or the protocol closed, a report is a new outage', async () => {
     const ana = await world.customer();
-    const outage = grid.open(
-      { kind: 'emergency', municipalityId: ana.unit.municipalityId, areas: [] },
-      [ana.unit.id],
-    );
+    const outage = outageAt(ana);
     await world.drain();
     const first = await report(ana);
 
@@ -186,13 +229,12 @@ describe('while the utility is down', () => {
   test('a newcomer reports by unit number, which is checked when it is forwarded', async () => {
     const ana = await world.account();
     const { unit } = world.unitOf(ana);
-    const reportAs = async (taxId) => {
-      const body = { requestId: randomUUID(), kind: 'house', unitId: unit.id, taxId };
-      return (await ana.call(reportUnlinkedOutage, { body })).protocol.number;
-    };
+    const reportAs = (taxId) => reportByNumber({ ...ana, unit, taxId });
     world.utility.availability = 'down';
     const [right, wrong] = [await reportAs(ana.taxId), await reportAs('012.345.678-90')];
     expect(await reportAs(ana.taxId)).toBe(right);
+    await world.drain();
+    expect(world.inbox.to(ana.email)).toHaveLength(2);
 
     world.utility.availability = 'up';
     await world.drain();
@@ -202,6 +244,9 @@ describe('while the utility is down', () => {
       status: 'rejected',
       events: [{ note: 'Unidade não encontrada para este documento.' }],
     });
+    expect(world.inbox.to(ana.email).slice(2)).toMatchObject([
+      { text: expect.stringContaining('foi recusada. Unidade não encontrada') },
+    ]);
   });
 });
 

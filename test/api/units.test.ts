@@ -116,6 +116,26 @@ describe('linking', () => {
     expect(await unitsOf(firm)).toHaveLength(11);
   });
 
+  test("a link that is proved gives none of an account's misses back", async () => {
+    const firm = await world.account();
+    const [known, other] = [world.unitOf(firm), world.unitOf(firm)];
+    await guessUnitsUnder(world, firm.taxId);
+    const eve = await world.account({ taxId: firm.taxId });
+    const guess = async (cents) => (await refusalOf(link(eve, other.unit.id, cents))).code;
+
+    for (let cents = 1; cents <= 9; cents++) await guess(cents);
+    await link(eve, known.unit.id, known.bills[0].amountCents);
+    expect([await guess(10), await guess(11)]).toEqual(['unit_not_found', 'rate_limited']);
+  });
+
+  test('the last three bills are those that the app lists first, also after a reissue', async () => {
+    const { taxId, unit, bills } = await holderWithoutLink();
+    ledger.update('bill', bills[9].id, { dueDate: '2027-06-01' });
+    await guessUnitsUnder(world, taxId);
+    const ana = await world.account({ taxId });
+    expect((await link(ana, unit.id, bills[2].amountCents)).id).toBe(unit.id);
+  });
+
   test('neither successes nor a utility that is down count as misses', async () => {
     const ana = await holderWithoutLink();
     for (let count = 0; count < 11; count++) {

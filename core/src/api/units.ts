@@ -23,7 +23,7 @@ export const unitNotFound = defineRefusal(
 export const billAmountNeeded = defineRefusal(
   'bill_amount_needed',
   403,
-  'Many wrong units were tried under this tax number, so a link needs the amount of a recent bill',
+  'This link also needs the amount of a recent bill',
 );
 
 export const linkUndone = defineRefusal(

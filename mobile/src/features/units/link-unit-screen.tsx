@@ -9,6 +9,7 @@ import {
   UnitNumbers,
 } from '@minha-luz/core/api/units';
 import { TypedMoney } from '@minha-luz/core/formats/numbers';
+import { unbreakable } from '@minha-luz/core/formats/unbreakable';
 import { router } from 'expo-router';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { type ReactNode, useState } from 'react';
@@ -37,10 +38,9 @@ const LinkForm = v.object({
 
 function useLinkFailureText(asksAmount: boolean): WordFailure {
   const { t } = useLingui();
-  const phone = useProfile().phones.service;
+  const phone = unbreakable(useProfile().phones.service);
   return (error) => {
-    if (billAmountNeeded.matches(error))
-      return t`Many wrong units were tried with this document. For your safety, also type the amount of a bill.`;
+    if (billAmountNeeded.matches(error)) return t`For your safety, also type the amount of a bill.`;
     if (unitNotFound.matches(error))
       return asksAmount
         ? t`Unit not found for this document and amount`
@@ -71,7 +71,7 @@ export function LinkUnitScreen(): ReactNode {
   const { t } = useLingui();
   const toast = useToast();
   const online = useOnline();
-  const phone = useProfile().phones.service;
+  const phone = unbreakable(useProfile().phones.service);
   const chooseUnit = useChooseUnit();
   const link = useLinkUnit();
   const { control, handleSubmit, setValue } = useSchemaForm(LinkForm, { unitId: '', taxId: '' });

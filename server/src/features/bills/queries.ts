@@ -21,7 +21,7 @@ function isListed(today: string): RawBuilder<boolean> {
   return sql`(not paid or due_date >= ${firstDay})`;
 }
 
-function newestFirst(a: Bill, b: Bill): number {
+export function newestFirst(a: Bill, b: Bill): number {
   return b.refMonth.localeCompare(a.refMonth) || b.dueDate.localeCompare(a.dueDate);
 }
 

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { type Channel, noContactOnFile } from '@minha-luz/core/api/units';
 import { DAY_MS } from '@minha-luz/core/time/days';
 
@@ -8,7 +10,7 @@ import type { UnitAccess } from '../../access/units';
 import type { Context } from '../../context';
 import type { Reaction } from '../../copy/reactions';
 import { anyOf, type Db } from '../../db/database';
-import { contactsOnFile, isContactOnFile } from './contact-on-file';
+import { contactsOnFile, needsNoCode } from './contact-on-file';
 import { updateLink } from './queries';
 
 const LINK_CODES: RateLimit = { name: 'link-code', max: 10, windowMs: DAY_MS };
@@ -51,7 +53,7 @@ async function confirmMatching(db: Db, column: 'userId' | 'unitId', ids: string[
     .where('confirmed', '=', false)
     .execute();
   for (const link of waiting) {
-    if (isContactOnFile(link, link.unit.holder)) await updateLink(db, link, { confirmed: true });
+    if (needsNoCode(link, link.unit.holder)) await updateLink(db, link, { confirmed: true });
   }
 }
 
@@ -62,10 +64,8 @@ export function confirmOwnLinks(db: Db, userId: string): Promise<void> {
 
 /** This is how it ends for a customer who lost the old contact, once an agent files the new one. */
 export const confirmLinksOfNewContacts: Reaction = async (trx, { units }) => {
-  const unitIds = units.flatMap(({ before, after }) => {
-    if (!before || !after) return [];
-    const { email, mobile } = before.holder;
-    return email === after.holder.email && mobile === after.holder.mobile ? [] : after.id;
-  });
+  const unitIds = units.flatMap(({ before, after }) =>
+    before && after && !isDeepStrictEqual(before.holder, after.holder) ? after.id : [],
+  );
   if (unitIds.length > 0) await confirmMatching(trx, 'unitId', unitIds);
 };

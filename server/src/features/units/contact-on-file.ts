@@ -26,11 +26,16 @@ export function isContactOnFile(account: Reachable, holder: Reachable): boolean 
 }
 
 /** With nothing on file there is no better proof to ask for. */
-export function startsConfirmed(account: Reachable, holder: Unit['holder']): boolean {
+export function needsNoCode(account: Reachable, holder: Unit['holder']): boolean {
   return (
     !(holder.email ?? holder.mobile ?? holder.hasUnreadableContact) ||
     isContactOnFile(account, holder)
   );
+}
+
+/** Someone else's contact is on file, and it is malformed, or a mobile with no SMS gateway. */
+export function wouldGoUntold(ctx: Context, account: Reachable, holder: Unit['holder']): boolean {
+  return !needsNoCode(account, holder) && contactsOnFile(ctx, holder).length === 0;
 }
 
 /** "m•••@example.com". */

@@ -1,7 +1,7 @@
 import { type Keyholder, keyOf } from '../../access/key-of';
 import type { Db } from '../../db/database';
 import { readUser } from '../accounts/users';
-import type { LinkKey } from './tables';
+import type { LinkKey, UndoableLink } from './tables';
 
 // What keeps a link that the holder undid from being made again.
 
@@ -10,17 +10,16 @@ export interface BarKeeper extends Keyholder {
 }
 
 /** Two, so that neither a new e-mail nor a new account on the same e-mail gets back in. */
-async function digestsOf(
-  ctx: BarKeeper,
-  { userId, unitId, contractId }: LinkKey,
-): Promise<string[]> {
+export async function digestsOf(ctx: BarKeeper, link: UndoableLink): Promise<string[]> {
+  if (link.userId === null) return link.barDigests;
+  const { userId, unitId, contractId } = link;
   const { id, email } = await readUser(ctx.db, { userId });
   return [id, email].map((identity) =>
     keyOf(ctx, 'undone-link', `${unitId}/${contractId}/${identity}`),
   );
 }
 
-export async function isBarred(ctx: BarKeeper, link: LinkKey): Promise<boolean> {
+export async function isBarred(ctx: BarKeeper, link: UndoableLink): Promise<boolean> {
   const bar = await ctx.db
     .selectFrom('undoneLinks')
     .select('digest')
@@ -29,7 +28,7 @@ export async function isBarred(ctx: BarKeeper, link: LinkKey): Promise<boolean> 
   return bar !== undefined;
 }
 
-export async function barLink(ctx: BarKeeper, link: LinkKey): Promise<void> {
+export async function barLink(ctx: BarKeeper, link: UndoableLink): Promise<void> {
   const digests = await digestsOf(ctx, link);
   await ctx.db
     .insertInto('undoneLinks')

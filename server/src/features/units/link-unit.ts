@@ -6,16 +6,27 @@ import { type RateLimit, spendAttempt } from '../../access/rate-limit';
 import { findAccess } from '../../access/units';
 import type { Context } from '../../context';
 import type { User } from '../accounts/users';
-import { startsConfirmed } from './contact-on-file';
+import { adoptReportByNumber } from '../outages/by-number';
+import { needsNoCode, wouldGoUntold } from './contact-on-file';
 import { isBarred } from './link-bars';
-import { matchWithinLimits } from './match-unit';
+import { matchWithinLimits, requireProof } from './match-unit';
 import { changeAccess, deleteLink, requireRoomForUnit } from './queries';
 import { tellHolder } from './tell-holder';
 
 // Each new link writes to the holder, who must not be flooded by linking and unlinking.
 const NEW_LINKS: RateLimit = { name: 'new-link', max: 5, windowMs: DAY_MS };
 
-function storeLink(ctx: Context, account: User, unitId: string): Promise<void> {
+/** Two typed numbers are enough only if the holder will hear of the link, and can undo it. */
+async function needsProof(ctx: Context, account: User, unitId: string): Promise<boolean> {
+  const unit = await ctx.db
+    .selectFrom('units')
+    .select('record')
+    .where('id', '=', unitId)
+    .executeTakeFirst();
+  return unit !== undefined && wouldGoUntold(ctx, account, unit.record.holder);
+}
+
+function storeLink(ctx: Context, account: User, unitId: string, typed: LinkRequest): Promise<void> {
   return changeAccess(ctx.db, unitId, async (trx, unit) => {
     // The utility knows the unit, and then sent no valid record of it.
     if (!unit) throw utilityUnavailable();
@@ -36,12 +47,13 @@ function storeLink(ctx: Context, account: User, unitId: string): Promise<void> {
       .values({
         ...link,
         role: 'holder',
-        confirmed: startsConfirmed(account, unit.holder),
+        confirmed: needsNoCode(account, unit.holder),
         nickname: earlier?.nickname,
         linkedAt: ctx.now(),
       })
       .execute();
     await tellHolder({ ...ctx, db: trx }, account, unit);
+    await adoptReportByNumber({ ...ctx, db: trx }, account.id, typed, unit);
   });
 }
 
@@ -53,6 +65,8 @@ export async function linkAsHolder(
 ): Promise<string> {
   const unitId = await matchWithinLimits(ctx, account, typed);
   await ctx.copy.watchUnit(unitId);
-  await storeLink(ctx, account, unitId);
+  if (await needsProof(ctx, account, unitId))
+    await requireProof(ctx, account, { ...typed, unitId });
+  await storeLink(ctx, account, unitId, typed);
   return unitId;
 }

@@ -12,7 +12,6 @@ import * as v from 'valibot';
 import {
   countAttempt,
   type Counter,
-  forgetAttempts,
   hasAttemptsLeft,
   type RateLimit,
   requireAttemptsLeft,
@@ -21,11 +20,13 @@ import {
 import type { Context } from '../../context';
 import type { Utility } from '../../gateways/utility';
 import type { User } from '../accounts/users';
+import { newestFirst } from '../bills/queries';
 import { isContactOnFile } from './contact-on-file';
 
 const MISSES_OF_ACCOUNT: RateLimit = { name: 'link-miss-account', max: 10, windowMs: HOUR_MS };
 // Anyone can open many accounts under someone else's tax number, and guess from each of them.
 const MISSES_OF_TAX_ID: RateLimit = { name: 'link-miss-tax-id', max: 30, windowMs: HOUR_MS };
+const PROOFS_ASKED: RateLimit = { name: 'link-proof-asked', max: 200, windowMs: HOUR_MS };
 
 const RECENT_BILLS = 3;
 
@@ -66,13 +67,30 @@ async function hasProof(
 ): Promise<boolean> {
   const unit = await fetchUnit(utility, unitId);
   if (!unit) return false;
-  const recent = unit.bills
-    .sort((a, b) => b.dueDate.localeCompare(a.dueDate))
-    .slice(0, RECENT_BILLS);
+  const recent = unit.bills.sort(newestFirst).slice(0, RECENT_BILLS);
   return (
     isContactOnFile(account, unit.holder) ||
     recent.some(({ amountCents }) => amountCents === billAmountCents)
   );
+}
+
+const missesOf = ({ id }: User): Counter => [MISSES_OF_ACCOUNT, id];
+const missesUnder = ({ taxId }: User): Counter => [MISSES_OF_TAX_ID, taxId];
+
+async function refuseAsMiss(ctx: Context, account: User): Promise<never> {
+  await spendAttempt(ctx, ...missesOf(account));
+  await countAttempt(ctx, ...missesUnder(account));
+  throw unitNotFound();
+}
+
+/** Being asked for an amount is no miss, or a landlord would pay one for every unit. */
+export async function requireProof(ctx: Context, account: User, typed: LinkRequest): Promise<void> {
+  if (await hasProof(ctx.utility, account, typed)) {
+    return requireAttemptsLeft(ctx, [missesOf(account)]);
+  }
+  if (typed.billAmountCents) return refuseAsMiss(ctx, account);
+  await spendAttempt(ctx, PROOFS_ASKED, account.id);
+  throw billAmountNeeded();
 }
 
 /**
@@ -85,25 +103,15 @@ export async function matchWithinLimits(
   account: User,
   typed: LinkRequest,
 ): Promise<string> {
-  const own: Counter = [MISSES_OF_ACCOUNT, account.id];
-  const shared: Counter = [MISSES_OF_TAX_ID, account.taxId];
-  await requireAttemptsLeft(ctx, [own]);
+  await requireAttemptsLeft(ctx, [missesOf(account)]);
   const unitId = typed.taxId === account.taxId ? await matchUnit(ctx.utility, typed) : null;
 
   // Asked after the call, since guesses that were sent all at once are counted only as they return.
-  const numbersSuffice = await hasAttemptsLeft(ctx, shared);
-  // A wrong number is looked up too, so that it makes the same calls as the right one.
-  const believed =
-    numbersSuffice ||
-    (await hasProof(ctx.utility, account, { ...typed, unitId: unitId ?? typed.unitId }));
-
-  if (unitId === null || !believed) {
-    await spendAttempt(ctx, ...own);
-    await countAttempt(ctx, ...shared);
-    throw numbersSuffice || typed.billAmountCents ? unitNotFound() : billAmountNeeded();
+  if (!(await hasAttemptsLeft(ctx, missesUnder(account)))) {
+    // A wrong number is looked up too, so that it makes the same calls as the right one.
+    await requireProof(ctx, account, { ...typed, unitId: unitId ?? typed.unitId });
   }
-  await requireAttemptsLeft(ctx, [own]);
-  // Being asked for proof cost a miss, which a landlord would pay for every unit.
-  if (!numbersSuffice) await forgetAttempts(ctx, [own]);
+  if (unitId === null) return refuseAsMiss(ctx, account);
+  await requireAttemptsLeft(ctx, [missesOf(account)]);
   return unitId;
 }

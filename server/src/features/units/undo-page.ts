@@ -5,20 +5,20 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../../context';
 import { HTML, renderPage } from '../../http/page';
-import { readUser } from '../accounts/users';
+import { readUser, type User } from '../accounts/users';
 import { emailHint } from './contact-on-file';
 import { isBarred } from './link-bars';
 import { findLinkToUndo, UNDO_PATH, undoLink } from './undo-link';
 
-function questionPage(profile: Profile, unitId: string, email: string): string {
+function questionPage(profile: Profile, unitId: string, account: User | null): string {
+  const who = account
+    ? html`O cadastro <b>${emailHint(account.email)}</b>`
+    : 'Um cadastro, já excluído,';
   return renderPage(
     profile,
     'Você reconhece este acesso?',
     html`<section>
-      <p>
-        O cadastro <b>${emailHint(email)}</b> vinculou a sua unidade <b>${unitId}</b> no aplicativo
-        ${profile.app.name}.
-      </p>
+      <p>${who} vinculou a sua unidade <b>${unitId}</b> no aplicativo ${profile.app.name}.</p>
       <p>Se foi você, ou alguém de sua confiança, basta fechar esta página.</p>
       <p>
         Ao desfazer, esse cadastro e quem ele convidou perdem o acesso na hora, e ele não poderá
@@ -71,8 +71,9 @@ export async function serveUndoPage(fastify: FastifyInstance, ctx: Context): Pro
       if (!link) return reply.code(404).send(expiredPage(profile));
 
       if (method === 'POST') await undoLink(ctx, link);
-      if (await isBarred(ctx, link)) return undonePage(profile, link.unitId);
-      return questionPage(profile, link.unitId, (await readUser(db, link)).email);
+      const { userId, unitId } = link;
+      if (await isBarred(ctx, link)) return undonePage(profile, unitId);
+      return questionPage(profile, unitId, userId ? await readUser(db, { userId }) : null);
     },
   });
 }
