@@ -61,7 +61,15 @@ describe('our duplicate', () => {
     const ana = await world.customer({ billing: { code: 'directDebit' } });
     const { codes, text } = await pdfOf(ana, ana.bills[0]);
     expect(text).toContain('DÉBITO AUTOMÁTICO Esta conta não tem código de pagamento');
+    expect(text).toContain('O valor será debitado em');
     expect(codes).toEqual([]);
+  });
+
+  test('of a bill too small to collect does not ask to be paid', async () => {
+    const ana = await world.customer({ billing: { code: 'directDebit' } });
+    ledger.update('bill', ana.bills[0].id, { noCodeReason: 'too_small' });
+    await world.drain();
+    expect((await pdfOf(ana, ana.bills[0])).text).toContain('Não é preciso pagar agora');
   });
 
   test('keeps its codes and all its items under the longest and oddest text', async () => {

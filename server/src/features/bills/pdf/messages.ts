@@ -1,4 +1,4 @@
-import { billStatus } from '@minha-luz/core/rules/bill-status';
+import { billStatus, isCarriedOver } from '@minha-luz/core/rules/bill-status';
 import { formatDay } from '@minha-luz/core/time/days';
 
 import { drawBox, inside, LEFT, MUTED, type Sheet, WIDTH, write } from './sheet';
@@ -6,6 +6,10 @@ import { drawBox, inside, LEFT, MUTED, type Sheet, WIDTH, write } from './sheet'
 function standing({ bill, unit, today }: Sheet): string {
   const status = billStatus(bill, today);
   if (status === 'paid') return 'Recebemos o pagamento desta conta.';
+  if (isCarriedOver(bill)) return 'Não é preciso pagar agora: o valor entra em uma próxima conta.';
+  if (status === 'open' && bill.noCodeReason === 'direct_debit') {
+    return `O valor será debitado em ${formatDay(bill.payableUntil ?? bill.dueDate)}. Confira o saldo no seu banco.`;
+  }
   if (status === 'open') {
     return `Pague até ${formatDay(bill.payableUntil ?? bill.dueDate)} para evitar multa e juros.`;
   }
