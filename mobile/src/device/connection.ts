@@ -5,8 +5,9 @@ import { AppState } from 'react-native';
 
 /** Tells the query cache when the network comes and goes, and when the app is looked at. */
 export async function watchConnection(): Promise<void> {
-  const report = ({ isConnected }: NetworkState): void =>
-    onlineManager.setOnline(isConnected !== false);
+  // On Android, a kind of network that the module does not know, such as USB, is not "connected".
+  const report = ({ isConnected, isInternetReachable }: NetworkState): void =>
+    onlineManager.setOnline(isConnected !== false || isInternetReachable === true);
 
   onlineManager.setEventListener(() => {
     const subscription = addNetworkStateListener(report);

@@ -13,11 +13,15 @@ async function readTokensToRevoke(): Promise<string[]> {
   return (await readSecret(TOKENS_TO_REVOKE).catch(() => null))?.split(' ') ?? [];
 }
 
-/** Takes the stored token out of use, and keeps it only to tell the server. */
+/** Takes the stored token out of use, even one that cannot be read or kept to tell the server. */
 export async function retireToken(): Promise<void> {
-  const token = await readToken();
-  if (!token) return;
-  await writeSecret(TOKENS_TO_REVOKE, [...(await readTokensToRevoke()), token].join(' '));
+  try {
+    const token = await readToken();
+    if (token)
+      await writeSecret(TOKENS_TO_REVOKE, [...(await readTokensToRevoke()), token].join(' '));
+  } catch {
+    // Its session lapses by itself, and can be ended from another device.
+  }
   await storeToken(null);
 }
 

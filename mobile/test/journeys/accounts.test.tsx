@@ -123,6 +123,14 @@ test('a token that outlived the removal of the app is revoked, not used', async 
   await waitFor(async () => expect((await askServer('/home', ana)).status).toBe(401));
 });
 
+test('a token that outlived the app and cannot be read at first is not kept for later', async () => {
+  disk.folders.clear();
+  keychain.set('session-token', new Error('The keychain is busy'));
+  openApp();
+  await screen.findByText('Continuar sem cadastro');
+  expect(keychain.has('session-token')).toBe(false);
+});
+
 test('with a keychain that cannot be read, the app opens with the emergency phone and erases nothing', async () => {
   const pdf = `${disk.documents}/sessions/someone/conta.pdf`;
   disk.files.set(pdf, '%PDF-');

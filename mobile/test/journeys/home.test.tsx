@@ -47,6 +47,25 @@ test('an outage is reported in two taps from Home', async () => {
   expect(await screen.findByText('Pedido registrado')).toBeOnTheScreen();
 });
 
+test('an outage is reported over a kind of network that Android does not name', async () => {
+  openApp('/', await world('customer'));
+  fireEvent.press(await screen.findByText('Estou sem luz'));
+  await screen.findByText('Enviar aviso');
+  setConnected(true, { type: 'UNKNOWN', isConnected: false, isInternetReachable: true });
+  fireEvent.press(screen.getByRole('button', { name: 'Enviar aviso', disabled: false }));
+  expect(await screen.findByText('Pedido registrado')).toBeOnTheScreen();
+});
+
+test("Home says how old its information is when the server's copy has fallen behind", async () => {
+  const outdatedSince = new Date(Date.now() - 200 * 60_000).toISOString();
+  intercept(/\/home$/, async (fetchReal) => {
+    const response = await fetchReal();
+    return { ...response, json: async () => ({ ...(await response.json()), outdatedSince }) };
+  });
+  openApp('/', await world('customer'));
+  expect(await screen.findByText(/^Atualizado há 3/)).toBeOnTheScreen();
+});
+
 test('a cold start with no network shows Home, and offers a pre-filled SMS for an outage', async () => {
   const ana = await world('customer', { billing: { unpaid: 2 } });
   openApp('/', ana);

@@ -2,7 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createLocalGateway, sampleOutage } from '../../../dev/app/local-gateway';
+import { openFolder } from '../../src/device/folder';
 import { pollWhileClosed } from '../../src/push/poll-while-closed';
+import { openServerGateway } from '../../src/push/server-gateway';
 import { cached, openApp, restartApp, world } from '../support/app';
 import { runBackgroundTasks, system, tapNotification } from '../support/native/notifications';
 import { disk } from '../support/native/storage';
@@ -41,6 +43,19 @@ test('acceptance 10: once allowed, an outage shows as a notification that opens 
   await waitFor(() => expect(system.sounded).toEqual([OWN_OUTAGE]));
   await tapNotification();
   expect(await screen.findByRole('tab', emergencyTab)).toBeOnTheScreen();
+});
+
+test('phones that lose the server together come back spread out', async () => {
+  const timers = jest.spyOn(globalThis, 'setTimeout');
+  const session = { folder: openFolder('crowd'), call: () => Promise.reject(new Error('Gone')) };
+  const stops = Array.from({ length: 50 }, () => openServerGateway(session).onMessage(jest.fn()));
+  await new Promise(setImmediate);
+  const delays = timers.mock.calls.map(([, ms]) => ms);
+  timers.mockRestore();
+  stops.forEach((stop) => stop());
+
+  expect(delays).toHaveLength(50);
+  expect(Math.max(...delays) - Math.min(...delays)).toBeGreaterThan(2500);
 });
 
 test('a closed app polls, a tap starts it on the emergency tab, and the next start is on Home', async () => {

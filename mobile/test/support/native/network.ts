@@ -16,9 +16,9 @@ jest.mock('expo-network', () => ({
   },
 }));
 
-export function setConnected(isConnected: boolean) {
+export function setConnected(isConnected: boolean, reportedAs = { isConnected }) {
   mockNetwork.isConnected = isConnected;
-  act(() => mockNetwork.listeners.forEach((listener) => listener({ isConnected })));
+  act(() => mockNetwork.listeners.forEach((listener) => listener(reportedAs)));
 }
 
 /** The network returns while the app sleeps and hears nothing, and then the app is reopened. */
