@@ -13,7 +13,7 @@ const PREFIX = 'minha_luz_';
 function timeAnswers(fastify: FastifyInstance, registry: Registry): void {
   const durations = new Histogram({
     name: `${PREFIX}request_duration_seconds`,
-    help: "Time from a request's first byte to its answer's last",
+    help: "Time from the start of work on a request to its answer's last byte",
     labelNames: ['method', 'route', 'status'],
     buckets: [0.005, 0.025, 0.1, 0.25, 0.5, 1, 2.5, 10],
     registers: [registry],
