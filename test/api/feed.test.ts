@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { listBills } from '@minha-luz/core/api/bills';
 import { getHome } from '@minha-luz/core/api/home';
 import { followShutdown, listFollowed } from '@minha-luz/core/api/notices';
 import { writeToOmbudsman } from '@minha-luz/core/api/ombudsman';
 import { getProtocol } from '@minha-luz/core/api/protocols';
 import { MINUTE_MS } from '@minha-luz/core/time/days';
+import pg from 'pg';
 import { expect, test, vi } from 'vitest';
 
 import { TEST_START } from '../support/clock';
@@ -59,6 +61,16 @@ test('a replayed or late change undoes neither a payment nor a removal', async (
   await world.drain();
 
   ledger.state.feed.push({ kind: 'bill', record: paid }, { kind: 'bill', record: removed });
+  expect(await unpaidIds(ana)).toEqual([]);
+});
+
+test('a page that could not be stored is read again', async () => {
+  const ana = await world.customer();
+  const deadlock = Object.assign(new pg.DatabaseError('deadlock', 0, 'error'), { code: '40P01' });
+  world.ctx.copy.onChanges(vi.fn().mockRejectedValueOnce(deadlock));
+  office.payBill(ana.bills[0].id);
+
+  expect(await unpaidIds(ana)).toEqual([ana.bills[0].id]);
   expect(await unpaidIds(ana)).toEqual([]);
 });
 
@@ -174,6 +186,8 @@ test('Home answers while the utility is down, and says since when it is outdated
     units: [{ id: ana.unit.id }],
     outdatedSince: TEST_START,
   });
+  const bills = await ana.call(listBills, { params: { id: ana.unit.id } });
+  expect(bills.outdatedSince).toBe(TEST_START);
 });
 
 test('the invalid record of someone who never linked a unit is not kept', async () => {

@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 
+import { utilityContract } from '@minha-luz/core/utility/contract';
 import { createPool } from '@minha-luz/server/db/database';
 import { dropSilentConnections } from '@minha-luz/server/db/silence';
 import { isDatabaseUnreachable } from '@minha-luz/server/db/unreachable';
-import { expect, onTestFinished, test } from 'vitest';
+import { createUtility } from '@minha-luz/server/gateways/utility';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { useWorld } from '../support/use-world';
 
@@ -31,6 +33,22 @@ test('a database connection that owes an answer too long is replaced, and an idl
   await expect(pool.query('select pg_sleep(20)')).rejects.toSatisfy(isDatabaseUnreachable);
   expect((await pool.query('select')).rowCount).toBe(1);
   expect((await idle.query('select')).rowCount).toBe(1);
+});
+
+test('the utility is given ten seconds unless the settings say otherwise', async () => {
+  const timers = vi.spyOn(globalThis, 'setTimeout');
+  onTestFinished(() => timers.mockRestore());
+  world.utility.availability = 'slow';
+  const answer = createUtility(world.addresses.utility).call(utilityContract.readChanges, {
+    query: {},
+  });
+
+  const [timeOut] = timers.mock.calls.find(([, ms]) => ms === 10_000);
+  timeOut();
+  await expect(answer).rejects.toMatchObject({
+    code: 'utility_unavailable',
+    cause: { name: 'AbortError' },
+  });
 });
 
 test('a lookup that is planned while its table is still empty goes by an index', async () => {
