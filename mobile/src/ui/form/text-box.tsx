@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { formatPhone } from '@minha-luz/core/formats/contact';
+import { maskEdit } from '@minha-luz/core/formats/mask-edit';
 import { formatTaxId } from '@minha-luz/core/formats/tax-id';
 import { maskDay } from '@minha-luz/core/formats/typed-day';
 import Eye from 'lucide-react-native/icons/eye';
@@ -48,6 +49,7 @@ export function TextBox({
   hint,
   error,
   onChangeText,
+  onBlur,
   ...input
 }: TextBoxProps): ReactNode {
   const { t } = useLingui();
@@ -55,6 +57,7 @@ export function TextBox({
   const notesId = useId();
   const [revealed, setRevealed] = useState(false);
   const { mask, secureTextEntry: secret, ...preset }: Kind = KINDS[kind];
+  const { value = '' } = input;
 
   return (
     <View style={styles.field}>
@@ -68,7 +71,11 @@ export function TextBox({
           accessibilityHint={error ?? hint}
           secureTextEntry={secret && !revealed}
           placeholderTextColor={colours.muted}
-          onChangeText={(typed) => onChangeText?.(mask?.(typed) ?? typed)}
+          onChangeText={(typed) => onChangeText?.(mask ? maskEdit(mask, value, typed) : typed)}
+          onBlur={(event) => {
+            if (mask && mask(value) !== value) onChangeText?.(mask(value));
+            onBlur?.(event);
+          }}
           style={[
             styles.input,
             preset.multiline && styles.paragraph,
