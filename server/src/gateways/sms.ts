@@ -13,11 +13,13 @@ export interface TextMessage {
 export type Sms = Gateway<TextMessage>;
 
 /**
- * The GSM alphabet has "é" and lacks most other Portuguese accents, which Kannel would send as "?".
- * The alternative, UCS-2, would more than double the cost of every message.
+ * The GSM alphabet lacks most Portuguese accents, which Kannel would send as "?", and UCS-2 would
+ * more than double the cost. Only the word "é" keeps its own, since "e" is another word.
  */
 function inGsmAlphabet(text: string): string {
-  return text.replace(/[^é]+/g, (run) => run.normalize('NFKD').replace(/\p{M}/gu, ''));
+  return text.replace(/[^ ]+/g, (word) =>
+    word === 'é' ? word : word.normalize('NFKD').replace(/\p{M}/gu, ''),
+  );
 }
 
 /** Only Kannel's lists are about the number. "Not routable" may be a lost route, for everyone. */
