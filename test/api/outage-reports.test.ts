@@ -11,7 +11,7 @@ import { readOutgoing } from '@minha-luz/server/requests/outbox';
 
 import { refusalOf } from '../support/client';
 import { beginRival } from '../support/rival';
-import { link } from '../support/units';
+import { link, unitsOf } from '../support/units';
 import { useWorld } from '../support/use-world';
 
 const world = await useWorld();
@@ -167,6 +167,23 @@ describe('repeats', () => {
     const protocol = await protocolOf(ana, number);
     expect(protocol).toMatchObject({ status: 'open', events: [] });
     expect(hasUndeliveredHazard(protocol)).toBe(true);
+  });
+
+  test("Home names the customer's own report until another would be a new outage", async () => {
+    const ana = await world.customer();
+    const son = await world.account();
+    await world.link(son, ana.unit, { role: 'relative' });
+    const shownTo = async (account) => (await unitsOf(account))[0].openReport;
+
+    const number = await report(ana);
+    expect([await shownTo(ana), await shownTo(son)]).toEqual([number, null]);
+    office.moveProtocol(number, 'done');
+    await world.drain();
+    expect(await shownTo(ana)).toBeNull();
+
+    await report(ana);
+    world.clock.advance(4 * HOUR_MS);
+    expect(await shownTo(ana)).toBeNull();
   });
 
   test('two accounts share the protocol, and each sees only its own note', async () => {

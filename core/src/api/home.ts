@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { ProtocolNumber } from '../formats/ids';
 import { defineRoute } from '../http/route';
 import { BillStatus } from '../rules/bill-status';
 import { Instant } from '../time/days';
@@ -21,6 +22,8 @@ export const HomeUnit = v.object({
   confirmed: v.boolean(),
   /** Oldest first, which is the order in which paying them prevents a cut. */
   unpaidBills: v.array(UnpaidBill),
+  /** The caller's outage protocol, for as long as another report would join it. */
+  openReport: v.nullish(ProtocolNumber),
   /** The active and planned shutdowns that the utility names for this unit. */
   shutdowns: v.array(v.pick(Shutdown, ['id', 'kind', 'status', 'start', 'end', 'estimate'])),
 });

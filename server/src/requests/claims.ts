@@ -18,7 +18,7 @@ export interface Claim {
 
 export const OUTAGE_CLAIM = 'outage';
 
-/** The same key that `commit-request.ts` builds in SQL. */
+/** The same key that `commit-request.ts` and `read-home.ts` build in SQL. */
 export function claimKey(on: Unit | { userId: string }, name: string): string {
   return 'userId' in on ? `${on.userId}/${name}` : `${on.id}/${on.contractId}/${name}`;
 }

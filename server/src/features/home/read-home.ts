@@ -4,6 +4,7 @@ import { billStatus } from '@minha-luz/core/rules/bill-status';
 import { CALLERS, readForCallers } from '../../access/live-session';
 import type { TokenClaims } from '../../access/tokens';
 import type { Context } from '../../context';
+import { OUTAGE_CLAIM } from '../../requests/claims';
 
 /** The arguments of `json_build_object` that copy these fields from a stored record. */
 function fieldsOf(record: string, names: string[]): string {
@@ -32,6 +33,13 @@ const HOME = /* sql */ `
         select json_build_object(${fieldsOf('record', BILL_FIELDS)}) from bills
         where unit_id = access.unit_id and contract_id = access.contract_id and not paid
         order by due_date, id
+      ),
+      'openReport', (
+        select protocol_number from claims
+        where key = access.unit_id || '/' || access.contract_id || '/${OUTAGE_CLAIM}'
+          and expires_at > $1 and exists (
+            select from requests
+            where protocol_number = claims.protocol_number and user_id = session.user_id)
       ),
       'shutdowns', case when unit->'shutdownIds' = '[]' then '{}' else array(
         select json_build_object(${fieldsOf('record', SHUTDOWN_FIELDS)}) from shutdowns
