@@ -65,6 +65,11 @@ describe('our duplicate', () => {
     expect(codes).toEqual([]);
   });
 
+  test('of a bill whose debit never came says how to pay it', async () => {
+    const ana = await world.customer({ billing: { code: 'directDebit', unpaid: 2 } });
+    expect((await pdfOf(ana, ana.bills[1])).text).toContain('peça um código de pagamento');
+  });
+
   test('of a bill too small to collect does not ask to be paid', async () => {
     const ana = await world.customer({ billing: { code: 'directDebit' } });
     ledger.update('bill', ana.bills[0].id, { noCodeReason: 'too_small' });

@@ -26,6 +26,14 @@ export const listBills = defineRoute({
 });
 export type BillList = v.InferOutput<typeof listBills.response>;
 
+/** The keyword in the metadata of a PDF that the server made itself. */
+export const OUR_DUPLICATE = 'non-fiscal-duplicate';
+
+/** The official PDF may still carry the codes of a paid bill, where ours has a stamp. */
+export function expectsOfficialPdf({ hasOfficialPdf, payment }: Bill): boolean {
+  return hasOfficialPdf && !payment;
+}
+
 export const getBillPdf = defineRoute({
   method: 'GET',
   path: '/units/:id/bills/:billId/pdf',

@@ -23,3 +23,12 @@ export function billStatus(bill: Payable, today: string): BillStatus {
   if (isCarriedOver(bill)) return 'open';
   return today > (bill.payableUntil ?? bill.dueDate) ? 'overdue' : 'open';
 }
+
+export type NoCodeCase = 'carriedOver' | 'awaitsDebit' | 'debitMissed' | 'unexplained';
+
+/** What to tell of an unpaid bill with no code. In the last two cases the customer must ask for one. */
+export function noCodeCase(bill: Payable, today: string): NoCodeCase {
+  if (isCarriedOver(bill)) return 'carriedOver';
+  if (bill.noCodeReason !== 'direct_debit') return 'unexplained';
+  return billStatus(bill, today) === 'overdue' ? 'debitMissed' : 'awaitsDebit';
+}

@@ -1,3 +1,4 @@
+import { expectsOfficialPdf, OUR_DUPLICATE } from '@minha-luz/core/api/bills';
 import { notFound } from '@minha-luz/core/api/refusals';
 import { utilityContract } from '@minha-luz/core/utility/contract';
 
@@ -35,12 +36,10 @@ export async function duplicatePdf(
   const bill = bills.find(({ id }) => id === billId);
   if (!bill) throw notFound();
 
-  // The official one may still carry the codes of a paid bill, where ours has a stamp.
-  const official =
-    bill.hasOfficialPdf && !bill.payment ? await fetchOfficialPdf(basics, bill.id) : null;
+  const official = expectsOfficialPdf(bill) ? await fetchOfficialPdf(basics, bill.id) : null;
   if (official) return official;
 
   const { profile, today } = basics;
   const content = { profile, unit: access.unit, bill, bills, today: today(), note: COPY_NOTE };
-  return renderGate(() => renderBill(content));
+  return renderGate(() => renderBill(content, OUR_DUPLICATE));
 }

@@ -1,8 +1,8 @@
 import { barcodeDrawing, qrDrawing } from '@minha-luz/core/formats/code-drawings';
 import { formatMoney } from '@minha-luz/core/formats/numbers';
 import { paymentLineGroups } from '@minha-luz/core/formats/payment-code';
+import { type NoCodeCase, noCodeCase } from '@minha-luz/core/rules/bill-status';
 import { formatDay } from '@minha-luz/core/time/days';
-import type { Bill } from '@minha-luz/core/utility/records';
 
 import { CHANNEL_NAMES } from '../bill-words';
 import {
@@ -26,21 +26,27 @@ const BESIDE_QR = { x: LEFT, width: WIDTH - QR_SIZE - 12 };
 
 type Stamp = [title: string, detail: string];
 
+const NO_CODE = 'Esta conta não tem código de pagamento';
+
+const NO_CODE_STAMPS: Record<NoCodeCase, Stamp> = {
+  carriedOver: ['VALOR ACUMULADO', `${NO_CODE}: o valor será somado a uma próxima conta.`],
+  awaitsDebit: ['DÉBITO AUTOMÁTICO', `${NO_CODE}: o valor é debitado no seu banco no vencimento.`],
+  debitMissed: [
+    'DÉBITO NÃO CONFIRMADO',
+    'Se o valor não saiu do seu banco, peça um código de pagamento ao atendimento.',
+  ],
+  unexplained: ['SEM CÓDIGO DE PAGAMENTO', `${NO_CODE}. Para pagar, fale com o atendimento.`],
+};
+
 /** What goes in place of the codes, when there is nothing to pay with. */
-function stampFor({ payment, barcode, pixCode, noCodeReason }: Bill): Stamp | null {
+function stampFor({ bill, today }: Sheet): Stamp | null {
+  const { payment, barcode, pixCode } = bill;
   if (payment) {
     const { amountCents, paidDate, channel } = payment;
     const receipt = `${formatMoney(amountCents)} em ${formatDay(paidDate)} (${CHANNEL_NAMES[channel]})`;
     return ['CONTA PAGA', `Pagamento de ${receipt}. Não pague de novo.`];
   }
-  if (barcode ?? pixCode) return null;
-  const noCode = 'Esta conta não tem código de pagamento';
-  if (noCodeReason === 'direct_debit') {
-    return ['DÉBITO AUTOMÁTICO', `${noCode}: o valor é debitado no seu banco no vencimento.`];
-  }
-  return noCodeReason === 'too_small'
-    ? ['VALOR ACUMULADO', `${noCode}: o valor será somado a uma próxima conta.`]
-    : ['SEM CÓDIGO DE PAGAMENTO', `${noCode}. Para pagar, fale com o atendimento.`];
+  return (barcode ?? pixCode) ? null : NO_CODE_STAMPS[noCodeCase(bill, today)];
 }
 
 function drawStamp(sheet: Sheet, [title, detail]: Stamp): void {
@@ -80,7 +86,7 @@ export function drawPaymentStub(sheet: Sheet): void {
   };
   drawFields(sheet, summary, { x: LEFT, y: 638, width: WIDTH, height: 34 });
 
-  const stamp = stampFor(bill);
+  const stamp = stampFor(sheet);
   if (stamp) {
     drawStamp(sheet, stamp);
     return;

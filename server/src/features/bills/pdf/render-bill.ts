@@ -23,7 +23,7 @@ const PARTS = [
 ];
 
 /** A duplicate bill on A4, marked "SEGUNDA VIA" (art. 330). */
-export function renderBill(content: BillContent): Promise<Uint8Array> {
+export function renderBill(content: BillContent, keyword = ''): Promise<Uint8Array> {
   const { profile, bill } = content;
   const pdf = new PDFDocument({
     size: 'A4',
@@ -33,6 +33,7 @@ export function renderBill(content: BillContent): Promise<Uint8Array> {
     info: {
       Title: `Conta de luz de ${formatDay(bill.refMonth)}, unidade ${bill.unitId}`,
       Author: profile.legalName,
+      Keywords: keyword,
     },
   });
   for (const draw of PARTS) draw({ ...content, pdf });
