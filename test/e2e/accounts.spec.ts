@@ -33,6 +33,28 @@ test('a newcomer creates an account, is led to link a unit, and has Home behind 
   await expect(app.button('Link a unit')).toBeVisible();
 });
 
+test('a sign-up keeps a typed e-mail, takes a corrected digit, and asks again for a lost password', async ({
+  app,
+  page,
+}) => {
+  await app.open('/sign-in');
+  await app.field('E-mail').fill('ana@example.com');
+  await app.button('Create account').click();
+  const taxId = app.field('CPF or CNPJ');
+  await taxId.pressSequentially('12355678909');
+  await expect(taxId).toHaveValue('123.556.789-09');
+  await expect(app.field('E-mail')).toHaveValue('ana@example.com');
+
+  await taxId.evaluate((input) => input.setSelectionRange(5, 5));
+  for (const key of ['Backspace', 'Backspace', '4']) await page.keyboard.press(key);
+  await app.field('Password (optional)').fill(PASSWORD);
+  await expect(taxId).toHaveValue('123.456.789-09');
+
+  await app.button('Sign in').click();
+  await app.button('Create account').click();
+  await expect(app.text('Type your password again')).toBeVisible();
+});
+
 test('a visitor who taps an account-only tile signs in by SMS and lands there', async ({
   app,
   world,

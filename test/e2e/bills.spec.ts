@@ -26,7 +26,7 @@ test('acceptance 3: an overdue bill has its banner on Home and its flag in Debts
   await app.button('1 overdue bill').click();
   await expect(app.heading('Debts')).toBeVisible();
   await expect(app.text('R$ 449,88')).toBeVisible();
-  await expect(app.button(/249,50.*Due (in|today)/)).toBeVisible();
+  await expect(app.button(/249,50.*Due (in|today|tomorrow)/)).toBeVisible();
 
   await app.button(/200,38.*Overdue by/).click();
   await expect(app.text('190 kWh × R$ 0,80')).toBeVisible();

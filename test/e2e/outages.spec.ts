@@ -12,6 +12,7 @@ test('acceptance 9: reporting an outage twice within an hour gives the same prot
   const first = await shownProtocol(page, app);
 
   await app.button('Back').click();
+  await expect(app.button('Follow your report')).toBeVisible();
   await app.button('Report outage').click();
   await app.button('Send report').click();
 
@@ -94,7 +95,7 @@ test('offline, the report waits with its note, and a call and an SMS are offered
   await expect(app.field('Note (optional)')).toHaveValue('Desde as 20h');
 });
 
-test('a newcomer reports by unit number, with mistakes shown by their fields', async ({
+test('a newcomer reports by unit number, and corrects the mistakes in it', async ({
   app,
   page,
   world,
@@ -107,8 +108,19 @@ test('a newcomer reports by unit number, with mistakes shown by their fields', a
   await expect(app.field("Holder's CPF or CNPJ")).toHaveAccessibleDescription(/not a valid CPF/);
   await expect(app.field("Holder's CPF or CNPJ")).toHaveValue('111.111.111-11');
 
-  await app.field('Unit number').fill(world.unitOf(ana).unit.id);
+  await app.field('Unit number').fill('42');
   await app.field("Holder's CPF or CNPJ").fill(ana.taxId);
+  await app.field('Note (optional)').fill('Desde cedo');
   await app.button('Send report').click();
   await shownProtocol(page, app);
+  await world.drain();
+  await page.reload();
+  await expect(app.button('Emergency: call')).toBeVisible();
+
+  await app.button('Correct it and report again').click();
+  await expect(app.field('Unit number')).toHaveValue('42');
+  await expect(app.field('Note (optional)')).toHaveValue('Desde cedo');
+  await app.field('Unit number').fill(world.unitOf(ana).unit.id);
+  await app.button('Send report').click();
+  await expect(app.text('We have your request')).toBeVisible();
 });

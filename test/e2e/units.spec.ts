@@ -63,6 +63,7 @@ test('with the utility down, an outage is reported by number, and the link is re
   await app.button('Link unit').click();
   await app.button('No power? Report it now').click();
   await expect(app.text('You can report without linking the unit')).toBeVisible();
+  await expect(app.field('Unit number')).toHaveValue(unit.id);
 
   world.utility.availability = 'up';
   await app.button(/^Back$/).click();
@@ -92,7 +93,8 @@ test('a landlord sees the urgent units first, finds one without accents, and ope
   world,
 }) => {
   await app.open('/', await demoSession(world, 'imoveis@example.com'));
-  await app.button('Your 40 units').click();
+  await expect(app.button('Your 40 units')).toBeVisible();
+  await app.button('My units').click();
   await expect(app.text('Total owed')).toBeVisible();
   const rows = app.button(/^Unit \d+/);
   await expect(rows.nth(0)).toContainText(/300012.*Cut/);
@@ -102,6 +104,7 @@ test('a landlord sees the urgent units first, finds one without accents, and ope
   await expect(rows).toHaveText([/300015.*R\. Paraná, 655 · Maringá/]);
   await rows.click();
   await expect(app.heading('Unit 300015')).toBeVisible();
+  await expect(app.text(/^Bill for/)).toBeInViewport();
 });
 
 test('a customer names a unit, and unlinks it after a question', async ({ app, world }) => {

@@ -1,6 +1,8 @@
+import type { UnlinkedOutageReport } from '@minha-luz/core/api/outages';
 import type { QueryKey } from '@tanstack/react-query';
 import { useRoute } from 'expo-router';
 import { createContext, use, useMemo } from 'react';
+import type * as v from 'valibot';
 
 import { useSession } from '../runtime/runtime';
 import { DRAFT_KEPT_MS } from './cache';
@@ -19,16 +21,11 @@ interface Draft<Value> {
   forget: () => void;
 }
 
-/**
- * What was typed on this screen and not sent, or another `part` of that unfinished work. It
- * outlives a restart, and ends with the session.
- */
-export function useDraft<Value>(part?: string, keptMs = DRAFT_KEPT_MS): Draft<Value> {
+function useNamedDraft<Value>(name: string, keptMs = DRAFT_KEPT_MS): Draft<Value> {
   const { queryClient } = useSession();
-  const { name } = useRoute();
   const unitId = use(DraftUnit);
   return useMemo(() => {
-    const queryKey = [...keyOfDrafts(unitId), part ? `${name}#${part}` : name];
+    const queryKey = [...keyOfDrafts(unitId), name];
     return {
       read() {
         const kept = queryClient.getQueryState<Value>(queryKey);
@@ -40,5 +37,28 @@ export function useDraft<Value>(part?: string, keptMs = DRAFT_KEPT_MS): Draft<Va
       },
       forget: () => queryClient.removeQueries({ queryKey }),
     };
-  }, [queryClient, unitId, name, part, keptMs]);
+  }, [queryClient, unitId, name, keptMs]);
+}
+
+/**
+ * What was typed on this screen and not sent, or another `part` of that unfinished work. It
+ * outlives a restart, and ends with the session.
+ */
+export function useDraft<Value>(part?: string, keptMs?: number): Draft<Value> {
+  const { name } = useRoute();
+  return useNamedDraft(part ? `${name}#${part}` : name, keptMs);
+}
+
+/** The forms that another screen may fill in, by the name of their route. */
+interface Prefillable {
+  '(account)/report-outage': v.InferInput<typeof UnlinkedOutageReport>;
+  '(entrance)/create-account': { email: string };
+}
+
+/** Passes on what was typed through the next form's draft, since an address stays in the history. */
+export function usePrefill<Name extends keyof Prefillable>(
+  name: Name,
+): (fields: Partial<Prefillable[Name]>) => void {
+  const draft = useNamedDraft<object>(name);
+  return (fields) => draft.keep({ ...draft.read(), ...fields });
 }

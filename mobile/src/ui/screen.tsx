@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import {
   FlatList,
   Platform,
@@ -36,13 +36,28 @@ function useScrolling(): ScrollViewProps {
   };
 }
 
-export function Screen({ children, ...frame }: FrameProps & { children: ReactNode }): ReactNode {
+interface ScreenProps extends FrameProps {
+  /** What the screen is about, such as a unit's id. Another one is shown from its top. */
+  subject?: string;
+  children: ReactNode;
+}
+
+export function Screen({ subject, children, ...frame }: ScreenProps): ReactNode {
   const { banner } = useColours();
   const focused = useIsFocused();
+  const scroller = useRef<ScrollView>(null);
+  const shownSubject = useRef(subject);
+  useEffect(() => {
+    // A browser cannot scroll a screen while it is covered.
+    if (!focused || subject === shownSubject.current) return;
+    shownSubject.current = subject;
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [focused, subject]);
+
   return (
     <ScreenFrame {...frame}>
       {frame.banner && focused && <StatusBar style="light" />}
-      <ScrollView {...useScrolling()}>
+      <ScrollView ref={scroller} {...useScrolling()}>
         {frame.banner && <View style={[styles.bannerTail, { backgroundColor: banner }]} />}
         <View style={[column, styles.content]}>{children}</View>
       </ScrollView>

@@ -8,11 +8,13 @@ import { openFolder } from '../../src/device/folder';
 import { forgetBillPdfs } from '../../src/features/bills/bill-pdfs';
 import { cached, openApp, restartApp, world } from '../support/app';
 import { askForCamera } from '../support/native/camera';
-import { intercept, neverAnswer, setConnected } from '../support/native/network';
+import { httpFetch, intercept, neverAnswer, setConnected } from '../support/native/network';
 import { clipboard, shared } from '../support/native/sharing';
 import { disk } from '../support/native/storage';
 
 const pathOf = ({ id, unitId }) => `/bills/${id}?unit=${unitId}`;
+const pdfUrlOf = ({ id, unitId }) =>
+  `${process.env.TEST_SERVER_URL}/api/units/${unitId}/bills/${id}/pdf`;
 const savedPdfs = () => [...disk.files.keys()].filter((uri) => uri.endsWith('.pdf'));
 
 async function share(label = '2ª via em PDF') {
@@ -70,6 +72,37 @@ test("a bill's PDF is replaced once it is paid, and leaves the phone with its un
 
   await forgetBillPdfs(openFolder(ana.token.slice(-12)), ana.unit.id);
   expect(savedPdfs()).toEqual([]);
+});
+
+test('our own PDF gives way to the official one once the utility has it, which is then kept', async () => {
+  const ana = await world('customer', { billing: { hasOfficialPdf: true } });
+  const [bill, paid] = ana.bills;
+  const pdfRoute = /\/pdf$/;
+  // A paid bill's PDF is always ours, which spares the other preset a utility that is down.
+  const stop = intercept(pdfRoute, (_real, options) => httpFetch(pdfUrlOf(paid), options));
+  openApp(pathOf(bill), ana);
+  const ours = await share();
+  stop();
+
+  setConnected(false);
+  expect(await share()).toEqual(ours);
+  setConnected(true);
+  const official = await share();
+  expect(official).not.toEqual(ours);
+  intercept(pdfRoute, neverAnswer);
+  expect(await share()).toEqual(official);
+});
+
+test('an overdue bill on direct debit offers the phone that gives a code', async () => {
+  const ana = await world('customer', { billing: { code: 'directDebit', unpaid: 2 } });
+  openApp(pathOf(ana.bills[1]), ana);
+  expect(await screen.findByText(/^O débito automático ainda não chegou/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /0800/ })).toBeOnTheScreen();
+});
+
+test('a bill of a unit that has left the account says so', async () => {
+  openApp('/bills/1?unit=1', await world('customer'));
+  expect(await screen.findByText('Esta unidade não está no seu cadastro')).toBeOnTheScreen();
 });
 
 test('Debts leads to History, whose chart reads as its values and whose bills export', async () => {

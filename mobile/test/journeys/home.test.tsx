@@ -47,6 +47,22 @@ test('an outage is reported in two taps from Home', async () => {
   expect(await screen.findByText('Pedido registrado')).toBeOnTheScreen();
 });
 
+test('correcting the unit of a report keeps its kind and its note', async () => {
+  const ana = await world('customer');
+  await world('link', ana, (await world('unitOf', ana)).unit, { nickname: 'Loja' });
+  openApp('/report-outage', ana);
+  fireEvent.press(await screen.findByText('Fio caído no chão'));
+  fireEvent.press(await screen.findByText('Estou a uma distância segura'));
+  fireEvent.changeText(screen.getByLabelText('Observação (opcional)'), 'Na esquina');
+
+  fireEvent.press(screen.getByLabelText('Trocar de unidade'));
+  fireEvent.press(await screen.findByText('Loja'));
+  fireEvent.press(await screen.findByText('Estou a uma distância segura'));
+  fireEvent.press(screen.getByText('Enviar aviso'));
+  expect(await screen.findByText('Fio caído')).toBeOnTheScreen();
+  expect(screen.getByText('Na esquina')).toBeOnTheScreen();
+});
+
 test('an outage is reported over a kind of network that Android does not name', async () => {
   openApp('/', await world('customer'));
   fireEvent.press(await screen.findByText('Estou sem luz'));

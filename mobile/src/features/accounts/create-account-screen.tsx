@@ -1,10 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { SignUp } from '@minha-luz/core/api/accounts';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useConfirmAccount, useCreateAccount } from '../../api/accounts';
+import { useDraft } from '../../api/drafts';
 import type { CodeRequest } from '../../api/use-code-request';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
@@ -46,6 +48,9 @@ export function CreateAccountScreen(): ReactNode {
   const { t } = useLingui();
   const request = useCreateAccount();
   const form = useDraftForm(SignUp, { email: '', taxId: '' }, { password: '' });
+  // A browser may reload this page while its user reads the e-mail.
+  const hadPassword = useDraft<boolean>('had-password');
+  const [passwordWasLost] = useState(hadPassword.read);
   const submit = form.handleSubmit((signUp) => request.mutate(signUp));
 
   return (
@@ -67,11 +72,19 @@ export function CreateAccountScreen(): ReactNode {
         hint={t`To link a unit, it must be the one on the electricity bill.`}
         onSubmitEditing={() => form.setFocus('password')}
       />
+      {passwordWasLost && (
+        <Banner
+          tone="warning"
+          title={t`Type your password again`}
+          detail={t`It is never kept on this device.`}
+        />
+      )}
       <NewPasswordField
         control={form.control}
         name="password"
         label={t`Password (optional)`}
         hint={t`Without one, you sign in with a code.`}
+        onChange={({ nativeEvent }) => hadPassword.keep(nativeEvent.text !== '')}
         onSend={submit}
       />
       <SubmitButton

@@ -43,7 +43,7 @@ function Onward({ path }: { path: string }): ReactNode {
 interface EntranceScreenProps {
   title: string;
   /** The other way in. */
-  otherwise: { question: string; label: string; pathname: string };
+  otherwise: { question: string; label: string; pathname: string; onLeave?: () => void };
   children: ReactNode;
 }
 
@@ -51,7 +51,11 @@ export function EntranceScreen({ title, otherwise, children }: EntranceScreenPro
   const next = useNext();
   if (useSession().token) return <Onward path={inAppPath(next)} />;
 
-  const { question, label, pathname } = otherwise;
+  const { question, label, pathname, onLeave } = otherwise;
+  function leave(): void {
+    onLeave?.();
+    router.replace({ pathname, params: { next } });
+  }
   return (
     <Screen title={title}>
       {children}
@@ -59,11 +63,7 @@ export function EntranceScreen({ title, otherwise, children }: EntranceScreenPro
         <Text colour="muted" centred>
           {question}
         </Text>
-        <Button
-          variant="tinted"
-          label={label}
-          onPress={() => router.replace({ pathname, params: { next } })}
-        />
+        <Button variant="tinted" label={label} onPress={leave} />
       </Card>
       {next === '/report-outage' && <EmergencyCallButton />}
     </Screen>

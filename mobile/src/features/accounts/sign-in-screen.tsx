@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 
+import { usePrefill } from '../../api/drafts';
 import { Button } from '../../ui/button';
 import { Tabs } from '../../ui/tabs';
 import { EntranceScreen } from './entrance-screen';
@@ -12,6 +13,7 @@ export function SignInScreen(): ReactNode {
   const { t } = useLingui();
   const [way, setWay] = useState<keyof typeof FORMS>('password');
   const [address, setAddress] = useState('');
+  const prefillSignUp = usePrefill('(entrance)/create-account');
   const Form = FORMS[way];
   const ways = [
     { value: 'password', label: t`With password` },
@@ -25,6 +27,9 @@ export function SignInScreen(): ReactNode {
         question: t`First time here?`,
         label: t`Create account`,
         pathname: '/create-account',
+        onLeave() {
+          if (address.includes('@')) prefillSignUp({ email: address });
+        },
       }}
     >
       {way !== 'reset' && (

@@ -1,5 +1,11 @@
-import { getBillPdf, type IssuedBill } from '@minha-luz/core/api/bills';
+import {
+  expectsOfficialPdf,
+  getBillPdf,
+  type IssuedBill,
+  OUR_DUPLICATE,
+} from '@minha-luz/core/api/bills';
 
+import { isTransient } from '../../api/client';
 import type { Folder } from '../../device/folder';
 import { shareFile } from '../../device/share-file';
 import type { Session } from '../../runtime/sessions';
@@ -11,13 +17,24 @@ function unitFolder(unitId: string): string {
   return `bill-pdfs/${unitId}`;
 }
 
+/** Ours was served because the utility did not answer, and it may by now. */
+function isStopgap(pdf: Uint8Array, bill: IssuedBill): boolean {
+  return expectsOfficialPdf(bill) && new TextDecoder().decode(pdf).includes(OUR_DUPLICATE);
+}
+
 /** A PDF is kept under its bill's version, so one that was paid since is never offered to pay. */
 export async function shareBillPdf({ call, folder }: Session, bill: IssuedBill): Promise<void> {
   const { id, unitId, version, refMonth } = bill;
   const billFolder = `${unitFolder(unitId)}/${id}`;
   const file = `${billFolder}/${version}/conta-de-luz-${unitId}-${refMonth}.pdf`;
-  if (!(await folder.readBytes(file))) {
-    const pdf = await call(getBillPdf, { params: { id: unitId, billId: id } });
+  const kept = await folder.readBytes(file);
+  if (!kept || isStopgap(kept, bill)) {
+    const pdf = await call(getBillPdf, { params: { id: unitId, billId: id } }).catch(
+      (error: unknown) => {
+        if (kept && isTransient(error)) return kept;
+        throw error;
+      },
+    );
     await folder.removeSubfolder(billFolder);
     await folder.write(file, pdf);
   }

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { IssuedBill } from '@minha-luz/core/api/bills';
+import { notFound } from '@minha-luz/core/api/refusals';
 import { addMonths } from '@minha-luz/core/time/days';
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -17,6 +18,7 @@ import { Loaded, Unloaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 import { useTime } from '../../ui/use-time';
 import { useCurrentUnit, useUnitWords } from '../units/current-unit';
+import { NotLinked } from '../units/not-linked';
 import { BillChange } from './bill-change';
 import { BillItems } from './bill-items';
 import { shareBillPdf } from './bill-pdfs';
@@ -78,9 +80,13 @@ function BillOfUnit({ billId, unitId }: { billId: string; unitId: string }): Rea
           <PaymentCard bill={outline} />
         </>
       )}
-      <Loaded query={query}>
-        {({ bills }) => (bill ? <WholeBill bill={bill} bills={bills} /> : absence)}
-      </Loaded>
+      {notFound.matches(query.error) ? (
+        <NotLinked />
+      ) : (
+        <Loaded query={query}>
+          {({ bills }) => (bill ? <WholeBill bill={bill} bills={bills} /> : absence)}
+        </Loaded>
+      )}
     </Screen>
   );
 }

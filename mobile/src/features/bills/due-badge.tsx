@@ -27,11 +27,6 @@ export function DueBadge({ bill }: { bill: UnpaidBill }): ReactNode {
   const lastDay = today > bill.dueDate ? (bill.payableUntil ?? bill.dueDate) : bill.dueDate;
   const days = daysBetween(today, lastDay);
   if (days === 0) return <Badge tone="warning" icon={Calendar} label={t`Due today`} />;
-  return (
-    <Badge
-      tone="brand"
-      icon={Calendar}
-      label={t`Due in ${plural(days, { one: '# day', other: '# days' })}`}
-    />
-  );
+  const label = days === 1 ? t`Due tomorrow` : t`Due in ${days} days`;
+  return <Badge tone="brand" icon={Calendar} label={label} />;
 }

@@ -4,15 +4,19 @@ import type { UnpaidBill } from '@minha-luz/core/api/home';
 import { barcodeDrawing } from '@minha-luz/core/formats/code-drawings';
 import { formatMoney } from '@minha-luz/core/formats/numbers';
 import { paymentLineGroups } from '@minha-luz/core/formats/payment-code';
+import { type NoCodeCase, noCodeCase } from '@minha-luz/core/rules/bill-status';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useOnline } from '../../device/connection';
+import { useProfile } from '../../runtime/runtime';
 import { Button, ButtonRow } from '../../ui/button';
+import { CallButton } from '../../ui/call-button';
 import { Card } from '../../ui/card';
 import { Failure } from '../../ui/failure';
 import { Text } from '../../ui/text';
+import { useTime } from '../../ui/use-time';
 import { usePaymentText } from './bill-words';
 import { CodePicture } from './code-picture';
 import { PixButtons } from './pix-buttons';
@@ -24,10 +28,29 @@ interface PaymentCardProps {
   sharing?: { mutate: () => void; isPending: boolean; error: unknown };
 }
 
+function NoCode({ bill }: Pick<PaymentCardProps, 'bill'>): ReactNode {
+  const { t } = useLingui();
+  const { service } = useProfile().phones;
+  const which = noCodeCase(bill, useTime().today);
+  const explanations: Record<NoCodeCase, string> = {
+    carriedOver: t`The amount is too small to collect, and will be added to a later bill.`,
+    awaitsDebit: t`It is on direct debit: your bank pays it on the due date.`,
+    debitMissed: t`Its direct debit has not reached us. If the amount has not left your bank, call us for a code.`,
+    unexplained: t`To pay it, call us for a code.`,
+  };
+  return (
+    <>
+      <Text variant="heading">{t`This bill has no payment code`}</Text>
+      <Text colour="muted">{explanations[which]}</Text>
+      {(which === 'debitMissed' || which === 'unexplained') && <CallButton phone={service} />}
+    </>
+  );
+}
+
 function Heading({ bill }: Pick<PaymentCardProps, 'bill'>): ReactNode {
   const { t } = useLingui();
   const paymentText = usePaymentText();
-  const { payment, barcode, pixCode, noCodeReason } = bill;
+  const { payment, barcode, pixCode } = bill;
   if (payment) {
     return (
       <>
@@ -37,17 +60,7 @@ function Heading({ bill }: Pick<PaymentCardProps, 'bill'>): ReactNode {
     );
   }
   if (barcode ?? pixCode) return <Text variant="heading">{t`Pay in your bank's app`}</Text>;
-
-  const reasons = {
-    direct_debit: t`It is on direct debit: your bank pays it on the due date.`,
-    too_small: t`The amount is too small to collect, and will be added to a later bill.`,
-  };
-  return (
-    <>
-      <Text variant="heading">{t`This bill has no payment code`}</Text>
-      {noCodeReason && <Text colour="muted">{reasons[noCodeReason]}</Text>}
-    </>
-  );
+  return <NoCode bill={bill} />;
 }
 
 function Barcode({ line }: { line: string }): ReactNode {

@@ -77,7 +77,7 @@ export function OverdueBanner({ unit }: { unit: HomeUnit }): ReactNode {
     <Banner
       tone="danger"
       title={t`${plural(count, { one: '# overdue bill', other: '# overdue bills' })} · ${total}`}
-      detail={t`Unpaid since ${day}`}
+      detail={count === 1 ? t`It was due on ${day}` : t`The oldest was due on ${day}`}
       onPress={() => router.push('/bills')}
     />
   );

@@ -22,7 +22,7 @@ import { BrandBanner, UnitBanner } from './home-banner';
 import { LinkPrompt } from './link-prompt';
 import { OtherUnitsRow } from './other-units-row';
 import { ServiceTiles } from './service-tiles';
-import { NoPowerCard, PlannedShutdownBanner } from './supply-cards';
+import { NoPowerCard, OpenReportRow, PlannedShutdownBanner } from './supply-cards';
 
 function SignInPrompt(): ReactNode {
   const { t } = useLingui();
@@ -48,6 +48,7 @@ function Summary({ unit }: { unit: HomeUnit | undefined }): ReactNode {
   return (
     <>
       {unit && <NoPowerCard unit={unit} />}
+      {unit?.openReport && <OpenReportRow protocolNumber={unit.openReport} />}
       <ReceivedInvitations />
       {unit ? (
         <>
@@ -71,7 +72,11 @@ export function HomeScreen(): ReactNode {
   if (!token && !visiting) return <Redirect href="/welcome" />;
 
   return (
-    <Screen title={t`Home`} banner={unit ? <UnitBanner unit={unit} /> : <BrandBanner />}>
+    <Screen
+      title={t`Home`}
+      subject={unit?.id}
+      banner={unit ? <UnitBanner unit={unit} /> : <BrandBanner />}
+    >
       {token ? <Loaded query={home}>{() => <Summary unit={unit} />}</Loaded> : <SignInPrompt />}
       <Rows>
         <Row

@@ -1,8 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import type { HomeUnit } from '@minha-luz/core/api/home';
+import { formatProtocolNumber } from '@minha-luz/core/formats/ids';
+import { screenOfProtocol } from '@minha-luz/core/rules/protocol-screen';
 import { activeShutdown } from '@minha-luz/core/rules/shutdowns';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Unplug from 'lucide-react-native/icons/unplug';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import type { ReactNode } from 'react';
@@ -11,7 +14,8 @@ import { useRequestUnderWay } from '../../api/reconnection';
 import { Badge } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
+import { Card, Rows } from '../../ui/card';
+import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { useTime } from '../../ui/use-time';
 import { UnderWay } from '../reconnection/under-way';
@@ -71,6 +75,23 @@ function CutCard({ unit }: { unit: HomeUnit }): ReactNode {
 export function NoPowerCard({ unit }: { unit: HomeUnit }): ReactNode {
   if (unit.supplyStatus === 'normal') return null;
   return unit.supplyStatus === 'cut' ? <CutCard unit={unit} /> : <OutageCard unit={unit} />;
+}
+
+/** The utility may take a while to agree that the unit is out. The customer's word shows at once. */
+export function OpenReportRow({ protocolNumber }: { protocolNumber: string }): ReactNode {
+  const { t } = useLingui();
+  const number = formatProtocolNumber(protocolNumber);
+  return (
+    <Rows>
+      <Row
+        icon={ClipboardCheck}
+        tone="warning"
+        title={t`Follow your report`}
+        detail={t`Protocol ${number}`}
+        onPress={() => router.push(screenOfProtocol(protocolNumber))}
+      />
+    </Rows>
+  );
 }
 
 export function PlannedShutdownBanner({ unit }: { unit: HomeUnit }): ReactNode {

@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import type * as v from 'valibot';
 
+import { DraftUnit } from '../../api/drafts';
 import { useHome } from '../../api/home';
 import { useReportOutage, useReportUnlinkedOutage } from '../../api/outages';
 import { isStuck } from '../../api/setbacks';
@@ -29,15 +30,13 @@ import { ReportFields } from './report-fields';
 /** How long someone in the dark waits for their units before being asked for the number instead. */
 const PATIENCE_MS = 4000;
 
-type Typed = v.InferInput<typeof OutageReport>;
+const BLANK: v.InferInput<typeof OutageReport> = { kind: 'house', note: '' };
 
-const BLANK: Typed = { kind: 'house', note: '' };
-
-function LinkedReport({ unit, begun }: { unit: HomeUnit; begun: Typed }): ReactNode {
+function LinkedReport({ unit }: { unit: HomeUnit }): ReactNode {
   const { t } = useLingui();
   const online = useOnline();
   const report = useReportOutage(unit.id);
-  const form = useDraftForm(OutageReport, begun);
+  const form = useDraftForm(OutageReport, BLANK);
   const shutdownId = activeShutdown(unit)?.id;
   const send = form.handleSubmit((fields) => report.mutate({ ...fields, shutdownId }));
   return (
@@ -55,7 +54,7 @@ interface UnlinkedReportProps {
   /** The server has already failed to answer. */
   struggling?: boolean;
   /** Given once the account's units turn out to be there after all. */
-  onUseLinked?: (begun: Typed) => void;
+  onUseLinked?: () => void;
 }
 
 /** Linking needs the utility, which a storm may have taken down. Reporting does not. */
@@ -69,9 +68,9 @@ function UnlinkedReport({ struggling = false, onUseLinked }: UnlinkedReportProps
     <FormProvider {...form}>
       {(struggling || !online || report.isError) && <OtherChannels unitId={form.watch('unitId')} />}
       {onUseLinked ? (
-        <Button label={t`Use my linked unit`} onPress={() => onUseLinked(form.getValues())} />
+        <Button label={t`Use my linked unit`} onPress={onUseLinked} />
       ) : (
-        <Text colour="muted">{t`You can report without linking the unit. Both numbers are on the bill.`}</Text>
+        <Text colour="muted">{t`You can report without linking the unit. Its number is on the bill.`}</Text>
       )}
       <TextField control={form.control} name="unitId" kind="integer" label={t`Unit number`} />
       <TextField control={form.control} name="taxId" kind="taxId" label={t`Holder's CPF or CNPJ`} />
@@ -91,17 +90,14 @@ export function ReportOutageScreen(): ReactNode {
   const [gaveUp, setGaveUp] = useState(false);
   if (!gaveUp && !home.data && (slow || isStuck(home))) setGaveUp(true);
 
-  const [begun, setBegun] = useState(BLANK);
-  function moveToLinked(typed: Typed): void {
-    setBegun(typed);
-    setGaveUp(false);
-  }
-
   if (by === 'number' || gaveUp) {
     const linked = by !== 'number' && Boolean(home.data?.units.length);
     return (
       <Screen title={title}>
-        <UnlinkedReport struggling={gaveUp} onUseLinked={linked ? moveToLinked : undefined} />
+        <UnlinkedReport
+          struggling={gaveUp}
+          onUseLinked={linked ? () => setGaveUp(false) : undefined}
+        />
       </Screen>
     );
   }
@@ -115,7 +111,12 @@ export function ReportOutageScreen(): ReactNode {
   }
   return (
     <UnitScreen title={title} withoutUnit={<UnlinkedReport />}>
-      {(unit) => <LinkedReport unit={unit} begun={begun} />}
+      {(unit) => (
+        // One draft for all units: correcting the unit must not turn a fallen wire into an outage.
+        <DraftUnit value={null}>
+          <LinkedReport unit={unit} />
+        </DraftUnit>
+      )}
     </UnitScreen>
   );
 }

@@ -9,7 +9,7 @@ import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { useTime } from '../../ui/use-time';
 import { ProtocolBadges } from './protocol-badges';
-import { TYPE_NAMES } from './protocol-words';
+import { nameOf } from './protocol-words';
 
 interface ProtocolRowProps {
   protocol: Protocol;
@@ -25,7 +25,7 @@ export function ProtocolRow({ protocol, title, onPress, children }: ProtocolRowP
   const { number, unitId: id } = protocol;
   return (
     <Row
-      title={title ?? t(TYPE_NAMES[protocol.type])}
+      title={title ?? t(nameOf(protocol))}
       detail={`${formatProtocolNumber(number)} · ${time.moment(protocol.createdAt)}`}
       onPress={onPress ?? (() => router.push(screenOfProtocol(number)))}
     >

@@ -20,11 +20,12 @@ import { useCopy } from '../../ui/toast';
 import { useTime } from '../../ui/use-time';
 import { NotificationOffer } from '../notices/notification-offer';
 import { EmergencyCallButton } from '../outages/emergency-call-button';
+import { ReportAgain } from '../outages/report-again';
 import { AneelRow } from './aneel-row';
 import { Outlook } from './outlook';
 import { ProtocolBadges } from './protocol-badges';
 import { ProtocolHistory } from './protocol-history';
-import { TYPE_NAMES } from './protocol-words';
+import { nameOf } from './protocol-words';
 import { RequestFacts } from './request-facts';
 
 /** The next level to turn to: the ombudsman, and after it the regulator. */
@@ -55,6 +56,7 @@ function Progress({ protocol }: { protocol: Protocol }): ReactNode {
   return (
     <>
       <Outlook protocol={protocol} />
+      {protocol.status === 'rejected' && <ReportAgain protocol={protocol} />}
       {isOpen(protocol) && <NotificationOffer />}
       <ProtocolHistory protocol={protocol} />
       <Section title={t`What you sent`}>
@@ -77,7 +79,7 @@ export function ProtocolScreen(): ReactNode {
 
   return (
     <Screen
-      title={protocol ? t(TYPE_NAMES[protocol.type]) : t`Protocol`}
+      title={protocol ? t(nameOf(protocol)) : t`Protocol`}
       subtitle={id ? t`Unit ${id}` : undefined}
     >
       {sent && protocol?.status !== 'rejected' && (

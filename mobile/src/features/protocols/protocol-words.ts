@@ -1,5 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
+import type { Protocol } from '@minha-luz/core/api/protocols';
+import { isHazard } from '@minha-luz/core/rules/protocol-status';
 import type { ProtocolStatus } from '@minha-luz/core/utility/records';
 import type { DetailsOf, RequestType } from '@minha-luz/core/utility/requests';
 
@@ -13,6 +15,10 @@ export const TYPE_NAMES: Record<RequestType, MessageDescriptor> = {
   digitalBill: msg`Digital bill`,
   ombudsman: msg`Ombudsman`,
 };
+
+export function nameOf({ type, requests }: Protocol): MessageDescriptor {
+  return requests.some(isHazard) ? msg`Fallen wire` : TYPE_NAMES[type];
+}
 
 export const STATUS_NAMES: Record<ProtocolStatus, MessageDescriptor> = {
   open: msg({ message: 'Open', context: 'protocol' }),

@@ -40,7 +40,8 @@ export function AffectedBadge({ status, affected }: Required<ShutdownBadgesProps
     status === 'planned'
       ? [t`Your unit will be affected`, t`${affected} of your units will be affected`]
       : [t`Your unit was affected`, t`${affected} of your units were affected`];
-  return <Badge tone="warning" icon={House} label={affected === 1 ? one : several} />;
+  const tone = status === 'restored' ? 'muted' : 'warning';
+  return <Badge tone={tone} icon={House} label={affected === 1 ? one : several} />;
 }
 
 export function ShutdownBadges({ status, affected }: ShutdownBadgesProps): ReactNode {

@@ -9,13 +9,16 @@ import {
   UnitNumbers,
 } from '@minha-luz/core/api/units';
 import { TypedMoney } from '@minha-luz/core/formats/numbers';
+import { formatTaxId } from '@minha-luz/core/formats/tax-id';
 import { unbreakable } from '@minha-luz/core/formats/unbreakable';
 import { router } from 'expo-router';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { type ReactNode, useState } from 'react';
 import * as v from 'valibot';
 
+import { useAccount } from '../../api/accounts';
 import { isTransient } from '../../api/client';
+import { usePrefill } from '../../api/drafts';
 import { useLinkUnit } from '../../api/units';
 import { useOnline } from '../../device/connection';
 import { useProfile } from '../../runtime/runtime';
@@ -52,8 +55,14 @@ function useLinkFailureText(asksAmount: boolean): WordFailure {
   };
 }
 
-function ReportWithoutLink(): ReactNode {
+function ReportWithoutLink({ readTyped }: { readTyped: () => UnitNumbers }): ReactNode {
   const { t } = useLingui();
+  const prefill = usePrefill('(account)/report-outage');
+  function openReport(): void {
+    const { unitId, taxId } = readTyped();
+    if (unitId || taxId) prefill({ unitId, taxId });
+    router.push('/report-outage?by=number');
+  }
   return (
     <Rows>
       <Row
@@ -61,7 +70,7 @@ function ReportWithoutLink(): ReactNode {
         tone="warning"
         title={t`No power? Report it now`}
         detail={t`It works by the unit number, with no need to link it`}
-        onPress={() => router.push('/report-outage?by=number')}
+        onPress={openReport}
       />
     </Rows>
   );
@@ -73,8 +82,13 @@ export function LinkUnitScreen(): ReactNode {
   const online = useOnline();
   const phone = unbreakable(useProfile().phones.service);
   const chooseUnit = useChooseUnit();
+  const account = useAccount().data;
+  const ownTaxId = account && formatTaxId(account.taxId);
   const link = useLinkUnit();
-  const { control, handleSubmit, setValue } = useSchemaForm(LinkForm, { unitId: '', taxId: '' });
+  const { control, handleSubmit, getValues, setValue } = useSchemaForm(LinkForm, {
+    unitId: '',
+    taxId: '',
+  });
   const [asksAmount, setAsksAmount] = useState(false);
 
   const goHome = (): void => router.dismissTo('/');
@@ -93,7 +107,7 @@ export function LinkUnitScreen(): ReactNode {
   return (
     <Screen title={t`Link unit`}>
       <ReceivedInvitations onAccepted={goHome} />
-      <Text colour="muted">{t`Both numbers are at the top of your electricity bill.`}</Text>
+      <Text colour="muted">{t`The unit's number is at the top of your electricity bill.`}</Text>
       <TextField
         control={control}
         name="unitId"
@@ -106,7 +120,11 @@ export function LinkUnitScreen(): ReactNode {
         name="taxId"
         kind="taxId"
         label={t`Holder's CPF or CNPJ`}
-        hint={t`It must be the same as your account's.`}
+        hint={
+          ownTaxId
+            ? t`It must be your account's: ${ownTaxId}`
+            : t`It must be the same as your account's.`
+        }
         onSend={send}
       />
       {asksAmount && (
@@ -126,7 +144,9 @@ export function LinkUnitScreen(): ReactNode {
         wordFailure={useLinkFailureText(asksAmount)}
         onPress={send}
       />
-      {(!online || (link.isError && isTransient(link.error))) && <ReportWithoutLink />}
+      {(!online || (link.isError && isTransient(link.error))) && (
+        <ReportWithoutLink readTyped={getValues} />
+      )}
       <Text variant="caption">
         {t`Is the bill in someone else's name? Ask that person to invite you, under Family access.`}
       </Text>

@@ -78,7 +78,12 @@ export function UnitScreen({
     />
   );
   return (
-    <Screen {...frame} subtitle={unit && wordsOf(unit).nameAndNumber} action={action}>
+    <Screen
+      {...frame}
+      subject={unit?.id}
+      subtitle={unit && wordsOf(unit).nameAndNumber}
+      action={action}
+    >
       {renderContent()}
     </Screen>
   );
