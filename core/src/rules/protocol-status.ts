@@ -16,10 +16,11 @@ export function isLate(
   return protocol.deadline !== null && endedAt !== undefined && endedAt > protocol.deadline;
 }
 
+export function isHazard({ details }: Protocol['requests'][number]): boolean {
+  return details.type === 'outage' && details.kind === 'hazard';
+}
+
 /** A hazard that the utility has not heard of yet, so the customer should phone. */
 export function hasUndeliveredHazard({ requests }: Pick<Protocol, 'requests'>): boolean {
-  return requests.some(
-    ({ details, delivery }) =>
-      details.type === 'outage' && details.kind === 'hazard' && delivery !== 'delivered',
-  );
+  return requests.some((request) => isHazard(request) && request.delivery !== 'delivered');
 }
