@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Colours, RADIUS, type Tone, useColours, useTone } from './theme';
@@ -13,13 +13,17 @@ interface IconProps {
 }
 
 /** An icon only ever accompanies words, so screen readers skip it. */
-export function Icon({ glyph: Drawing, colour = 'text', size = 22 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  glyph: Drawing,
+  colour = 'text',
+  size = 22,
+}: IconProps): ReactNode {
   return (
     <View aria-hidden>
       <Drawing size={size} color={useColours()[colour]} />
     </View>
   );
-}
+});
 
 export function IconTile({
   glyph,

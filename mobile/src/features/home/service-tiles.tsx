@@ -19,7 +19,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import ZapOff from 'lucide-react-native/icons/zap-off';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Section } from '../../ui/card';
@@ -76,7 +76,8 @@ const GROUPS: { title: MessageDescriptor; services: Service[] }[] = [
 /** Wide enough for the longest word, at the customer's text size. */
 const MIN_TILE_WIDTH = 112;
 
-export function ServiceTiles(): ReactNode {
+/** Most of Home's views are here, and neither a read nor a change of focus alters them. */
+export const ServiceTiles = memo(function ServiceTiles(): ReactNode {
   const { t } = useLingui();
   const ground = {
     backgroundColor: useColours().card,
@@ -96,7 +97,7 @@ export function ServiceTiles(): ReactNode {
       </View>
     </Section>
   ));
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },

@@ -7,7 +7,7 @@ import House from 'lucide-react-native/icons/house';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Settings from 'lucide-react-native/icons/settings';
 import ZapOff from 'lucide-react-native/icons/zap-off';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -48,7 +48,13 @@ function goTo({ segment }: Destination): void {
   if (segment !== '') router.push(`/${segment}`);
 }
 
-function Item({ destination, current }: { destination: Destination; current: boolean }): ReactNode {
+const Item = memo(function Item({
+  destination,
+  current,
+}: {
+  destination: Destination;
+  current: boolean;
+}): ReactNode {
   const { t } = useLingui();
   const { brandTint } = useColours();
   const wide = useWide();
@@ -71,7 +77,7 @@ function Item({ destination, current }: { destination: Destination; current: boo
       </Text>
     </Tappable>
   );
-}
+});
 
 /** A bar under the screen on a phone, and a column beside it where there is room. */
 export function Navigation(): ReactNode {
