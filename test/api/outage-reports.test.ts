@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { reportOutage, reportUnlinkedOutage } from '@minha-luz/core/api/outages';
+import { reportOutage } from '@minha-luz/core/api/outages';
 import { getProtocol } from '@minha-luz/core/api/protocols';
 import { hasUndeliveredHazard } from '@minha-luz/core/rules/protocol-status';
 import { DAY_MS, HOUR_MS } from '@minha-luz/core/time/days';
@@ -11,7 +11,7 @@ import { readOutgoing } from '@minha-luz/server/requests/outbox';
 
 import { refusalOf } from '../support/client';
 import { beginRival } from '../support/rival';
-import { link, unitsOf } from '../support/units';
+import { unitsOf } from '../support/units';
 import { useWorld } from '../support/use-world';
 
 const world = await useWorld();
@@ -23,10 +23,6 @@ const send = ({ call, unit }, body = {}) =>
     body: { requestId: randomUUID(), kind: 'house', ...body },
   });
 const report = async (customer, body = {}) => (await send(customer, body)).protocol.number;
-async function reportByNumber({ call, unit, taxId }, fields = {}) {
-  const body = { requestId: randomUUID(), kind: 'house', unitId: unit.id, taxId, ...fields };
-  return (await call(reportUnlinkedOutage, { body })).protocol.number;
-}
 const outageAt = ({ unit }) =>
   grid.open({ kind: 'emergency', municipalityId: unit.municipalityId, areas: [] }, [unit.id]);
 const protocolOf = ({ call }, number) => call(getProtocol, { params: { number } });
@@ -79,30 +75,6 @@ describe('repeats', () => {
     const [ana, bia] = await world.crowdOf(2);
     const requestId = randomUUID();
     expect(await report(bia, { requestId })).not.toBe(await report(ana, { requestId }));
-  });
-
-  test('a report by number and those made after linking that unit share a protocol', async () => {
-    const account = await world.account();
-    const ana = { ...account, ...world.unitOf(account) };
-    const requestId = randomUUID();
-    const number = await reportByNumber(ana, { requestId });
-    await link(ana, ana.unit.id);
-
-    expect(await report(ana)).toBe(number);
-    expect(await reportByNumber(ana, { requestId })).toBe(number);
-    await world.drain();
-    expect(ledger.requestsOf(number).map(({ unitId }) => unitId)).toEqual([
-      ana.unit.id,
-      ana.unit.id,
-    ]);
-  });
-
-  test("a report by number joins a linked unit's protocol, and a stranger's does not", async () => {
-    const ana = await world.customer();
-    const stranger = { ...(await world.account({ taxId: ana.taxId })), unit: ana.unit };
-    const number = await report(ana);
-    expect(await reportByNumber(ana)).toBe(number);
-    expect(await reportByNumber(stranger)).not.toBe(number);
   });
 
   test('an outage that began and ended while the feed was away also ends its protocol', async () => {
@@ -242,29 +214,6 @@ describe('while the utility is down', () => {
     });
     expect(hasUndeliveredHazard(await protocolOf(bia, number))).toBe(false);
   });
-
-  test('a newcomer reports by unit number, which is checked when it is forwarded', async () => {
-    const ana = await world.account();
-    const { unit } = world.unitOf(ana);
-    const reportAs = (taxId) => reportByNumber({ ...ana, unit, taxId });
-    world.utility.availability = 'down';
-    const [right, wrong] = [await reportAs(ana.taxId), await reportAs('012.345.678-90')];
-    expect(await reportAs(ana.taxId)).toBe(right);
-    await world.drain();
-    expect(world.inbox.to(ana.email)).toHaveLength(2);
-
-    world.utility.availability = 'up';
-    await world.drain();
-
-    expect(await protocolOf(ana, right)).toMatchObject({ status: 'open' });
-    expect(await protocolOf(ana, wrong)).toMatchObject({
-      status: 'rejected',
-      events: [{ note: 'Unidade não encontrada para este documento.' }],
-    });
-    expect(world.inbox.to(ana.email).slice(2)).toMatchObject([
-      { text: expect.stringContaining('foi recusada. Unidade não encontrada') },
-    ]);
-  });
 });
 
 describe('bad input', () => {
@@ -310,19 +259,5 @@ describe('bad input', () => {
 
     const plan = await pool.query(`explain ${COMMIT}`, [now(), '[]']);
     expect(JSON.stringify(plan.rows)).toContain('requests_counted');
-  });
-
-  test('reports by unit number are limited for each account, and their retries are not', async () => {
-    const ana = await world.account();
-    const guess = (unitId, requestId = randomUUID()) =>
-      ana.call(reportUnlinkedOutage, {
-        body: { requestId, kind: 'house', unitId, taxId: ana.taxId },
-      });
-    const requestId = randomUUID();
-    const receipt = await guess('1', requestId);
-    await guess('1', requestId);
-    for (let unitId = 2; unitId <= 30; unitId++) await guess(String(unitId));
-    expect(await refusalOf(guess('31'))).toMatchObject({ status: 429, code: 'rate_limited' });
-    expect(await guess('1', requestId)).toEqual(receipt);
   });
 });
