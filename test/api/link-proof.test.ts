@@ -80,11 +80,28 @@ describe("the holder's undo", () => {
     const eve = await linkedByNumbers();
     const url = await undoUrlSentTo(eve.unit.holder.email);
     await eve.call(deleteAccount);
+    const again = await world.account({ email: eve.email, taxId: eve.taxId });
+    await link(again, eve.unit.id);
+    const other = await strangerAt(world, eve);
 
     expect(await (await fetch(url)).text()).toContain('Um cadastro, já excluído,');
     expect(await (await pressUndo(url)).text()).toContain('Vínculo desfeito');
-    const again = await world.account({ email: eve.email, taxId: eve.taxId });
+    expect([await unitsOf(again), await unitsOf(other)]).toMatchObject([[], [{}]]);
     expect((await refusalOf(link(again, eve.unit.id))).code).toBe('link_undone');
+  });
+
+  test('an undo from before bars were kept with it ends with its account', async () => {
+    const eve = await linkedByNumbers();
+    const url = await undoUrlSentTo(eve.unit.holder.email);
+    await world.ctx.pool.query('update undo_tokens set bar_digests = default');
+    await eve.call(deleteAccount);
+    expect((await pressUndo(url)).status).toBe(404);
+  });
+
+  test('a holder who cannot be told, and has no bill to show yet, links unconfirmed', async () => {
+    const [{ unit }, ana] = [await world.customer(), await world.account()];
+    office.changeHolder(unit.id, { ...unit.holder, taxId: ana.taxId, email: 'não tem' });
+    expect(await link(ana, unit.id)).toMatchObject({ confirmed: false });
   });
 
   test.each([

@@ -16,14 +16,17 @@ import { tellHolder } from './tell-holder';
 // Each new link writes to the holder, who must not be flooded by linking and unlinking.
 const NEW_LINKS: RateLimit = { name: 'new-link', max: 5, windowMs: DAY_MS };
 
-/** Two typed numbers are enough only if the holder will hear of the link, and can undo it. */
+/** Two typed numbers are enough if the holder will hear of the link, or has no bill to show yet. */
 async function needsProof(ctx: Context, account: User, unitId: string): Promise<boolean> {
-  const unit = await ctx.db
+  const billed = await ctx.db
     .selectFrom('units')
-    .select('record')
-    .where('id', '=', unitId)
+    .innerJoin('bills', 'bills.unitId', 'units.id')
+    .select('units.record')
+    .where('units.id', '=', unitId)
+    .whereRef('bills.contractId', '=', 'units.contractId')
+    .limit(1)
     .executeTakeFirst();
-  return unit !== undefined && wouldGoUntold(ctx, account, unit.record.holder);
+  return billed !== undefined && wouldGoUntold(ctx, account, billed.record.holder);
 }
 
 function storeLink(ctx: Context, account: User, unitId: string, typed: LinkRequest): Promise<void> {

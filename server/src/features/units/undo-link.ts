@@ -1,10 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
 
 import { addMs, DAY_MS } from '@minha-luz/core/time/days';
+import { sql } from 'kysely';
 
 import type { Basics } from '../../context';
-import { barLink, digestsOf } from './link-bars';
-import { changeAccess } from './queries';
+import { barLink, digestsOf, isBarred } from './link-bars';
+import { changeAccess, deleteLink } from './queries';
 import type { LinkKey, UndoableLink } from './tables';
 
 export const UNDO_PATH = '/p/desfazer';
@@ -27,19 +28,27 @@ export function findLinkToUndo(ctx: Basics, token: string): Promise<UndoableLink
     .select(['userId', 'unitId', 'contractId', 'barDigests'])
     .where('digest', '=', hash('sha256', token))
     .where('expiresAt', '>', ctx.now())
+    .where(sql<boolean>`(user_id is not null or bar_digests <> '{}')`)
     .executeTakeFirst();
 }
 
 /** Ends a link, and keeps the account from making it again for as long as the contract lasts. */
 export async function undoLink(ctx: Basics, link: UndoableLink): Promise<void> {
-  const { userId, unitId, contractId } = link;
+  const { unitId, contractId } = link;
   await changeAccess(ctx.db, unitId, async (trx) => {
     await barLink({ ...ctx, db: trx }, link);
-    if (userId === null) return;
-    await trx
-      .deleteFrom('unitLinks')
-      .where((where) => where.and({ userId, unitId, contractId }))
+    // By now the barred e-mail may have linked the unit from a new account.
+    const links = await trx
+      .selectFrom('unitLinks')
+      .select(['userId', 'unitId', 'contractId', 'role'])
+      .where((where) => where.and({ unitId, contractId }))
       .execute();
+    for (const other of links) {
+      const isUndone =
+        other.userId === link.userId ||
+        (other.role === 'holder' && (await isBarred({ ...ctx, db: trx }, other)));
+      if (isUndone) await deleteLink(trx, other.userId, unitId);
+    }
   });
 }
 
