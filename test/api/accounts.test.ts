@@ -158,9 +158,11 @@ describe('signing in', () => {
     await world.drain();
 
     world.inbox.refusing = false;
+    world.clock.advance(6 * MINUTE_MS);
     expect(await ask(email, 5)).toEqual(await ask(nobody, 5));
     const code = await world.codeSentTo(email);
     expect(world.inbox.to(email)).toHaveLength(3);
+    expect(world.inbox.to(email)[0].text).toContain('Vale por 4 minutos');
     expect(await accountOf(await enter({ email, code }))).toMatchObject({ email });
   });
 

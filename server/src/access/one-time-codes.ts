@@ -20,6 +20,8 @@ const MAX_LIVE_CODES = 3;
  */
 const SHORT_CODES: RateLimit = { name: 'short-code', max: 6, windowMs: 30 * DAY_MS };
 
+const REDRAWS: RateLimit = { name: 'redrawn-code', max: 6, windowMs: CODE_MINUTES * MINUTE_MS };
+
 /** A code serves one purpose for one subject: an address, say, or an account and a unit. */
 export interface CodeScope {
   purpose: string;
@@ -103,17 +105,21 @@ export async function markUnsent(ctx: Basics, scope: CodeScope, code: string): P
 }
 
 /** A new code in the place of the newest unsent one, with its expiry and the tries it has left. */
-export function redrawUnsent(ctx: Basics, scope: CodeScope): Promise<string | undefined> {
-  return withLiveCodes(ctx, scope, async ({ db }, key, live) => {
+export function redrawUnsent(
+  ctx: Basics,
+  scope: CodeScope,
+): Promise<{ code: string; minutesLeft: number } | undefined> {
+  return withLiveCodes(ctx, scope, async (locked, key, live) => {
     const place = live.findLast(({ unsent }) => unsent);
-    if (!place) return undefined;
+    if (!place || !(await countAttempt(locked, REDRAWS, key)).allowed) return undefined;
     const code = drawCode(place.triesLeft !== null);
-    await db
+    await locked.db
       .updateTable('oneTimeCodes')
       .set({ digest: keyOf(ctx, key, code), unsent: false })
       .where((where) => where.and({ key, digest: place.digest }))
       .execute();
-    return code;
+    const minutesLeft = Math.floor((place.expiresAt.getTime() - ctx.now().getTime()) / MINUTE_MS);
+    return { code, minutesLeft };
   });
 }
 

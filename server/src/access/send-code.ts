@@ -12,16 +12,19 @@ export interface CodeMessage {
   action: string;
   /** A further paragraph, in mail only. */
   note?: string;
+  /** For a code that has less than its whole life. */
+  minutesLeft?: number;
 }
 
 /** Sends at once, since the job queue would store the code. */
 export async function transmitCode(
   { codeMailer, sms, profile }: Context,
-  { to, action, note }: CodeMessage,
+  { to, action, note, minutesLeft = CODE_MINUTES }: CodeMessage,
   code: string,
 ): Promise<void> {
   const sentence = `Seu código para ${action} é ${code.replace(/\d{4}(?=\d{4})/g, '$& ')}.`;
-  const caution = `Vale por ${CODE_MINUTES} minutos. Não informe a ninguém.`;
+  const validity = minutesLeft > 1 ? `Vale por ${minutesLeft} minutos` : 'Use agora';
+  const caution = `${validity}. Não informe a ninguém.`;
   if ('mobile' in to) {
     if (!sms) throw new Error('There is no SMS gateway');
     return sms.send({ to: to.mobile, text: `${profile.name}: ${sentence} ${caution}` });

@@ -16,6 +16,11 @@ import { wrongPasswordCounters } from './limits';
 import { finishSignUp } from './sign-up';
 import { findUser, type User } from './users';
 
+interface CodeToSend {
+  code: string;
+  minutesLeft?: number;
+}
+
 function scopeOf(recipient: Recipient): CodeScope {
   return { purpose: 'sign-in', subject: addressOf(recipient) };
 }
@@ -25,23 +30,18 @@ async function sendToOwner(
   ctx: Entrance,
   recipient: Recipient,
   { email }: User,
-  code: string,
+  { code, minutesLeft }: CodeToSend,
 ): Promise<void> {
   const scope = scopeOf(recipient);
   const bySms =
     'mobile' in recipient && ctx.sms && (await countAttempt(ctx, ...smsCounter(scope))).allowed;
+  const to = bySms ? recipient : { email };
   try {
-    await transmitCode(ctx, { to: bySms ? recipient : { email }, action: 'entrar' }, code);
+    await transmitCode(ctx, { to, action: 'entrar', minutesLeft }, code);
   } catch (error) {
     await markUnsent(ctx, scope, code);
     throw error;
   }
-}
-
-/** Whoever is told to use one of the codes already sent must have one. */
-async function replaceUnsent(ctx: Entrance, recipient: Recipient, owner: User): Promise<void> {
-  const code = await ctx.codeGate(() => redrawUnsent(ctx, scopeOf(recipient)));
-  if (code) await sendToOwner(ctx, recipient, owner, code);
 }
 
 /**
@@ -53,17 +53,19 @@ export async function sendSignInCode(
   recipient: Recipient,
   network: string,
 ): Promise<void> {
-  const afterAnswer = (work: Promise<void>): void =>
-    ctx.background.detach('send-sign-in-code', work);
+  const scope = scopeOf(recipient);
   await ctx.codeGate(async () => {
     const owner = await findUser(ctx.db, recipient);
     const long = await needsLongCode(ctx, network);
+    function send(code: CodeToSend | undefined): void {
+      if (!owner || !code) return;
+      ctx.background.detach('send-sign-in-code', sendToOwner(ctx, recipient, owner, code));
+    }
     try {
-      const code = await issueCode(ctx, { ...scopeOf(recipient), long, payload: owner?.id });
-      if (owner) afterAnswer(sendToOwner(ctx, recipient, owner, code));
+      send({ code: await issueCode(ctx, { ...scope, long, payload: owner?.id }) });
     } catch (error) {
-      if (owner && codesAlreadySent.matches(error))
-        afterAnswer(replaceUnsent(ctx, recipient, owner));
+      // Whoever is told to use one of the codes already sent must have one.
+      if (codesAlreadySent.matches(error)) send(await redrawUnsent(ctx, scope));
       throw error;
     }
   });
