@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { changeDueDay } from '@minha-luz/core/api/due-day';
+import { listNotices } from '@minha-luz/core/api/notices';
 import { writeToOmbudsman } from '@minha-luz/core/api/ombudsman';
 import { getProtocol, listProtocols } from '@minha-luz/core/api/protocols';
 import { isLate } from '@minha-luz/core/rules/protocol-status';
@@ -107,7 +108,7 @@ test('a refusal rejects a protocol that the utility had listed, and its later wo
     path: '/requests',
     before: (_request, reply) => reply.code(500).send(),
   });
-  office.moveProtocol(number, 'open');
+  office.moveProtocol(number, 'in_progress');
   const listed = ledger.state.feed.at(-1);
   await world.drain();
 
@@ -118,8 +119,10 @@ test('a refusal rejects a protocol that the utility had listed, and its later wo
   await world.drain();
   expect(await protocolOf(ana, number)).toMatchObject({
     status: 'rejected',
-    events: [{ status: 'open' }, { status: 'rejected', note: 'Duplicado.' }],
+    events: [{ status: 'in_progress' }, { status: 'rejected', note: 'Duplicado.' }],
   });
+  const { messages } = await ana.call(listNotices, { query: {} });
+  expect(messages).toHaveLength(2);
 
   office.moveProtocol(number, 'done');
   await world.drain();

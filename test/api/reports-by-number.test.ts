@@ -5,11 +5,12 @@ import { getProtocol } from '@minha-luz/core/api/protocols';
 import { expect, test } from 'vitest';
 
 import { refusalOf } from '../support/client';
+import { beginRival } from '../support/rival';
 import { link } from '../support/units';
 import { useWorld } from '../support/use-world';
 
 const world = await useWorld();
-const { ledger } = world.utility;
+const { grid, ledger } = world.utility;
 
 async function report({ call, unit }) {
   const body = { requestId: randomUUID(), kind: 'house' };
@@ -55,6 +56,34 @@ test('a report by number and those made after linking that unit share a protocol
   expect(await reportByNumber(ana, { requestId })).toBe(number);
   await world.drain();
   expect(ledger.requestsOf(number).map(({ unitId }) => unitId)).toEqual([ana.unit.id, ana.unit.id]);
+});
+
+test('a link does not take over a report whose outage has ended since', async () => {
+  const account = await world.account();
+  const ana = { ...account, ...world.unitOf(account) };
+  const { id, municipalityId } = ana.unit;
+  const outage = grid.open({ kind: 'emergency', municipalityId, areas: [] }, [id]);
+  const number = await reportByNumber(ana);
+  grid.move(outage.id, 'restored');
+  await world.drain();
+
+  await link(ana, id);
+  expect(await report(ana)).not.toBe(number);
+});
+
+test('nor one that is being closed at that very moment', async () => {
+  const account = await world.account();
+  const ana = { ...account, ...world.unitOf(account) };
+  const number = await reportByNumber(ana);
+  const feed = await beginRival(world);
+  await feed.query(`update protocols set status = 'done' where number = $1`, [number]);
+  await feed.query('delete from claims where protocol_number = $1', [number]);
+
+  const linking = link(ana, ana.unit.id);
+  await feed.holdsUp(1);
+  await feed.query('commit');
+  await linking;
+  expect(await report(ana)).not.toBe(number);
 });
 
 test("a report by number joins a linked unit's protocol, and a stranger's does not", async () => {

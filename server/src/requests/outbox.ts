@@ -64,12 +64,19 @@ export async function readOutgoing(
 /** The reason, if one was given, by the number of each protocol whose request was not accepted. */
 type Reasons = Map<string, string | null>;
 
-/** Rejects those of the protocols that the utility has not closed itself. */
+/** Rejects those of the protocols that the utility has neither closed nor taken a repeat of. */
 async function rejectionsOf(db: Db, reasons: Reasons, now: Date): Promise<Change[]> {
+  const numbers = anyOf([...reasons.keys()]);
+  const taken = db
+    .selectFrom('requests')
+    .select('protocolNumber')
+    .where('protocolNumber', '=', numbers)
+    .where('state', '=', 'accepted');
   const open = await db
     .selectFrom('protocols')
     .select(['number as id', 'version', 'events'])
-    .where('number', '=', anyOf([...reasons.keys()]))
+    .where('number', '=', numbers)
+    .where('number', 'not in', taken)
     .where('status', 'in', OPEN_STATUSES)
     .execute();
   const [status, at] = ['rejected' as const, now.toISOString()];
@@ -123,6 +130,9 @@ export async function settle(
     }
   }
 
+  // Rejections go on top of the changes. One transaction for both would lock claims out of order.
+  const rejects = reasons.size > 0;
+  if (rejects) await copy.write((trx) => copy.apply(trx, changes));
   await copy.write(async (trx) => {
     await sql`
       update requests set state = verdict.state, attachment = null,
@@ -133,8 +143,7 @@ export async function settle(
       where (requests.user_id, requests.request_id) = (verdict.user_id, verdict.request_id)`.execute(
       trx,
     );
-    await copy.apply(trx, changes);
-    if (reasons.size > 0) await copy.apply(trx, await rejectionsOf(trx, reasons, now()));
+    await copy.apply(trx, rejects ? await rejectionsOf(trx, reasons, now()) : changes);
   });
   if (verdicts.length < sent.length) throw utilityUnavailable();
 }

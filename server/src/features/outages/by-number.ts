@@ -1,4 +1,5 @@
 import type { UnitNumbers } from '@minha-luz/core/api/units';
+import { OPEN_STATUSES } from '@minha-luz/core/rules/protocol-status';
 import type { Unit } from '@minha-luz/core/utility/records';
 import { sql } from 'kysely';
 
@@ -10,7 +11,10 @@ export function claimByNumber({ unitId, taxId }: UnitNumbers): string {
   return `${OUTAGE_CLAIM}/${unitId}/${taxId}`;
 }
 
-/** Once the same numbers have made a link, their report is the unit's, and the next one joins it. */
+/**
+ * Once the same numbers have made a link, their report is the unit's and the next one joins it,
+ * unless the power has come back since.
+ */
 export async function adoptReportByNumber(
   { db, now }: Basics,
   userId: string,
@@ -22,7 +26,10 @@ export async function adoptReportByNumber(
       update protocols set unit_id = ${unit.id}, contract_id = ${unit.contractId}
       from claims
       where key = ${claimKey({ userId }, claimByNumber(typed))} and expires_at > ${now()}
-        and number = protocol_number and unit_id is null
+        and number = protocol_number and unit_id is null and status = any(${OPEN_STATUSES})
+        and not exists (
+          select from shutdowns where id = any(${unit.shutdownIds}) and status = 'restored'
+            and (record->>'end')::timestamptz >= protocols.created_at)
       returning number, expires_at, held_when_done
     )
     insert into claims as held

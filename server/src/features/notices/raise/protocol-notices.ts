@@ -27,7 +27,7 @@ export async function protocolDrafts(trx: Db, changed: Transitions, now: Date): 
     )
     .map(({ userId, number, status, version }) => ({
       topic: topicOf.user(userId),
-      key: `protocol/${number}/${version}`,
+      key: `protocol/${number}/${version}/${status}`,
       facts: { kind: 'protocol', protocolNumber: number, status },
     }));
 }
