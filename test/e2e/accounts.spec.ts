@@ -53,6 +53,8 @@ test('a sign-up keeps a typed e-mail, takes a corrected digit, and asks again fo
   await app.button('Sign in').click();
   await app.button('Create account').click();
   await expect(app.text('Type your password again')).toBeVisible();
+  await app.field('Password (optional)').fill(PASSWORD);
+  await expect(app.text('Type your password again')).toBeHidden();
 });
 
 test('a visitor who taps an account-only tile signs in by SMS and lands there', async ({

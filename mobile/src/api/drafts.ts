@@ -11,6 +11,9 @@ import { DRAFT } from './keys';
 /** The id of the unit that the forms inside are about. Each unit has its own drafts. */
 export const DraftUnit = createContext<string | null>(null);
 
+/** In place of a unit's id, for a form about one that is typed in and not linked. */
+export const TYPED_UNIT = '(typed)';
+
 export function keyOfDrafts(unitId: string | null): QueryKey {
   return unitId === null ? [DRAFT] : [DRAFT, { unitId }];
 }
@@ -21,9 +24,12 @@ interface Draft<Value> {
   forget: () => void;
 }
 
-function useNamedDraft<Value>(name: string, keptMs = DRAFT_KEPT_MS): Draft<Value> {
+function useNamedDraft<Value>(
+  unitId: string | null,
+  name: string,
+  keptMs = DRAFT_KEPT_MS,
+): Draft<Value> {
   const { queryClient } = useSession();
-  const unitId = use(DraftUnit);
   return useMemo(() => {
     const queryKey = [...keyOfDrafts(unitId), name];
     return {
@@ -46,7 +52,7 @@ function useNamedDraft<Value>(name: string, keptMs = DRAFT_KEPT_MS): Draft<Value
  */
 export function useDraft<Value>(part?: string, keptMs?: number): Draft<Value> {
   const { name } = useRoute();
-  return useNamedDraft(part ? `${name}#${part}` : name, keptMs);
+  return useNamedDraft(use(DraftUnit), part ? `${name}#${part}` : name, keptMs);
 }
 
 /** The forms that another screen may fill in, by the name of their route. */
@@ -58,7 +64,8 @@ interface Prefillable {
 /** Passes on what was typed through the next form's draft, since an address stays in the history. */
 export function usePrefill<Name extends keyof Prefillable>(
   name: Name,
+  unitId: string | null = null,
 ): (fields: Partial<Prefillable[Name]>) => void {
-  const draft = useNamedDraft<object>(name);
+  const draft = useNamedDraft<object>(unitId, name);
   return (fields) => draft.keep({ ...draft.read(), ...fields });
 }

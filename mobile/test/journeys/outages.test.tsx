@@ -28,6 +28,14 @@ test('correcting the unit of a report keeps its kind and its note', async () => 
   expect(screen.getByText('Na esquina')).toBeOnTheScreen();
 });
 
+test("a note about someone else's house stays out of the report for one's own", async () => {
+  openApp('/report-outage?by=number', await world('customer'));
+  fireEvent.changeText(await screen.findByLabelText('Observação (opcional)'), 'Casa da mãe');
+  await cached('Casa da mãe');
+  restartApp('/report-outage');
+  expect(await screen.findByLabelText('Observação (opcional)')).toHaveDisplayValue('');
+});
+
 test('an outage is reported over a kind of network that Android does not name', async () => {
   openApp('/', await world('customer'));
   fireEvent.press(await screen.findByText('Estou sem luz'));

@@ -50,7 +50,7 @@ export function CreateAccountScreen(): ReactNode {
   const form = useDraftForm(SignUp, { email: '', taxId: '' }, { password: '' });
   // A browser may reload this page while its user reads the e-mail.
   const hadPassword = useDraft<boolean>('had-password');
-  const [passwordWasLost] = useState(hadPassword.read);
+  const [passwordWasLost, setPasswordWasLost] = useState(hadPassword.read);
   const submit = form.handleSubmit((signUp) => request.mutate(signUp));
 
   return (
@@ -84,7 +84,10 @@ export function CreateAccountScreen(): ReactNode {
         name="password"
         label={t`Password (optional)`}
         hint={t`Without one, you sign in with a code.`}
-        onChange={({ nativeEvent }) => hadPassword.keep(nativeEvent.text !== '')}
+        onChange={({ nativeEvent }) => {
+          hadPassword.keep(nativeEvent.text !== '');
+          setPasswordWasLost(false);
+        }}
         onSend={submit}
       />
       <SubmitButton

@@ -5,14 +5,14 @@ import { hasUndeliveredHazard } from '@minha-luz/core/rules/protocol-status';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { usePrefill } from '../../api/drafts';
+import { TYPED_UNIT, usePrefill } from '../../api/drafts';
 import { Button } from '../../ui/button';
 import { EmergencyCallButton } from './emergency-call-button';
 
 /** Whoever has an outage report rejected is still in the dark, most often for a mistyped number. */
 export function ReportAgain({ protocol }: { protocol: Protocol }): ReactNode {
   const { t } = useLingui();
-  const prefill = usePrefill('(account)/report-outage');
+  const prefill = usePrefill('(account)/report-outage', protocol.unitId ? null : TYPED_UNIT);
   const details = protocol.requests.at(-1)?.details;
   if (details?.type !== 'outage') return null;
 

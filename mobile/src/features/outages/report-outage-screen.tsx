@@ -7,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import type * as v from 'valibot';
 
-import { DraftUnit } from '../../api/drafts';
+import { DraftUnit, TYPED_UNIT } from '../../api/drafts';
 import { useHome } from '../../api/home';
 import { useReportOutage, useReportUnlinkedOutage } from '../../api/outages';
 import { isStuck } from '../../api/setbacks';
@@ -90,8 +90,17 @@ export function ReportOutageScreen(): ReactNode {
   const [gaveUp, setGaveUp] = useState(false);
   if (!gaveUp && !home.data && (slow || isStuck(home))) setGaveUp(true);
 
-  if (by === 'number' || gaveUp) {
-    const linked = by !== 'number' && Boolean(home.data?.units.length);
+  if (by === 'number') {
+    return (
+      <Screen title={title}>
+        <DraftUnit value={TYPED_UNIT}>
+          <UnlinkedReport struggling={gaveUp} />
+        </DraftUnit>
+      </Screen>
+    );
+  }
+  if (gaveUp) {
+    const linked = Boolean(home.data?.units.length);
     return (
       <Screen title={title}>
         <UnlinkedReport

@@ -18,7 +18,7 @@ import * as v from 'valibot';
 
 import { useAccount } from '../../api/accounts';
 import { isTransient } from '../../api/client';
-import { usePrefill } from '../../api/drafts';
+import { TYPED_UNIT, usePrefill } from '../../api/drafts';
 import { useLinkUnit } from '../../api/units';
 import { useOnline } from '../../device/connection';
 import { useProfile } from '../../runtime/runtime';
@@ -57,7 +57,7 @@ function useLinkFailureText(asksAmount: boolean): WordFailure {
 
 function ReportWithoutLink({ readTyped }: { readTyped: () => UnitNumbers }): ReactNode {
   const { t } = useLingui();
-  const prefill = usePrefill('(account)/report-outage');
+  const prefill = usePrefill('(account)/report-outage', TYPED_UNIT);
   function openReport(): void {
     const { unitId, taxId } = readTyped();
     if (unitId || taxId) prefill({ unitId, taxId });
