@@ -22,6 +22,7 @@ async function picture(path: string, text: string, colorScheme = 'light') {
   await app.open(path, { token, language: 'pt-BR' });
   await app.text(text).first().waitFor();
   await page.waitForLoadState('networkidle');
+  await app.text('Falta de energia na sua unidade').waitFor({ state: 'hidden' });
   const png = await page.screenshot();
   await page.close();
   return `<img style="border-radius:24px" src="data:image/png;base64,${png.toString('base64')}">`;
