@@ -90,6 +90,20 @@ describe("the holder's undo", () => {
     expect((await refusalOf(link(again, eve.unit.id))).code).toBe('link_undone');
   });
 
+  test('nor is moving a linked account to an e-mail that was barred before', async () => {
+    const eve = await linkedByNumbers();
+    await pressUndo(await undoUrlSentTo(eve.unit.holder.email));
+    await eve.call(deleteAccount);
+    const again = await strangerAt(world, eve);
+    const { db } = world.ctx;
+    await db.updateTable('users').set({ email: eve.email }).where('id', '=', again.id).execute();
+
+    const url = await undoUrlSentTo(eve.unit.holder.email);
+    expect(await (await fetch(url)).text()).toContain('Desfazer o vínculo');
+    await pressUndo(url);
+    expect(await unitsOf(again)).toEqual([]);
+  });
+
   test('an undo from before bars were kept with it ends with its account', async () => {
     const eve = await linkedByNumbers();
     const url = await undoUrlSentTo(eve.unit.holder.email);

@@ -3,6 +3,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { addMs, DAY_MS } from '@minha-luz/core/time/days';
 import { sql } from 'kysely';
 
+import { findAccess } from '../../access/units';
 import type { Basics } from '../../context';
 import { barLink, digestsOf, isBarred } from './link-bars';
 import { changeAccess, deleteLink } from './queries';
@@ -44,12 +45,18 @@ export async function undoLink(ctx: Basics, link: UndoableLink): Promise<void> {
       .where((where) => where.and({ unitId, contractId }))
       .execute();
     for (const other of links) {
-      const isUndone =
+      const ends =
         other.userId === link.userId ||
         (other.role === 'holder' && (await isBarred({ ...ctx, db: trx }, other)));
-      if (isUndone) await deleteLink(trx, other.userId, unitId);
+      if (ends) await deleteLink(trx, other.userId, unitId);
     }
   });
+}
+
+/** A bar alone does not show it: a linked account can move to an e-mail that was barred before. */
+export async function isUndone(ctx: Basics, link: UndoableLink): Promise<boolean> {
+  const access = link.userId ? await findAccess(ctx.db, link.userId, link.unitId) : undefined;
+  return access?.contractId !== link.contractId && (await isBarred(ctx, link));
 }
 
 export async function forgetExpiredUndoTokens({ db, now }: Basics): Promise<void> {

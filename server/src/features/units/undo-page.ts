@@ -7,8 +7,7 @@ import type { Context } from '../../context';
 import { HTML, renderPage } from '../../http/page';
 import { readUser, type User } from '../accounts/users';
 import { emailHint } from './contact-on-file';
-import { isBarred } from './link-bars';
-import { findLinkToUndo, UNDO_PATH, undoLink } from './undo-link';
+import { findLinkToUndo, isUndone, UNDO_PATH, undoLink } from './undo-link';
 
 function questionPage(profile: Profile, unitId: string, account: User | null): string {
   const who = account
@@ -72,7 +71,7 @@ export async function serveUndoPage(fastify: FastifyInstance, ctx: Context): Pro
 
       if (method === 'POST') await undoLink(ctx, link);
       const { userId, unitId } = link;
-      if (await isBarred(ctx, link)) return undonePage(profile, unitId);
+      if (await isUndone(ctx, link)) return undonePage(profile, unitId);
       return questionPage(profile, unitId, userId ? await readUser(db, { userId }) : null);
     },
   });
