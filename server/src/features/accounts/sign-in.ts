@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import { addressOf, codesAlreadySent, type Recipient, wrongCode } from '@minha-luz/core/api/codes';
 import type { signIn } from '@minha-luz/core/api/sessions';
 import type { ParsedInput } from '@minha-luz/core/http/route';
@@ -59,7 +61,8 @@ export async function sendSignInCode(
     const long = await needsLongCode(ctx, network);
     function send(code: CodeToSend | undefined): void {
       if (!owner || !code) return;
-      ctx.background.detach('send-sign-in-code', sendToOwner(ctx, recipient, owner, code));
+      const sending = nextTurn().then(() => sendToOwner(ctx, recipient, owner, code));
+      ctx.background.detach('send-sign-in-code', sending);
     }
     try {
       send({ code: await issueCode(ctx, { ...scope, long, payload: owner?.id }) });
