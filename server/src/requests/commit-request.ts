@@ -120,6 +120,10 @@ interface CommitRow {
   repeated: boolean;
 }
 
+function unitOf({ recognisedUnitId, unitId }: NewRequest): string | null {
+  return recognisedUnitId ?? unitId;
+}
+
 function inputRow(request: NewRequest, index: number): object {
   return {
     ordinal: index + 1,
@@ -127,7 +131,7 @@ function inputRow(request: NewRequest, index: number): object {
     sub: request.claims.sub,
     request_id: request.body.requestId,
     fingerprint: fingerprintOf(request),
-    unit_id: request.recognisedUnitId ?? request.unitId,
+    unit_id: unitOf(request),
     details: request.details,
     attachment: request.attachment,
     deadline: request.deadline,
@@ -152,10 +156,7 @@ export function createCommitRequest(basics: Basics, sessions: Sessions): CommitR
     background.wake();
     return byOrdinal(stored);
   }
-  const storeWithOthers = coalesce(
-    store,
-    ({ recognisedUnitId, unitId, claims }) => recognisedUnitId ?? unitId ?? claims.sub,
-  );
+  const storeWithOthers = coalesce(store, (request) => unitOf(request) ?? request.claims.sub);
   const inFilesTurn = pLimit(FILES_STORED_AT_ONCE);
 
   // A file has a statement to itself, so that no outage report waits for its megabytes.

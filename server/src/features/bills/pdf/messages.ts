@@ -1,4 +1,4 @@
-import { billStatus, isCarriedOver } from '@minha-luz/core/rules/bill-status';
+import { billStatus, noCodeCase } from '@minha-luz/core/rules/bill-status';
 import { formatDay } from '@minha-luz/core/time/days';
 
 import { drawBox, inside, LEFT, MUTED, type Sheet, WIDTH, write } from './sheet';
@@ -6,13 +6,15 @@ import { drawBox, inside, LEFT, MUTED, type Sheet, WIDTH, write } from './sheet'
 function standing({ bill, unit, today }: Sheet): string {
   const status = billStatus(bill, today);
   if (status === 'paid') return 'Recebemos o pagamento desta conta.';
-  if (isCarriedOver(bill)) return 'Não é preciso pagar agora: o valor entra em uma próxima conta.';
-  if (status === 'open' && bill.noCodeReason === 'direct_debit') {
-    return `O valor será debitado em ${formatDay(bill.payableUntil ?? bill.dueDate)}. Confira o saldo no seu banco.`;
-  }
-  if (status === 'open') {
-    return `Pague até ${formatDay(bill.payableUntil ?? bill.dueDate)} para evitar multa e juros.`;
-  }
+
+  const which = noCodeCase(bill, today);
+  const lastDay = formatDay(bill.payableUntil ?? bill.dueDate);
+  if (which === 'carriedOver')
+    return 'Não é preciso pagar agora: o valor entra em uma próxima conta.';
+  if (which === 'awaitsDebit')
+    return `O valor será debitado em ${lastDay}. Confira o saldo no seu banco.`;
+  if (status === 'open') return `Pague até ${lastDay} para evitar multa e juros.`;
+
   const overdue = `Esta conta venceu em ${formatDay(bill.dueDate)}.`;
   return unit.cutNoticeDate && !unit.cut
     ? `${overdue} O fornecimento pode ser suspenso a partir de ${formatDay(unit.cutNoticeDate)}.`
