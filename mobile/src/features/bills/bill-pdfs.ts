@@ -31,12 +31,14 @@ export async function shareBillPdf({ call, folder }: Session, bill: IssuedBill):
   if (!kept || isStopgap(kept, bill)) {
     const pdf = await call(getBillPdf, { params: { id: unitId, billId: id } }).catch(
       (error: unknown) => {
-        if (kept && isTransient(error)) return kept;
+        if (kept && isTransient(error)) return null;
         throw error;
       },
     );
-    await folder.removeSubfolder(billFolder);
-    await folder.write(file, pdf);
+    if (pdf) {
+      await folder.removeSubfolder(billFolder);
+      await folder.write(file, pdf);
+    }
   }
   await shareFile(folder, file, getBillPdf.file);
 }
