@@ -119,11 +119,12 @@ describe('repeats', () => {
   }
 
   test.each([
-    ['a page', endByFeed],
-    ['an answer', endByOutcomes],
+    ['a page', endByFeed, { rowCount: 1 }],
+    // The first of its two transactions has already let the other claim go.
+    ['an answer', endByOutcomes, { rowCount: 0 }],
   ])(
     '%s that ends outages in two ways cannot deadlock with a batch of reports',
-    async (_what, end) => {
+    async (_what, end, otherClaim) => {
       const [ana, bia] = [await world.customer(), await world.customer()];
       await end(ana, bia);
 
@@ -135,7 +136,7 @@ describe('repeats', () => {
       await takeClaim(ana);
       const page = world.drain();
       await batch.holdsUp(1);
-      await expect(takeClaim(bia), 'the higher key is not locked').resolves.toBeDefined();
+      expect(await takeClaim(bia)).toMatchObject(otherClaim);
       await batch.query('rollback');
       await page;
     },

@@ -93,13 +93,15 @@ test('a landlord sees the urgent units first, finds one without accents, and ope
   world,
 }) => {
   await app.open('/', await demoSession(world, 'imoveis@example.com'));
-  await expect(app.button('Your 40 units')).toBeVisible();
-  await app.button('My units').click();
+  await app.button('Your 40 units').click();
   await expect(app.text('Total owed')).toBeVisible();
   const rows = app.button(/^Unit \d+/);
   await expect(rows.nth(0)).toContainText(/300012.*Cut/);
   await expect(rows.nth(2)).toContainText(/300018.*Cut notice/);
 
+  // This tile is at the bottom of Home, which must not stay scrolled there for another unit.
+  await app.button('Back').click();
+  await app.button('My units').click();
   await app.field('Search units').fill('maringa parana');
   await expect(rows).toHaveText([/300015.*R\. Paraná, 655 · Maringá/]);
   await rows.click();
